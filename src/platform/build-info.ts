@@ -1,0 +1,5 @@
+export interface BuildInfo {
+  packageId: string;
+  version: string;
+  fullVersionUrl: string | null;
+}

@@ -1,0 +1,31 @@
+export const PERMISSION_NAMES = [
+  'notificationAccess',
+  'bluetooth',
+  'batteryExemption',
+  'postNotifications',
+  /** Call state, the caller's number and rejecting a call. */
+  'phone',
+  'contacts',
+  'calendar',
+  'location',
+  'backgroundLocation',
+  'exactAlarms',
+  /** Needed to silence the ringer. */
+  'doNotDisturbAccess',
+  'camera',
+  'overlay',
+] as const;
+
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+
+export interface Permissions {
+  isGranted(name: PermissionName): boolean;
+  /**
+   * Shows the system dialog, or the settings page where there is no dialog or the user has blocked
+   * it. Resolves when the user is back in the app.
+   */
+  requestPermission(name: PermissionName): Promise<void>;
+  /** Whether the phone's maker has its own autostart or battery manager page. */
+  hasVendorPowerSettings(): Promise<boolean>;
+  openVendorPowerSettings(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+export interface SecureRandom {
+  getRandomBytes(byteCount: number): Uint8Array;
+  createUuid(): string;
+}
