@@ -1,0 +1,16 @@
+export type ActionFailureCause =
+  'timeout' | 'network' | 'http-status' | 'permission' | 'phone-locked' | 'unavailable';
+
+/** Something that History lists although it is not a notification or a queued alert. */
+export type HistoryEvent =
+  /** History keeps one entry per `id`, so the event can be emitted again after a restart. */
+  | { type: 'reminderMissed'; id: string; title: string; scheduledAt: number; missedCount: number }
+  /** Emitted before the result alert with `alertId`, if there is one, is enqueued. */
+  | {
+      type: 'actionFinished';
+      alertId: string | null;
+      /** Never a URL. */
+      title: string;
+      failureCause: ActionFailureCause | null;
+      httpStatus: number | null;
+    };

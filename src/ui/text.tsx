@@ -1,0 +1,28 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TEXT_STYLES, type Tone, useTheme } from './theme';
+
+// Large type is already readable, and at 200% it would leave no room for anything else.
+const LARGE_TEXT_SIZE = 20;
+const LARGE_TEXT_MAX_SCALE = 1.3;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TEXT_STYLES;
+  /** `neutral` is muted text. */
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', tone, isCentered, style, ...textProps }: TextProps) {
+  const { colors, tones } = useTheme();
+  const textStyle = TEXT_STYLES[variant];
+  const color = tone ? tones[tone].foreground : colors.text;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={textStyle.fontSize > LARGE_TEXT_SIZE ? LARGE_TEXT_MAX_SCALE : 2}
+      style={[textStyle, { color }, isCentered && { textAlign: 'center' }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { DARK_THEME, FONT_FAMILIES, LIGHT_THEME, type Theme, ThemeContext } from './theme';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+function createPaperTheme({ isDark, colors, tones }: Theme) {
+  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: tones.primary.container,
+      onPrimaryContainer: tones.primary.foreground,
+      secondaryContainer: tones.primary.container,
+      onSecondaryContainer: tones.primary.foreground,
+      tertiaryContainer: tones.primary.container,
+      onTertiaryContainer: tones.primary.foreground,
+      background: colors.background,
+      onBackground: colors.text,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.raised,
+      onSurfaceVariant: colors.mutedText,
+      outline: colors.mutedText,
+      outlineVariant: colors.raised,
+      error: tones.red.foreground,
+      backdrop: colors.scrim,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.background,
+      inversePrimary: (isDark ? LIGHT_THEME : DARK_THEME).colors.primary,
+      elevation: { ...baseTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+    },
+  };
+}
+
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const theme = isDark ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
