@@ -1,0 +1,115 @@
+import { parseArgs } from 'node:util';
+
+import { type Browser, chromium, type Page } from '@playwright/test';
+
+import type { LanguageCode } from '../../src/i18n/languages';
+import { getLaunchOptions, startDevServer } from './browser';
+import { collectConsoleProblems, openScenario } from './open-scenario';
+
+const LAYOUT_DELAY_MS = 350;
+
+interface Variant {
+  width: number;
+  height: number;
+  colorScheme: 'light' | 'dark';
+  languageCode?: LanguageCode;
+  hasLargeText?: boolean;
+}
+
+// `large` is last, because its changes to the page are not undone.
+const VARIANTS: Record<string, Variant> = {
+  light: { width: 412, height: 860, colorScheme: 'light' },
+  dark: { width: 360, height: 780, colorScheme: 'dark' },
+  tall: { width: 412, height: 1_700, colorScheme: 'light' },
+  german: { width: 360, height: 780, colorScheme: 'light', languageCode: 'de' },
+  arabic: { width: 412, height: 860, colorScheme: 'dark', languageCode: 'ar' },
+  large: { width: 360, height: 860, colorScheme: 'light', hasLargeText: true },
+};
+
+const { values: options, positionals: namePrefixes } = parseArgs({
+  allowPositionals: true,
+  options: {
+    variants: { type: 'string', default: Object.keys(VARIANTS).join() },
+    output: { type: 'string', default: 'screenshots' },
+    port: { type: 'string', default: '8081' },
+    scale: { type: 'string', default: '1' },
+  },
+});
+const baseUrl = `http://localhost:${options.port}`;
+
+/** Imitates Android's 200% font size, with the limits that `ui/text` and illustrations set. */
+function enlargeText(): void {
+  const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')]
+    .filter((element) => !element.closest('[aria-hidden=true]'))
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+  for (const { element, fontSize, lineHeight } of elements) {
+    const scale = fontSize > 20 ? 1.3 : 2;
+    element.style.fontSize = `${fontSize * scale}px`;
+    element.style.lineHeight = `${lineHeight * scale}px`;
+  }
+}
+
+async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  const { width, height, colorScheme, languageCode = null, hasLargeText } = variant;
+  await page.setViewportSize({ width, height });
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(
+    (code) => window.appHarness?.services.localization.setPreferredLanguage(code),
+    languageCode,
+  );
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (!hasLargeText) return;
+  await page.evaluate(enlargeText);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** Returns the scenario's errors and console problems. */
+async function captureScenario(browser: Browser, name: string): Promise<string[]> {
+  const page = await browser.newPage({
+    viewport: VARIANTS.light,
+    deviceScaleFactor: Number(options.scale),
+    reducedMotion: 'reduce',
+  });
+  const problems = collectConsoleProblems(page);
+  try {
+    await openScenario(page, baseUrl, name);
+    for (const [variantName, variant] of Object.entries(VARIANTS)) {
+      if (!options.variants.split(',').includes(variantName)) continue;
+      await applyVariant(page, variant);
+      await page.screenshot({ path: `${options.output}/${name}.${variantName}.png` });
+    }
+  } catch (error) {
+    problems.push(String(error));
+  }
+  await page.close();
+  return problems;
+}
+
+async function listScenarioNames(browser: Browser): Promise<string[]> {
+  const page = await browser.newPage();
+  await openScenario(page, baseUrl, null);
+  const names = await page.evaluate(() => window.scenarioNames ?? []);
+  await page.close();
+  if (namePrefixes.length === 0) return names;
+  return names.filter((name) => namePrefixes.some((prefix) => name.startsWith(prefix)));
+}
+
+async function main(): Promise<void> {
+  const browser = await chromium.launch(getLaunchOptions());
+  const server = await startDevServer(Number(options.port));
+  try {
+    for (const name of await listScenarioNames(browser)) {
+      const problems = new Set(await captureScenario(browser, name));
+      console.log([name, ...problems].join('\n  '));
+      if (problems.size > 0) process.exitCode = 1;
+    }
+  } finally {
+    await browser.close();
+    server?.kill();
+  }
+}
+
+void main();

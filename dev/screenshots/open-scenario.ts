@@ -1,0 +1,37 @@
+import '../dev-window';
+
+import type { Page } from '@playwright/test';
+
+const LOAD_TIMEOUT_MS = 240_000;
+
+/** Opens the app without the control panel and with the clock paused. */
+export async function openScenario(page: Page, baseUrl: string, name: string | null) {
+  const parameters = new URLSearchParams({ panel: 'off', clock: 'paused' });
+  if (name !== null) parameters.set('scenario', name);
+  // Keeps a source edit from reloading the page halfway through.
+  await page.routeWebSocket(/./, () => undefined);
+  await page.goto(`${baseUrl}/?${parameters.toString()}`, { timeout: LOAD_TIMEOUT_MS });
+  if (!(await page.evaluate(() => '__BUNDLE_START_TIME__' in window))) {
+    throw new Error('The bundle did not build; the dev server prints the cause');
+  }
+  await page.waitForFunction(() => Boolean(window.appHarness ?? window.startupError), null, {
+    timeout: LOAD_TIMEOUT_MS / 4,
+  });
+  const startupError = await page.evaluate(() => window.startupError);
+  if (startupError) throw new Error(startupError);
+}
+
+// React Native for Web prints these for props that third-party libraries pass.
+const LIBRARY_WARNING =
+  /pointerEvents is deprecated|"shadow\*" style|useNativeDriver|Reduced motion/;
+
+/** Returns a list that fills with the page's errors and warnings. */
+export function collectConsoleProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  page.on('console', (message) => {
+    const isProblem = message.type() === 'error' || message.type() === 'warning';
+    if (isProblem && !LIBRARY_WARNING.test(message.text())) problems.push(message.text());
+  });
+  return problems;
+}

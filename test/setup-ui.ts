@@ -1,0 +1,13 @@
+import 'expo-router/testing-library';
+
+// Reanimated's own mock lacks two hooks that react-native-reorderable-list calls.
+Object.assign(jest.requireMock('react-native-reanimated'), {
+  useAnimatedRef: () => jest.fn(),
+  useComposedEventHandler: () => jest.fn(),
+});
+
+// The drawer library reads a deprecated React Native export when it is loaded.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager')) printWarning(message, ...details);
+};
