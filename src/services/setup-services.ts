@@ -1,7 +1,8 @@
+import { OnboardingStore } from '../features/onboarding/onboarding-store';
 import type { CoreServices } from './core-services';
 
 export type SetupServices = ReturnType<typeof createSetupServices>;
 
-export function createSetupServices(services: CoreServices) {
-  return { setupPlatform: services.platform };
+export function createSetupServices({ database }: CoreServices) {
+  return { onboardingStore: new OnboardingStore(database) };
 }
