@@ -12,6 +12,7 @@ export class FakePermissions implements Permissions {
   readonly requestedNames: PermissionName[] = [];
   isVendorPowerManagerInstalled = true;
   vendorPowerSettingsOpenCount = 0;
+  locationSettingsOpenCount = 0;
 
   constructor(private readonly backgroundRuntime: FakeBackgroundRuntime) {}
 
@@ -29,6 +30,10 @@ export class FakePermissions implements Permissions {
   async requestPermission(name: PermissionName): Promise<void> {
     this.requestedNames.push(name);
     if (!this.refusedNames.has(name)) this.grantedNames.add(name);
+  }
+
+  async openLocationSettings(): Promise<void> {
+    this.locationSettingsOpenCount += 1;
   }
 
   async hasVendorPowerSettings(): Promise<boolean> {

@@ -25,6 +25,8 @@ export interface Permissions {
    * it. Resolves when the user is back in the app.
    */
   requestPermission(name: PermissionName): Promise<void>;
+  /** Opens the page with the phone's Location switch, which a scan needs before Android 12. */
+  openLocationSettings(): Promise<void>;
   /** Whether the phone's maker has its own autostart or battery manager page. */
   hasVendorPowerSettings(): Promise<boolean>;
   openVendorPowerSettings(): Promise<void>;
