@@ -13,6 +13,13 @@ export function joinBytes(...parts: readonly (number | Uint8Array)[]): Uint8Arra
   );
 }
 
+/** Returns views of `chunkSize` bytes each. The last one may be shorter. */
+export function splitBytes(bytes: Uint8Array, chunkSize: number): Uint8Array[] {
+  return Array.from({ length: Math.ceil(bytes.length / chunkSize) }, (_, chunkIndex) =>
+    bytes.subarray(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}
+
 /** Little-endian. A negative `value` is written in two's complement. */
 export function encodeUint16(value: number): Uint8Array {
   return Uint8Array.of(value, value >> 8);

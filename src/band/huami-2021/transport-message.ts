@@ -1,0 +1,9 @@
+export interface TransportMessage {
+  endpoint: number;
+  /** Plaintext, never empty. */
+  payload: Uint8Array;
+}
+
+export interface OutgoingMessage extends TransportMessage {
+  isEncrypted: boolean;
+}
