@@ -1,0 +1,38 @@
+import { ALERT_ICON_IDS, ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
+import type { BandConnection } from '../../band/band-connection';
+import type { Capability } from '../../band/capabilities';
+
+const QUICK_ICON_COUNT = 5;
+const SUGGESTED_ICON_IDS: readonly AlertIconId[] = [
+  'app',
+  'message',
+  'mail',
+  'heart',
+  'star',
+  'calendar',
+];
+
+export interface IconSupport {
+  capability: Capability;
+  drawableIconIds: readonly AlertIconId[];
+  /** What the band shows in place of an icon that it cannot draw. */
+  fallbackIconId: AlertIconId;
+}
+
+export function getIconSupport(connection: BandConnection, isRingingCall: boolean): IconSupport {
+  const capability = connection.getCapability(isRingingCall ? 'callIcon' : 'alertIcon');
+  const hasCustomIcons = connection.hasCapability('customIcon');
+  const drawableIconIds =
+    capability.level === 'unsupported'
+      ? []
+      : ALERT_ICON_IDS.filter((iconId) => hasCustomIcons || ALERT_ICONS[iconId].isBuiltIn);
+  return { capability, drawableIconIds, fallbackIconId: isRingingCall ? 'phone' : 'app' };
+}
+
+/** The icons offered beside the preview. They always include `selectedIconId`. */
+export function listQuickIcons(support: IconSupport, selectedIconId: AlertIconId): AlertIconId[] {
+  const drawableIds = SUGGESTED_ICON_IDS.filter((id) => support.drawableIconIds.includes(id));
+  const candidateIds = drawableIds.length > 0 ? drawableIds : SUGGESTED_ICON_IDS;
+  const iconIds = candidateIds.slice(0, QUICK_ICON_COUNT);
+  return iconIds.includes(selectedIconId) ? iconIds : [...iconIds.slice(0, -1), selectedIconId];
+}
