@@ -1,7 +1,8 @@
 import type { VibrationPulse } from '../../../src/band/vibration-pattern';
 import type { BandState } from '../band-state';
-import { PayloadReader } from './payload-reader';
+import { PayloadParser } from '../huami-2021/payload-parser';
 
+const PULSE_BYTES = 4;
 const MAX_PATTERN_DURATION_MS = 10_000;
 
 const MUSIC_FLAGS = {
@@ -14,11 +15,11 @@ const MUSIC_FLAGS = {
 };
 
 export function parsePulsePairs(bytes: Uint8Array): VibrationPulse[] {
-  const reader = new PayloadReader(bytes);
-  const pulses: VibrationPulse[] = [];
-  while (reader.remainingCount > 0) {
-    pulses.push({ onMs: reader.readUint(2), offMs: reader.readUint(2) });
-  }
+  const parser = new PayloadParser(bytes);
+  const pulses = Array.from({ length: Math.ceil(bytes.length / PULSE_BYTES) }, () => ({
+    onMs: parser.readUint16(),
+    offMs: parser.readUint16(),
+  }));
   const durationMs = pulses.reduce((totalMs, { onMs, offMs }) => totalMs + onMs + offMs, 0);
   if (durationMs > MAX_PATTERN_DURATION_MS) {
     throw new RangeError(`Vibration pattern is too long: durationMs=${durationMs}`);
@@ -28,18 +29,18 @@ export function parsePulsePairs(bytes: Uint8Array): VibrationPulse[] {
 
 /** `bytes` starts at the flags byte. */
 export function applyMusicPayload(state: BandState, bytes: Uint8Array): void {
-  const reader = new PayloadReader(bytes);
-  const flags = reader.readUint(1);
-  const readOptionalText = (flag: number) => (flags & flag ? reader.readTerminatedText() : '');
+  const parser = new PayloadParser(bytes);
+  const flags = parser.readUint8();
+  const readOptionalText = (flag: number) => (flags & flag ? parser.readTerminatedText() : '');
   if (flags & MUSIC_FLAGS.state) {
     // The playback state is followed by a zero byte and the position, which is not recorded.
-    const [playbackState] = reader.readBytes(4);
+    const [playbackState] = parser.readBytes(4);
     const artist = readOptionalText(MUSIC_FLAGS.artist);
     readOptionalText(MUSIC_FLAGS.album);
     const track = readOptionalText(MUSIC_FLAGS.track);
-    if (flags & MUSIC_FLAGS.duration) reader.readUint(2);
+    if (flags & MUSIC_FLAGS.duration) parser.readUint16();
     state.music = track || artist ? { track, artist, isPlaying: playbackState === 1 } : null;
   }
-  if (flags & MUSIC_FLAGS.volume) state.volumePercent = reader.readUint(1);
-  reader.assertEnd();
+  if (flags & MUSIC_FLAGS.volume) state.volumePercent = parser.readUint8();
+  parser.expectEnd();
 }

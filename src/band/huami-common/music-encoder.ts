@@ -2,7 +2,7 @@ import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { NowPlaying } from '../../platform/media-control';
 import { truncateToLength } from '../text-truncation';
-import { encodeTerminatedText, encodeUint16 } from '../wire-bytes';
+import { encodeCString, encodeUint16 } from '../bytes';
 
 /** The band ignores music information that arrives sooner after its music screen opens. */
 export const MUSIC_SCREEN_DELAY_MS = 100;
@@ -47,7 +47,7 @@ export function encodeVolume(volumePercent: number): Uint8Array {
 }
 
 function createTextField(flag: number, text: string) {
-  const bytes = encodeTerminatedText(truncateToLength(text, MAX_TEXT_LENGTH));
+  const bytes = encodeCString(truncateToLength(text, MAX_TEXT_LENGTH));
   return { flag, isPresent: text !== '', bytes };
 }
 

@@ -1,5 +1,5 @@
 import type { VibrationPulse } from '../vibration-pattern';
-import { encodeUint16 } from '../wire-bytes';
+import { encodeUint16 } from '../bytes';
 
 /** A band stores one vibration pattern per category. */
 export const VIBRATION_CATEGORY_CODES = { app: 0x00, call: 0x01, sms: 0x02, findBand: 0x09 };
