@@ -1,5 +1,13 @@
-export type ActionFailureCause =
-  'timeout' | 'network' | 'http-status' | 'permission' | 'phone-locked' | 'unavailable';
+export const ACTION_FAILURE_CAUSES = [
+  'timeout',
+  'network',
+  'http-status',
+  'permission',
+  'phone-locked',
+  'unavailable',
+] as const;
+
+export type ActionFailureCause = (typeof ACTION_FAILURE_CAUSES)[number];
 
 /** Something that History lists although it is not a notification or a queued alert. */
 export type HistoryEvent =

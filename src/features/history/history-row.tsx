@@ -1,0 +1,43 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../i18n/formatters-context';
+import type { InstalledApps } from '../../platform/installed-apps';
+import { AppIcon } from '../../ui/app-icon';
+import { Row } from '../../ui/row';
+import { StatusPill } from '../../ui/status-pill';
+import { describeEntry, STATUS_TONES } from './describe-entry';
+import type { HistoryItem } from './entry-status';
+
+interface HistoryRowProps extends HistoryItem {
+  installedApps: InstalledApps;
+  onPress?: (entryId: string) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
+  const { entry, status, installedApps, onPress } = props;
+  const { t } = useTranslation();
+  const time = useFormatters().formatTime(entry.occurredAt);
+  const { title, source, badge } = describeEntry(entry, t);
+  const { occurrenceCount } = entry;
+  const subtitle =
+    occurrenceCount > 1
+      ? t('history.repeatedSourceAndTime', { source, time, occurrenceCount })
+      : t('history.sourceAndTime', { source, time });
+  const appIcon =
+    !badge && entry.type === 'notification' ? (
+      <AppIcon installedApps={installedApps} packageId={entry.notification.packageId} />
+    ) : undefined;
+
+  return (
+    <Row
+      title={title}
+      subtitle={subtitle}
+      maxLineCount={1}
+      {...badge}
+      leading={appIcon}
+      trailing={<StatusPill label={t(`history.status.${status}`)} tone={STATUS_TONES[status]} />}
+      onPress={onPress && (() => onPress(entry.id))}
+    />
+  );
+});
