@@ -1,0 +1,32 @@
+import type { CharacteristicProperties } from '../band-firmware';
+import { toStandardUuid, toVendorUuid } from '../huami-common/uuids';
+import { UPLOAD_CHARACTERISTICS } from '../upload/upload-profile';
+
+export const UUIDS = {
+  auth: toVendorUuid('0009'),
+  configuration: toVendorUuid('0003'),
+  battery: toVendorUuid('0006'),
+  stepCount: toVendorUuid('0007'),
+  deviceEvent: toVendorUuid('0010'),
+  chunked: toVendorUuid('0020'),
+  alertLevel: toStandardUuid('2a06'),
+  hardwareRevision: toStandardUuid('2a27'),
+  softwareRevision: toStandardUuid('2a28'),
+  currentTime: toStandardUuid('2a2b'),
+  newAlert: toStandardUuid('2a46'),
+};
+
+export const CLASSIC_CHARACTERISTICS: Record<string, CharacteristicProperties> = {
+  [UUIDS.auth]: { writeType: 'without-response', canNotify: true },
+  [UUIDS.configuration]: { writeType: 'without-response', canNotify: true },
+  [UUIDS.battery]: { isReadable: true, canNotify: true },
+  [UUIDS.stepCount]: { isReadable: true, canNotify: true },
+  [UUIDS.deviceEvent]: { canNotify: true },
+  [UUIDS.chunked]: { writeType: 'without-response' },
+  [UUIDS.alertLevel]: { writeType: 'without-response' },
+  [UUIDS.hardwareRevision]: { isReadable: true },
+  [UUIDS.softwareRevision]: { isReadable: true },
+  [UUIDS.currentTime]: { writeType: 'with-response' },
+  [UUIDS.newAlert]: { writeType: 'with-response' },
+  ...UPLOAD_CHARACTERISTICS,
+};

@@ -1,0 +1,127 @@
+import type { BandAdapterContext } from '../band-adapter';
+import { BandError, type BandErrorCode, toBandError } from '../band-error';
+import { usesEncryptedCommands } from '../capabilities';
+import type { KeyPair } from '../huami-2021/ecdh';
+import { Huami2021Transport } from '../huami-2021/huami-2021-transport';
+import { readFirmwareVersion } from '../huami-common/device-information';
+import { ClassicHandshake } from './classic-handshake';
+import type { HuamiSession } from './huami-session';
+
+type HandshakeKind = 'classic' | '2021';
+
+/** After one of these, the band may still accept the other handshake. */
+const FALLBACK_ERROR_CODES: readonly BandErrorCode[] = [
+  'authentication-failed',
+  'protocol-error',
+  'timeout',
+];
+
+/** The key includes the version, because a firmware update can change the handshake. */
+function getHandshakeStateKey(firmwareVersion: string | null): string {
+  return `handshake-${firmwareVersion ?? 'unknown'}`;
+}
+
+/** The handshake that last worked with this firmware, or else the one that its version implies. */
+export function selectHandshake(
+  { model, state }: Pick<BandAdapterContext, 'model' | 'state'>,
+  firmwareVersion: string | null,
+): HandshakeKind {
+  const storedKind = state.getValue(getHandshakeStateKey(firmwareVersion));
+  if (storedKind === 'classic' || storedKind === '2021') return storedKind;
+  return usesEncryptedCommands({ modelId: model.id, firmwareVersion }) ? '2021' : 'classic';
+}
+
+/** Authenticates the link, and sets the session's command route and firmware version. */
+export class Authenticator {
+  private readonly classicHandshake: ClassicHandshake;
+  private readonly transport: Huami2021Transport;
+
+  constructor(
+    private readonly session: HuamiSession,
+    private readonly context: BandAdapterContext,
+    private readonly getKeyPair: () => KeyPair,
+  ) {
+    this.classicHandshake = new ClassicHandshake(session.link, session.profile, session.clock);
+    this.transport = new Huami2021Transport(session.link.gattLink, session.clock);
+  }
+
+  authenticate(): Promise<void> {
+    const { authKey, model } = this.context;
+    if (!authKey) return this.joinSharedLink();
+    const hasTwoHandshakes = model.encryptedFromFirmware !== undefined;
+    return hasTwoHandshakes ? this.tryBothHandshakes(authKey) : this.runClassicHandshake(authKey);
+  }
+
+  dispose(): void {
+    this.classicHandshake.dispose();
+    this.transport.dispose();
+  }
+
+  /** The step count is readable only on a link that some app has authenticated. */
+  private async joinSharedLink(): Promise<void> {
+    const { link } = this.session;
+    try {
+      await link.read('step-count');
+    } catch (error) {
+      if (toBandError(error).code !== 'rejected') throw error;
+      throw new BandError('official-app-disconnected', 'Shared link is not authenticated');
+    }
+    const handshakeKind = selectHandshake(this.context, await this.refreshFirmwareVersion());
+    link.route = { type: handshakeKind === 'classic' ? 'classic' : 'unavailable' };
+  }
+
+  private async tryBothHandshakes(authKey: Uint8Array): Promise<void> {
+    const version = this.context.cachedFirmwareVersion ?? (await this.refreshFirmwareVersion());
+    const preferredKind = selectHandshake(this.context, version);
+    try {
+      await this.runAndStoreHandshake(preferredKind, authKey);
+    } catch (error) {
+      if (!FALLBACK_ERROR_CODES.includes(toBandError(error).code)) throw error;
+      await this.runAndStoreHandshake(preferredKind === 'classic' ? '2021' : 'classic', authKey);
+    }
+  }
+
+  private async runAndStoreHandshake(kind: HandshakeKind, authKey: Uint8Array): Promise<void> {
+    await (kind === 'classic' ? this.runClassicHandshake(authKey) : this.run2021Handshake(authKey));
+    const { firmwareVersion } = this.session;
+    if (selectHandshake(this.context, firmwareVersion) !== kind) {
+      this.context.state.setValue(getHandshakeStateKey(firmwareVersion), kind);
+    }
+  }
+
+  private async runClassicHandshake(authKey: Uint8Array): Promise<void> {
+    this.classicHandshake.subscribe();
+    await this.proveKey(() => this.classicHandshake.authenticate(authKey));
+  }
+
+  private async run2021Handshake(authKey: Uint8Array): Promise<void> {
+    const { transport, session } = this;
+    const keyPair = this.getKeyPair();
+    transport.subscribe();
+    await this.proveKey(() => transport.authenticate(authKey, keyPair));
+    transport.failures.subscribe((error) => session.events.emit({ type: 'sessionFailed', error }));
+    session.link.route = { type: 'encrypted', transport };
+  }
+
+  /**
+   * `wrong-key` stops all reconnection, and a damaged challenge or another app's handshake can
+   * cause it too. A key that has worked before therefore gets a second attempt.
+   */
+  private async proveKey(runHandshake: () => Promise<void>): Promise<void> {
+    // This read also gives the new subscription time to take effect.
+    await this.refreshFirmwareVersion();
+    try {
+      await runHandshake();
+    } catch (error) {
+      const hasConnectedBefore = this.context.cachedFirmwareVersion !== null;
+      if (!hasConnectedBefore || toBandError(error).code !== 'wrong-key') throw error;
+      await runHandshake();
+    }
+  }
+
+  private async refreshFirmwareVersion(): Promise<string | null> {
+    const firmwareVersion = await readFirmwareVersion(this.session.link.gattLink);
+    this.session.firmwareVersion = firmwareVersion ?? this.context.cachedFirmwareVersion;
+    return this.session.firmwareVersion;
+  }
+}

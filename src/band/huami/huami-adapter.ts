@@ -1,0 +1,235 @@
+import type { GattLink } from '../../platform/bluetooth';
+import { Emitter } from '../../platform/emitter';
+import type {
+  BandAdapter,
+  BandAdapterContext,
+  BandAlarm,
+  BandAlarmSlot,
+  MusicInfo,
+} from '../band-adapter';
+import { BandError } from '../band-error';
+import type { BandBattery, BandEvent } from '../band-event';
+import type { CapabilityName } from '../band-models';
+import type { KeyPair } from '../huami-2021/ecdh';
+import { readHardwareVersion } from '../huami-common/device-information';
+import { DEFAULT_MTU } from '../huami-common/gatt-profile';
+import { encodeTrack, encodeVolume, MUSIC_SCREEN_DELAY_MS } from '../huami-common/music-encoder';
+import type { OutboundAlert } from '../outbound-alert';
+import { UploadChannel } from '../upload/upload-channel';
+import type { UploadControl, UploadKind, UploadPayload } from '../upload/upload-types';
+import { encodeAlarm, encodeAlarmDeletion } from './alarm-encoder';
+import { AlarmReader } from './alarm-reader';
+import { AlertSender } from './alert-sender';
+import { Authenticator } from './authenticator';
+import { BandFinder } from './band-finder';
+import { CallScreen } from './call-screen';
+import { CHUNKED_CHANNELS } from './chunked-framing';
+import { decodeBattery, decodeDeviceEvent, type DeviceEvent } from './event-decoder';
+import { HuamiLink } from './huami-link';
+import { getHuamiProfile } from './huami-profiles';
+import { type HuamiSession, runDetachedInSession } from './huami-session';
+import { SessionTimers } from './session-timers';
+import { encodeTime } from './time-encoder';
+import { uploadHuamiFile } from './upload-huami-file';
+import { VibrationPlayer } from './vibration-player';
+
+const ENABLE_CALLER_NAMES = Uint8Array.of(0x06, 0x10, 0x00, 0x00, 0x01);
+const FIND_PHONE_ACK = Uint8Array.of(0x06, 0x14, 0x00, 0x00);
+const FIND_PHONE_STOP = Uint8Array.of(0x06, 0x14, 0x00, 0x01);
+
+// The band has 10 slots, and the app leaves the last two alone.
+const ALARM_SLOT_COUNT = 8;
+
+const UPLOAD_CAPABILITIES: Record<UploadKind, CapabilityName> = {
+  firmware: 'firmwareUpload',
+  resource: 'firmwareUpload',
+  font: 'fontUpload',
+  watchface: 'watchfaceUpload',
+};
+
+function createUnsupportedError(name: CapabilityName): BandError {
+  return new BandError('unsupported-operation', `Band lacks the capability: name=${name}`);
+}
+
+/** One session with a Mi Band 2, HRX, 3, 4, 5 or 6. */
+export class HuamiAdapter implements BandAdapter {
+  readonly events = new Emitter<BandEvent>();
+  private readonly link: HuamiLink;
+  private readonly session: HuamiSession;
+  private readonly authenticator: Authenticator;
+  private readonly alertSender: AlertSender;
+  private readonly bandFinder: BandFinder;
+  private readonly alarmReader: AlarmReader;
+  private readonly uploadChannel: UploadChannel;
+  private isSubscribed = false;
+  private musicScreenOpenedAtMs = -Infinity;
+
+  constructor(gattLink: GattLink, context: BandAdapterContext, getKeyPair: () => KeyPair) {
+    const { model, clock, errorLog } = context;
+    this.link = new HuamiLink(gattLink);
+    this.session = {
+      model,
+      profile: getHuamiProfile(model.id),
+      link: this.link,
+      timers: new SessionTimers(clock),
+      events: this.events,
+      clock,
+      errorLog,
+      firmwareVersion: context.cachedFirmwareVersion,
+    };
+    const vibrationPlayer = new VibrationPlayer(this.session);
+    const callScreen = new CallScreen(this.session, vibrationPlayer);
+    this.authenticator = new Authenticator(this.session, context, getKeyPair);
+    this.alertSender = new AlertSender(this.session, vibrationPlayer, callScreen);
+    this.bandFinder = new BandFinder(this.session, callScreen);
+    this.alarmReader = new AlarmReader(this.session);
+    this.uploadChannel = new UploadChannel(gattLink, clock);
+  }
+
+  async authenticate(): Promise<void> {
+    await this.authenticator.authenticate();
+    if (this.session.profile.canRaiseMtu) await this.link.raiseMtu();
+  }
+
+  async initialize(): Promise<void> {
+    const { firmwareVersion, profile } = this.session;
+    this.ensureSubscribed();
+    const hardwareVersion = await readHardwareVersion(this.link.gattLink);
+    if (firmwareVersion) this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion });
+    await this.syncTime();
+    if (profile.alertFormat === 'icon-then-text') {
+      await this.link.writeConfiguration(ENABLE_CALLER_NAMES);
+    }
+    await this.readBattery();
+  }
+
+  dispose(): void {
+    this.events.removeAllListeners();
+    this.session.timers.dispose();
+    this.authenticator.dispose();
+    this.alarmReader.dispose();
+    this.uploadChannel.dispose();
+  }
+
+  async sendAlert(alert: OutboundAlert): Promise<void> {
+    const isCallAlert = alert.kind === 'call' || alert.kind === 'callEnded';
+    if (isCallAlert) await this.bandFinder.interruptSignal();
+    await this.alertSender.sendAlert(alert);
+    // A queued call rings before `initialize` runs, and its buttons must already work.
+    if (alert.kind === 'call') this.ensureSubscribed();
+  }
+
+  removeAlert(): Promise<void> {
+    return Promise.reject(createUnsupportedError('alertRemoval'));
+  }
+
+  setQuickReplies(): Promise<void> {
+    return Promise.reject(createUnsupportedError('quickReply'));
+  }
+
+  async readAlarms(): Promise<BandAlarmSlot[]> {
+    this.ensureSubscribed();
+    const slots = await this.alarmReader.readSlots();
+    return slots.filter((slot) => slot.slotIndex < ALARM_SLOT_COUNT);
+  }
+
+  setAlarm(alarm: BandAlarm): Promise<void> {
+    return this.link.writeConfiguration(encodeAlarm(alarm, { isSnoozeEnabled: true }));
+  }
+
+  deleteAlarm(slotIndex: number): Promise<void> {
+    return this.link.writeConfiguration(encodeAlarmDeletion(slotIndex));
+  }
+
+  readReminders(): Promise<never> {
+    return Promise.reject(createUnsupportedError('nativeReminders'));
+  }
+
+  setReminder(): Promise<void> {
+    return Promise.reject(createUnsupportedError('nativeReminders'));
+  }
+
+  deleteReminder(): Promise<void> {
+    return Promise.reject(createUnsupportedError('nativeReminders'));
+  }
+
+  async setMusicInfo({ nowPlaying, volumePercent }: MusicInfo): Promise<void> {
+    const { link, timers } = this.session;
+    this.assertCapability('musicInfo');
+    await timers.waitForRemainingDelay(this.musicScreenOpenedAtMs, MUSIC_SCREEN_DELAY_MS);
+    await link.writeChunked(CHUNKED_CHANNELS.music, encodeTrack(nowPlaying));
+    await link.writeChunked(CHUNKED_CHANNELS.music, encodeVolume(volumePercent));
+  }
+
+  startFindBand(): Promise<void> {
+    return this.bandFinder.startSignal();
+  }
+
+  stopFindBand(): Promise<void> {
+    return this.bandFinder.stopSignal();
+  }
+
+  async stopFindPhone(): Promise<void> {
+    this.assertCapability('findPhone');
+    if (this.link.canSendCommands) await this.link.writeConfiguration(FIND_PHONE_STOP);
+  }
+
+  async readBattery(): Promise<BandBattery> {
+    const battery = this.handleBatteryRecord(await this.link.read('battery'));
+    if (!battery) throw new BandError('protocol-error', 'Battery record is malformed');
+    return battery;
+  }
+
+  syncTime(): Promise<void> {
+    const { clock } = this.session;
+    return this.link.write('current-time', encodeTime(clock.getNowMs(), clock));
+  }
+
+  async uploadFile(payload: UploadPayload, control: UploadControl): Promise<void> {
+    this.assertCapability(UPLOAD_CAPABILITIES[payload.kind]);
+    await this.bandFinder.interruptSignal();
+    await uploadHuamiFile(this.session, this.uploadChannel, payload, control);
+  }
+
+  private assertCapability(name: CapabilityName): void {
+    if (!this.session.model.capabilities[name]) throw createUnsupportedError(name);
+  }
+
+  private ensureSubscribed(): void {
+    if (this.isSubscribed) return;
+    this.isSubscribed = true;
+    this.link.subscribe('device-event', (bytes) => {
+      const event = decodeDeviceEvent(bytes);
+      if (event) this.handleDeviceEvent(event);
+    });
+    this.link.subscribe('battery', (bytes) => this.handleBatteryRecord(bytes));
+    this.link.subscribeToConfiguration((bytes) => this.alarmReader.handleConfigurationReply(bytes));
+  }
+
+  private handleBatteryRecord(bytes: Uint8Array): BandBattery | undefined {
+    const battery = decodeBattery(bytes);
+    if (battery) this.events.emit({ type: 'battery', ...battery });
+    return battery;
+  }
+
+  private handleDeviceEvent(event: DeviceEvent): void {
+    const { session, link, bandFinder } = this;
+    if (event.type === 'mtuReported') {
+      // Android truncates a write that exceeds the granted MTU, so a report can only lower it.
+      if (event.mtu >= DEFAULT_MTU && event.mtu < link.mtu) link.setMtu(event.mtu);
+      return;
+    }
+    const isCallButton = event.type === 'callRejected' || event.type === 'callSilenced';
+    if (isCallButton && bandFinder.isUsingCallScreen) {
+      runDetachedInSession(session, 'huami-find-band', bandFinder.interruptSignal());
+      return;
+    }
+    if (event.type === 'findPhone' && event.isActive && link.canSendCommands) {
+      runDetachedInSession(session, 'huami-find-phone', link.writeConfiguration(FIND_PHONE_ACK));
+    }
+    if (event.type === 'musicScreen' && event.isOpen) {
+      this.musicScreenOpenedAtMs = session.clock.getNowMs();
+    }
+    this.events.emit(event);
+  }
+}
