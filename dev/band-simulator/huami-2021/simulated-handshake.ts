@@ -3,8 +3,7 @@ import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 import { deriveSharedPoint, generateKeyPair } from '../../../src/band/huami-2021/ecdh';
 import { encryptAes } from '../../../src/band/huami-2021/message-cipher';
 import type { BandHardware } from '../band-firmware';
-import { PayloadReader } from '../huami-common/payload-reader';
-import { assertBytes } from './payload-checks';
+import { PayloadParser } from './payload-parser';
 
 const COMMAND_EXCHANGE_KEYS = 0x04;
 const COMMAND_PROVE_KEYS = 0x05;
@@ -27,10 +26,10 @@ export class SimulatedHandshake {
   constructor(private readonly hardware: BandHardware) {}
 
   handleCommand(payload: Uint8Array): Uint8Array {
-    const reader = new PayloadReader(payload);
-    const command = reader.readUint(1);
-    if (command === COMMAND_EXCHANGE_KEYS) return this.exchangeKeys(reader);
-    if (command === COMMAND_PROVE_KEYS) return this.verifyProof(reader);
+    const parser = new PayloadParser(payload);
+    const command = parser.readUint8();
+    if (command === COMMAND_EXCHANGE_KEYS) return this.exchangeKeys(parser);
+    if (command === COMMAND_PROVE_KEYS) return this.verifyProof(parser);
     throw new Error(`Unknown handshake command: command=${command}`);
   }
 
@@ -41,16 +40,16 @@ export class SimulatedHandshake {
     return Uint8Array.of(REPLY_PREFIX, COMMAND_PROVE_KEYS, STATUS_SUCCESS);
   }
 
-  private exchangeKeys(reader: PayloadReader): Uint8Array {
-    assertBytes(reader, 0x02, 0x00, 0x02);
-    const phonePublicKey = reader.readBytes(48);
-    reader.assertEnd();
+  private exchangeKeys(parser: PayloadParser): Uint8Array {
+    parser.expectBytes(0x02, 0x00, 0x02);
+    const phonePublicKey = parser.readBytes(48);
+    parser.expectEnd();
 
     const keyPair = generateKeyPair(this.hardware);
-    const sharedPoint = new PayloadReader(deriveSharedPoint(keyPair, phonePublicKey));
-    const phoneSequence = sharedPoint.readUint(4);
-    const bandSequence = sharedPoint.readUint(4);
-    const key = this.hardware.authKey.map((byte) => byte ^ sharedPoint.readUint(1));
+    const sharedPoint = new PayloadParser(deriveSharedPoint(keyPair, phonePublicKey));
+    const phoneSequence = sharedPoint.readUint32();
+    const bandSequence = sharedPoint.readUint32();
+    const key = this.hardware.authKey.map((byte) => byte ^ sharedPoint.readUint8());
     const nonce = this.hardware.getRandomBytes(16);
     this.session = null;
     this.challenge = { nonce, session: { key, phoneSequence, bandSequence } };
@@ -58,10 +57,10 @@ export class SimulatedHandshake {
     return concatBytes(header, nonce, keyPair.publicKey);
   }
 
-  private verifyProof(reader: PayloadReader): Uint8Array {
-    const authKeyProof = reader.readBytes(16);
-    const sessionKeyProof = reader.readBytes(16);
-    reader.assertEnd();
+  private verifyProof(parser: PayloadParser): Uint8Array {
+    const authKeyProof = parser.readBytes(16);
+    const sessionKeyProof = parser.readBytes(16);
+    parser.expectEnd();
 
     const { challenge } = this;
     this.challenge = null;

@@ -2,10 +2,9 @@ import { ecb } from '@noble/ciphers/aes.js';
 import { buf as computeSignedCrc32 } from 'crc-32';
 
 import type { BandHardware, CharacteristicProperties, GattPort } from '../band-firmware';
-import { PayloadReader } from '../huami-common/payload-reader';
 import { toVendorUuid } from '../huami-common/uuids';
 import { buildPayload, toLittleEndian } from './build-payload';
-import { assertBytes, assertZeros, readBoundedByte } from './payload-checks';
+import { PayloadParser } from './payload-parser';
 import { SimulatedHandshake, type SimulatedSession } from './simulated-handshake';
 
 const WRITE_UUID = toVendorUuid('0016');
@@ -49,8 +48,8 @@ export class SimulatedTransport {
   }
 
   handleWrite(uuid: string, bytes: Uint8Array): void {
-    if (uuid === NOTIFY_UUID) validateAck(new PayloadReader(bytes));
-    else this.handleFrame(new PayloadReader(bytes));
+    if (uuid === NOTIFY_UUID) validateAck(new PayloadParser(bytes));
+    else this.handleFrame(new PayloadParser(bytes));
   }
 
   sendMessage({ endpoint, payload, isEncrypted }: SimulatedMessage): void {
@@ -78,30 +77,30 @@ export class SimulatedTransport {
     this.sendHandshakeReply(this.handshake.acceptOfficialApp());
   }
 
-  private handleFrame(reader: PayloadReader): void {
-    assertBytes(reader, 0x03);
-    const flags = readBoundedByte(reader, 0x0f);
-    assertBytes(reader, 0x00);
-    const handle = reader.readUint(1);
-    const frameIndex = reader.readUint(1);
+  private handleFrame(parser: PayloadParser): void {
+    parser.expectBytes(0x03);
+    const flags = parser.readUint8(0x0f);
+    parser.expectBytes(0x00);
+    const handle = parser.readUint8();
+    const frameIndex = parser.readUint8();
     if (flags & FLAG_FIRST) this.incoming = { handle, chunks: [] };
     if (this.incoming?.handle !== handle || this.incoming.chunks.length !== frameIndex) {
       throw new Error(`Frame is out of order: handle=${handle}, frameIndex=${frameIndex}`);
     }
     const { chunks } = this.incoming;
-    chunks.push(reader.readBytes());
+    chunks.push(parser.readBytes());
     if (!(flags & FLAG_LAST)) return;
     this.incoming = null;
     const isEncrypted = (flags & FLAG_ENCRYPTED) !== 0;
     if (isEncrypted && this.isTakenOver) return;
-    this.handleMessage(new PayloadReader(buildPayload(...chunks)), handle, isEncrypted);
+    this.handleMessage(new PayloadParser(buildPayload(...chunks)), handle, isEncrypted);
   }
 
-  private handleMessage(reader: PayloadReader, handle: number, isEncrypted: boolean): void {
-    const payloadLength = reader.readUint(4);
-    const endpoint = reader.readUint(2);
-    const body = reader.readBytes(isEncrypted ? getPaddedLength(payloadLength) : payloadLength);
-    reader.assertEnd();
+  private handleMessage(parser: PayloadParser, handle: number, isEncrypted: boolean): void {
+    const payloadLength = parser.readUint32();
+    const endpoint = parser.readUint16();
+    const body = parser.readBytes(isEncrypted ? getPaddedLength(payloadLength) : payloadLength);
+    parser.expectEnd();
     if (endpoint === HANDSHAKE_ENDPOINT) {
       this.handleHandshakeCommand(body);
       return;
@@ -130,12 +129,12 @@ export class SimulatedTransport {
 }
 
 /** Layout: 04 00, handle, 01, frame index. */
-function validateAck(reader: PayloadReader): void {
-  assertBytes(reader, 0x04, 0x00);
-  reader.readUint(1);
-  assertBytes(reader, 0x01);
-  reader.readUint(1);
-  reader.assertEnd();
+function validateAck(parser: PayloadParser): void {
+  parser.expectBytes(0x04, 0x00);
+  parser.readUint8();
+  parser.expectBytes(0x01);
+  parser.readUint8();
+  parser.expectEnd();
 }
 
 function getPaddedLength(payloadLength: number): number {
@@ -161,12 +160,12 @@ function decryptBody(
   body: Uint8Array,
   payloadLength: number,
 ): Uint8Array {
-  const reader = new PayloadReader(createCipher(session, handle).decrypt(body));
-  const payload = reader.readBytes(payloadLength);
-  const sequence = reader.readUint(4);
+  const parser = new PayloadParser(createCipher(session, handle).decrypt(body));
+  const payload = parser.readBytes(payloadLength);
+  const sequence = parser.readUint32();
   const expectedCrc = computeSignedCrc32(buildPayload(payload, toLittleEndian(sequence, 4))) >>> 0;
-  if (reader.readUint(4) !== expectedCrc) throw new Error(`Wrong CRC-32: handle=${handle}`);
-  assertZeros(reader);
+  if (parser.readUint32() !== expectedCrc) throw new Error(`Wrong CRC-32: handle=${handle}`);
+  parser.expectZeros();
   // A failed write may skip a sequence number, but none may be used again.
   if (((sequence - session.phoneSequence) | 0) < 0) {
     throw new Error(`sequence must be at least ${session.phoneSequence}, received ${sequence}`);

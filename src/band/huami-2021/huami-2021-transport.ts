@@ -33,6 +33,7 @@ export class Huami2021Transport {
   readonly failures = new Emitter<BandError>();
 
   private mtu = DEFAULT_MTU;
+  private isDisposed = false;
   private conflictError: BandError | null = null;
   private unsubscribeFrames: Unsubscribe | null = null;
   private readonly encoder = new FrameEncoder();
@@ -49,6 +50,7 @@ export class Huami2021Transport {
 
   /** Throws `protocol-error` if the band lacks the transport's characteristics. */
   subscribe(): void {
+    if (this.isDisposed) return;
     const missingUuid = [WRITE_UUID, NOTIFY_UUID].find(
       (uuid) => !this.link.hasCharacteristic(uuid),
     );
@@ -107,6 +109,7 @@ export class Huami2021Transport {
 
   /** Rejects pending and future requests with `disconnected`. */
   dispose(): void {
+    this.isDisposed = true;
     this.unsubscribe();
     this.responseWaiter.close();
   }

@@ -1,0 +1,23 @@
+import type { PayloadParser } from '../huami-2021/payload-parser';
+import { parsePulsePairs } from '../huami-common/payload-parsers';
+import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
+
+const MAX_CATEGORY = 0x09;
+const BYTES_PER_PULSE = 4;
+
+export function createVibrationService(context: ServiceContext): SimulatedService {
+  const { hardware, memory, send } = context;
+
+  function setPattern(parser: PayloadParser) {
+    const category = parser.readUint8(MAX_CATEGORY);
+    const isCustom = parser.readBoolean();
+    const shouldPlay = parser.readBoolean();
+    const pulses = parsePulsePairs(parser.readBytes(parser.readUint8() * BYTES_PER_PULSE));
+    if (isCustom) memory.patternsByCategory.set(category, pulses);
+    else memory.patternsByCategory.delete(category);
+    if (shouldPlay) hardware.state.playPulses(pulses);
+    send(0x04, STATUS_SUCCESS);
+  }
+
+  return { commands: { 0x03: setPattern } };
+}

@@ -1,0 +1,57 @@
+import type { GattLink } from '../../../platform/bluetooth';
+import type { Clock } from '../../../platform/clock';
+import type { Emitter } from '../../../platform/emitter';
+import type { BandBattery, BandEvent } from '../../band-event';
+import { readFirmwareVersion, readHardwareVersion } from '../../huami-common/device-information';
+import { createStandardUuid } from '../../huami-common/gatt-profile';
+import { writeCharacteristic } from '../../huami-common/write-characteristic';
+import { BATTERY_CODEC, BATTERY_REQUEST } from '../codecs/battery-codec';
+import { DEVICE_INFO_CODEC, DEVICE_INFO_REQUEST } from '../codecs/device-info-codec';
+import { encodeTimeCommands, encodeTimeValue, TIME_CODEC } from '../codecs/time-codec';
+import type { ServiceChannel } from '../service-channel';
+
+const CURRENT_TIME_UUID = createStandardUuid('2a2b');
+
+/** Battery, versions and time. The last two use standard GATT if the band lists no such service. */
+export class DeviceService {
+  constructor(
+    private readonly channel: ServiceChannel,
+    private readonly link: GattLink,
+    private readonly clock: Clock,
+    private readonly events: Emitter<BandEvent>,
+  ) {
+    channel.subscribe(BATTERY_CODEC, (report) => events.emit(report));
+  }
+
+  async readBattery(): Promise<BandBattery> {
+    const report = await this.channel.sendRequest(BATTERY_CODEC, BATTERY_REQUEST, 'battery');
+    this.events.emit(report);
+    return { batteryPercent: report.batteryPercent, isCharging: report.isCharging };
+  }
+
+  async reportDeviceInfo(): Promise<void> {
+    const { firmwareVersion, hardwareVersion } = await this.readVersions();
+    if (firmwareVersion) this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion });
+  }
+
+  async syncTime(): Promise<void> {
+    const { channel, clock, link } = this;
+    if (!channel.hasService(TIME_CODEC)) {
+      await writeCharacteristic(link, CURRENT_TIME_UUID, encodeTimeValue(clock.getNowMs(), clock));
+      return;
+    }
+    for (const command of encodeTimeCommands(clock.getNowMs(), clock)) {
+      await channel.sendCommand(TIME_CODEC, command);
+    }
+  }
+
+  private async readVersions() {
+    if (this.channel.hasService(DEVICE_INFO_CODEC)) {
+      return this.channel.sendRequest(DEVICE_INFO_CODEC, DEVICE_INFO_REQUEST, 'device-info');
+    }
+    return {
+      firmwareVersion: await readFirmwareVersion(this.link),
+      hardwareVersion: await readHardwareVersion(this.link),
+    };
+  }
+}
