@@ -58,7 +58,9 @@ export class AppRulesStore {
    * Creates the default rule of an app that is seen for the first time. A messaging app often posts
    * something else first, such as a backup's progress, so its first message replaces that default.
    */
-  registerApp({ packageId, appLabel, kind }: ClassifiedNotification): void {
+  registerApp({ packageId, appLabel, kind, isCellular }: ClassifiedNotification): void {
+    // Cellular calls follow the call settings, so a switch for the dialer would not affect them.
+    if (isCellular) return;
     const storedRule = this.getRule(packageId);
     const isMessagingApp = isMessagingKind(kind);
     if (storedRule && (storedRule.isCustomized || storedRule.isEnabled || !isMessagingApp)) return;

@@ -1,0 +1,118 @@
+import type { AlertQueue } from '../../alerts/alert-queue';
+import { Emitter } from '../../platform/emitter';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import type { CallSettings } from '../../rules/call-settings';
+import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
+import type { Scheduler } from '../../scheduler/scheduler';
+import type { Database } from '../../storage/database';
+import type { RecordCollection } from '../../storage/record-collection';
+import type { RecordValue } from '../../storage/record-value';
+import type { AlertDispatcher } from '../notifications/alert-dispatcher';
+import { type ActiveCall, activeCallSchema } from './active-call';
+import { RecentCallers } from './recent-callers';
+
+const CALL_DEADLINE = ['call', 'next'] as const;
+
+// The phone-state broadcast with the number can follow the one without it.
+const CALLER_TIMEOUT_MS = 500;
+
+// Longer than a call rings. It ends a call whose ending was never reported.
+const MAX_RINGING_MS = 2 * MINUTE_MS;
+
+export interface CallAlertsOptions {
+  platform: Pick<PlatformAdapters, 'clock' | 'phoneInfo'>;
+  database: Database;
+  scheduler: Scheduler;
+  alertQueue: AlertQueue;
+  alertDispatcher: AlertDispatcher;
+  callSettings: RecordValue<CallSettings>;
+}
+
+/** Persists the active calls, and makes the band ring for one of them at a time. */
+export class CallAlerts {
+  /** Emits after a call was removed. */
+  readonly endings = new Emitter();
+  private readonly calls: RecordCollection<ActiveCall>;
+  private readonly recentCallers: RecentCallers;
+
+  constructor(private readonly options: CallAlertsOptions) {
+    const { platform, database, scheduler } = options;
+    this.calls = database.openCollection({
+      name: 'active-calls',
+      schema: activeCallSchema,
+      getId: (call) => call.id,
+    });
+    this.recentCallers = new RecentCallers(database, platform.phoneInfo);
+    scheduler.registerHandler(CALL_DEADLINE[0], () => this.advanceCalls());
+  }
+
+  /** Oldest first. */
+  listCalls(): ActiveCall[] {
+    return this.calls.getAll().sort((left, right) => left.startedAtMs - right.startedAtMs);
+  }
+
+  /** A muted call is decided again, because a later report can identify a VIP. */
+  saveCall(call: ActiveCall): void {
+    this.calls.put({ ...call, status: call.status === 'muted' ? 'waiting' : call.status });
+    this.advanceCalls();
+  }
+
+  /** Stops the band, and keeps `call` so that further reports of it do not ring again. */
+  stopCall(call: ActiveCall, status: 'stopped' | 'rejected'): void {
+    this.stopRinging(call);
+    this.saveCall({ ...call, status });
+  }
+
+  endCall(call: ActiveCall): void {
+    this.removeCall(call);
+    this.advanceCalls();
+  }
+
+  /** Ends the calls that have timed out, rings for one that is due, and schedules the next check. */
+  advanceCalls(): void {
+    const { platform, scheduler } = this.options;
+    const nowMs = platform.clock.getNowMs();
+    for (const call of this.listCalls()) {
+      if (Math.abs(nowMs - call.startedAtMs) >= MAX_RINGING_MS) this.removeCall(call);
+      else if (call.status === 'waiting' && this.getRingAtMs(call) <= nowMs)
+        this.startRinging(call);
+    }
+    const dueTimesMs = this.listCalls().map((call) => {
+      const ringAtMs = this.getRingAtMs(call);
+      const isDelayed = call.status === 'waiting' && ringAtMs > nowMs;
+      return isDelayed ? ringAtMs : call.startedAtMs + MAX_RINGING_MS;
+    });
+    if (dueTimesMs.length === 0) scheduler.cancelDeadline(...CALL_DEADLINE);
+    else scheduler.setDeadline(...CALL_DEADLINE, Math.min(...dueTimesMs));
+  }
+
+  private getRingAtMs({ startedAtMs, isCallerResolved }: ActiveCall): number {
+    const delayMs = this.options.callSettings.get().delaySeconds * SECOND_MS;
+    return startedAtMs + Math.max(delayMs, isCallerResolved ? 0 : CALLER_TIMEOUT_MS);
+  }
+
+  private startRinging(call: ActiveCall): void {
+    if (this.calls.getAll().some(({ status }) => status === 'ringing')) return;
+    const { id, notification } = call;
+    const item = { id, notification, isRepeatCall: this.recentCallers.isRepeatCall(call) };
+    const isAllowed = this.options.alertDispatcher.dispatchItems([item]);
+    this.calls.put({ ...call, status: isAllowed ? 'ringing' : 'muted' });
+  }
+
+  private stopRinging({ id, notification, status }: ActiveCall): void {
+    const { alertQueue, alertDispatcher } = this.options;
+    // After a kill, the alert can be in the queue although the status is still `waiting`.
+    if (status === 'ringing' || alertQueue.isWaiting(id)) {
+      alertQueue.enqueueAlert({ id: `${id}-end`, kind: 'callEnded' });
+    } else if (status === 'waiting') {
+      alertDispatcher.reportDrop(notification, 'endedEarly', id);
+    }
+  }
+
+  private removeCall(call: ActiveCall): void {
+    this.stopRinging(call);
+    this.recentCallers.addCall(call);
+    this.calls.remove(call.id);
+    this.endings.emit();
+  }
+}

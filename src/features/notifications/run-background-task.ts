@@ -1,0 +1,16 @@
+import { runWithWakeLock } from '../../platform/background-runtime';
+import { runDetached } from '../../platform/error-log';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { SECOND_MS } from '../../scheduler/durations';
+
+const WAKE_LOCK_MS = 30 * SECOND_MS;
+
+/** Starts the asynchronous part of an event handler under a wake lock, and logs its failure. */
+export function runBackgroundTask(
+  platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog'>,
+  operationName: string,
+  task: () => Promise<unknown>,
+): void {
+  const result = runWithWakeLock(platform.backgroundRuntime, operationName, WAKE_LOCK_MS, task);
+  runDetached(platform.errorLog, operationName, result);
+}

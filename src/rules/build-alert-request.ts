@@ -1,0 +1,72 @@
+import { formatAlert } from '../alerts/format-alert';
+import type { AlertRequest } from '../alerts/queued-alert';
+import type { AlertKind } from '../band/outbound-alert';
+import { VIBRATION_PRESETS } from '../band/vibration-pattern';
+import { type AlertStyle, createAlertStyle } from './alert-style';
+import { getCallType } from './call-settings';
+import type { ClassifiedNotification, NotificationKind } from './classified-notification';
+import { getSourceKey } from './fingerprint';
+import { scaleVibration } from './profile-overrides';
+import type { RuleContext } from './rule-context';
+
+const ALERT_KINDS: Record<NotificationKind, AlertKind> = {
+  message: 'message',
+  email: 'message',
+  other: 'message',
+  call: 'call',
+  missedCall: 'missedCall',
+  navigation: 'navigation',
+  assistant: 'reminder',
+  alarm: 'alarm',
+};
+
+const DEFAULT_STYLE = createAlertStyle('app', VIBRATION_PRESETS.short);
+
+const TOOL_STYLES: Partial<Record<NotificationKind, AlertStyle>> = {
+  navigation: createAlertStyle('navigation', VIBRATION_PRESETS.double),
+  assistant: createAlertStyle('bell', VIBRATION_PRESETS.double),
+  alarm: createAlertStyle('alarm', VIBRATION_PRESETS.ring),
+};
+
+/** `hiddenBody` replaces the message if the app's rule hides its text. */
+export function buildAlertRequest(
+  notification: ClassifiedNotification,
+  context: RuleContext,
+  hiddenBody: string,
+): AlertRequest {
+  const { profile, contactRule, appRule } = context;
+  const isCall = notification.kind === 'call';
+  const { iconId, textTemplate, vibration, repeatCount } = selectStyle(notification, context);
+  const text = formatAlert(textTemplate, {
+    app: notification.appLabel,
+    // Without the contacts permission, a call is reported by its number alone.
+    title: isCall && contactRule ? contactRule.displayName : notification.title,
+    body: appRule?.hideText && !getCallType(notification) ? hiddenBody : notification.body,
+  });
+  return {
+    ...text,
+    kind: ALERT_KINDS[notification.kind],
+    iconId,
+    vibration: scaleVibration(vibration, profile?.overrides.vibrationStrength ?? 'normal'),
+    repeatCount,
+    appName: notification.appLabel,
+    packageId: notification.packageId,
+    phoneNumber: isCall && notification.isCellular ? notification.phoneNumber : null,
+    canReply: notification.hasReplyAction,
+    sourceKey: getSourceKey(notification),
+    isVip: contactRule?.isVip ?? false,
+  };
+}
+
+function selectStyle(
+  notification: ClassifiedNotification,
+  { contactRule, appRule, callSettings }: RuleContext,
+): AlertStyle {
+  const callType = getCallType(notification);
+  // A contact's ringing style would make a missed call feel like a new one.
+  if (callType === 'missed') return callSettings.missed.style;
+  if (callType) return contactRule?.callStyle ?? callSettings[callType].style;
+  return (
+    TOOL_STYLES[notification.kind] ?? contactRule?.messageStyle ?? appRule?.style ?? DEFAULT_STYLE
+  );
+}
