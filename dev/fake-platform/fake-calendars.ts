@@ -2,6 +2,8 @@ import type { CalendarOccurrence, Calendars, PhoneCalendar } from '../../src/pla
 import type { Emitter } from '../../src/platform/emitter';
 import type { FakeProcess } from './fake-process';
 
+type EventFields = Pick<CalendarOccurrence, 'title' | 'startMs'> & Partial<CalendarOccurrence>;
+
 export class FakeCalendars implements Calendars {
   readonly changes: Emitter;
   calendars: PhoneCalendar[] = [
@@ -9,6 +11,9 @@ export class FakeCalendars implements Calendars {
     { id: 'work', title: 'Work', accountName: 'owner@work.example', color: '#8E24AA' },
   ];
   occurrences: CalendarOccurrence[] = [];
+  /** `unresponsive` leaves every read pending. */
+  providerState: 'available' | 'failing' | 'unresponsive' = 'available';
+  private createdEventCount = 0;
 
   constructor(process: FakeProcess) {
     this.changes = process.createEmitter();
@@ -19,7 +24,35 @@ export class FakeCalendars implements Calendars {
     this.changes.emit();
   }
 
+  /** Returns the event's id. Passing an existing `eventId` adds an occurrence to that event. */
+  addEvent(fields: EventFields): string {
+    this.createdEventCount += 1;
+    const occurrence = {
+      eventId: `event-${this.createdEventCount}`,
+      calendarId: 'personal',
+      isAllDay: false,
+      isCancelled: false,
+      isDeclined: false,
+      ...fields,
+    };
+    this.setOccurrences([...this.occurrences, occurrence]);
+    return occurrence.eventId;
+  }
+
+  updateEvent(eventId: string, changes: Partial<CalendarOccurrence>): void {
+    this.setOccurrences(
+      this.occurrences.map((event) =>
+        event.eventId === eventId ? { ...event, ...changes } : event,
+      ),
+    );
+  }
+
+  deleteEvent(eventId: string): void {
+    this.setOccurrences(this.occurrences.filter((event) => event.eventId !== eventId));
+  }
+
   async listCalendars(): Promise<PhoneCalendar[]> {
+    await this.waitForProvider();
     return this.calendars;
   }
 
@@ -28,9 +61,15 @@ export class FakeCalendars implements Calendars {
     rangeStartMs: number,
     rangeEndMs: number,
   ): Promise<CalendarOccurrence[]> {
+    await this.waitForProvider();
     return this.occurrences.filter(
       ({ calendarId, startMs }) =>
         calendarIds.includes(calendarId) && startMs >= rangeStartMs && startMs <= rangeEndMs,
     );
+  }
+
+  private async waitForProvider(): Promise<void> {
+    if (this.providerState === 'failing') throw new Error('Calendar provider query failed');
+    if (this.providerState === 'unresponsive') await new Promise(() => undefined);
   }
 }

@@ -1,0 +1,98 @@
+import { reaction } from 'mobx';
+import { z } from 'zod';
+
+import type { Clock } from '../../platform/clock';
+import { MINUTE_MS } from '../../scheduler/durations';
+import type { Scheduler } from '../../scheduler/scheduler';
+import { timeOfDaySchema } from '../../scheduler/time-of-day';
+import { weekdayMaskSchema, WORKDAYS_MASK } from '../../scheduler/weekdays';
+import type { Database } from '../../storage/database';
+import type { ValueDefinition } from '../../storage/record-definition';
+import type { RecordValue } from '../../storage/record-value';
+import { findNextRingMs } from './alarm';
+import type { WakeSessionStore } from './wake-session-store';
+
+export const RAMP_MINUTES_RANGE = { min: 1, max: 10 };
+
+const DEADLINE = ['wake-up', 'next'] as const;
+
+const settingsSchema = z.object({
+  isEnabled: z.boolean(),
+  time: timeOfDaySchema,
+  /** 0 means once. */
+  weekdayMask: weekdayMaskSchema,
+  rampMinutes: z.int().min(RAMP_MINUTES_RANGE.min).max(RAMP_MINUTES_RANGE.max),
+});
+
+type WakeUpSettings = z.infer<typeof settingsSchema>;
+
+export const WAKE_UP_SETTINGS: ValueDefinition<WakeUpSettings> = {
+  name: 'wake-up-settings',
+  schema: settingsSchema,
+  defaultValue: { isEnabled: false, time: '07:00', weekdayMask: WORKDAYS_MASK, rampMinutes: 3 },
+};
+
+/** The custom wake-up, which the phone starts and the band's alarm slots do not hold. */
+export class WakeUpStore {
+  private readonly storedSettings: RecordValue<WakeUpSettings>;
+  private readonly lastRing: RecordValue<{ wallClockMs: number | null }>;
+
+  constructor(
+    database: Database,
+    private readonly scheduler: Scheduler,
+    private readonly clock: Clock,
+    wakeSessionStore: WakeSessionStore,
+  ) {
+    this.storedSettings = database.openValue(WAKE_UP_SETTINGS);
+    this.lastRing = database.openValue({
+      name: 'wake-up-last-ring',
+      schema: z.object({ wallClockMs: z.number().nullable() }),
+      defaultValue: { wallClockMs: null },
+    });
+    reaction(
+      () => this.settings,
+      () => this.scheduleRing(),
+    );
+    scheduler.registerHandler(DEADLINE[0], ({ dueAtMs }) => {
+      const { isEnabled, weekdayMask, rampMinutes } = this.settings;
+      if (!isEnabled) return;
+      wakeSessionStore.startSession('wakeUp', dueAtMs, rampMinutes * MINUTE_MS);
+      this.lastRing.update({ wallClockMs: this.toWallClockMs(dueAtMs) });
+      if (weekdayMask === 0) this.updateSettings({ isEnabled: false });
+      else this.scheduleRing();
+    });
+  }
+
+  get settings(): WakeUpSettings {
+    return this.storedSettings.get();
+  }
+
+  updateSettings(changes: Partial<WakeUpSettings>): void {
+    this.storedSettings.update(changes);
+  }
+
+  /** Skips a wall-clock time that has already rung, as after the clock is set back. */
+  findNextWakeUpMs(nowMs: number): number {
+    const ringMs = findNextRingMs(this.settings, nowMs, this.clock);
+    const hasRung = this.toWallClockMs(ringMs) === this.lastRing.get().wallClockMs;
+    return hasRung ? findNextRingMs(this.settings, ringMs, this.clock) : ringMs;
+  }
+
+  /** Follows clock and time-zone changes. Keeps a due deadline that is valid in this zone. */
+  reconcileDeadline(): void {
+    const { clock, settings } = this;
+    const dueAtMs = this.scheduler.getDueAtMs(...DEADLINE) ?? Infinity;
+    const isDue = dueAtMs <= clock.getNowMs();
+    if (!isDue || findNextRingMs(settings, dueAtMs - 1, clock) !== dueAtMs) this.scheduleRing();
+  }
+
+  private scheduleRing(): void {
+    const ringMs = this.findNextWakeUpMs(this.clock.getNowMs());
+    if (this.settings.isEnabled) this.scheduler.setDeadline(...DEADLINE, ringMs);
+    else this.scheduler.cancelDeadline(...DEADLINE);
+  }
+
+  private toWallClockMs(epochMs: number): number {
+    return epochMs + this.clock.getUtcOffsetMs(epochMs);
+  }
+}
