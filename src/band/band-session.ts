@@ -101,6 +101,7 @@ export class BandSession {
   private async connectAdapter(): Promise<BandAdapter> {
     const { platform, band, autoConnect } = this.options;
     const { bluetooth, clock } = platform;
+    const onTimeout = (error: BandError) => this.reportFailure(error);
     const address = band.macAddress;
     if (address === null) throw new BandError('out-of-range', 'Direct mode requires macAddress');
     const context = await this.createAdapterContext();
@@ -110,7 +111,7 @@ export class BandSession {
     if (context.model.transport === 'rfcomm') {
       const link = this.awaitLink(bluetooth.connectRfcomm(address), RFCOMM_CONNECT_TIMEOUT_MS);
       const createAdapter = prepareXiaomiRfcommAdapter(context);
-      return createAdapter(serializeRfcommLink(await link, clock));
+      return createAdapter(serializeRfcommLink(await link, { clock, onTimeout }));
     }
     const link = this.awaitLink(
       bluetooth.connectGatt(address, { autoConnect }),
@@ -122,7 +123,7 @@ export class BandSession {
       xiaomi: prepareXiaomiGattAdapter,
     }[context.model.family];
     const createAdapter = prepareAdapter(context);
-    return createAdapter(serializeGattLink(await link, clock));
+    return createAdapter(serializeGattLink(await link, { clock, onTimeout }));
   }
 
   private async createAdapterContext(): Promise<BandAdapterContext> {
@@ -150,7 +151,7 @@ export class BandSession {
     request: Promise<Link>,
     timeoutMs: number | null,
   ): Promise<Link> {
-    const { platform, onEvent } = this.options;
+    const { platform } = this.options;
     const createTimeoutError = () =>
       new BandError('out-of-range', `Connection timed out: timeoutMs=${timeoutMs ?? 0}`);
     const link = await (timeoutMs === null
@@ -159,10 +160,13 @@ export class BandSession {
     this.pendingAddress = null;
     this.link = link;
     this.assertOpen();
-    const reportLinkLoss = () =>
-      onEvent({ type: 'sessionFailed', error: new BandError('disconnected', 'Link closed') });
+    const reportLinkLoss = () => this.reportFailure(new BandError('disconnected', 'Link closed'));
     this.subscriptions.push(link.closures.subscribe(reportLinkLoss));
     return link;
+  }
+
+  private reportFailure(error: BandError): void {
+    if (!this.isClosed) this.options.onEvent({ type: 'sessionFailed', error });
   }
 
   private assertOpen(): void {

@@ -1,29 +1,36 @@
 import { Mutex } from 'async-mutex';
 
-import type { BluetoothLink, GattLink, RfcommLink } from '../platform/bluetooth';
+import type { GattLink, RfcommLink } from '../platform/bluetooth';
 import type { Clock } from '../platform/clock';
 import { awaitWithTimeout } from '../scheduler/timers';
 import { BandError } from './band-error';
 
 const OPERATION_TIMEOUT_MS = 5_000;
 
-/** Runs one operation at a time. A timeout closes the link, since its state is then unknown. */
-function createOperationRunner(link: BluetoothLink, clock: Clock) {
+interface SerializationOptions {
+  clock: Clock;
+  /** Must close the link, since its state is unknown after a timeout. */
+  onTimeout: (error: BandError) => void;
+}
+
+/** Runs one operation at a time, each with a timeout. */
+function createOperationRunner({ clock, onTimeout }: SerializationOptions) {
   const mutex = new Mutex();
   return <Result>(description: string, operation: () => Promise<Result>): Promise<Result> =>
     mutex.runExclusive(() =>
       awaitWithTimeout(clock, operation(), OPERATION_TIMEOUT_MS, () => {
-        link.close();
-        return new BandError(
+        const error = new BandError(
           'timeout',
           `Link operation timed out: ${description}, timeoutMs=${OPERATION_TIMEOUT_MS}`,
         );
+        onTimeout(error);
+        return error;
       }),
     );
 }
 
-export function serializeGattLink(link: GattLink, clock: Clock): GattLink {
-  const runOperation = createOperationRunner(link, clock);
+export function serializeGattLink(link: GattLink, options: SerializationOptions): GattLink {
+  const runOperation = createOperationRunner(options);
   return {
     closures: link.closures,
     close: () => link.close(),
@@ -39,8 +46,8 @@ export function serializeGattLink(link: GattLink, clock: Clock): GattLink {
   };
 }
 
-export function serializeRfcommLink(link: RfcommLink, clock: Clock): RfcommLink {
-  const runOperation = createOperationRunner(link, clock);
+export function serializeRfcommLink(link: RfcommLink, options: SerializationOptions): RfcommLink {
+  const runOperation = createOperationRunner(options);
   return {
     closures: link.closures,
     receivedBytes: link.receivedBytes,
