@@ -1,0 +1,62 @@
+import { toLocalDateTime } from '../../scheduler/local-time';
+import type { AlertReference, OutboundAlert } from '../outbound-alert';
+import { expandVibration } from '../vibration-pattern';
+import { getIconPackageId, type IconServer } from './icon-server';
+import { substituteEmoji } from './messages/emoji';
+import {
+  encodeDismissNotification,
+  encodeEndCall,
+  encodePostNotification,
+  encodeStartCall,
+} from './messages/notification-messages';
+import type { Vibrator } from './vibrator';
+import type { XiaomiConnection } from './xiaomi-connection';
+
+export class AlertSender {
+  constructor(
+    private readonly connection: XiaomiConnection,
+    private readonly iconServer: IconServer,
+    private readonly vibrator: Vibrator,
+  ) {}
+
+  async sendAlert(alert: OutboundAlert): Promise<void> {
+    const { connection, vibrator } = this;
+    const pulses = expandVibration(alert.vibration, alert.repeatCount);
+    if (alert.kind === 'callEnded') return connection.sendCommand(encodeEndCall());
+    if (alert.kind === 'wakePulse') return vibrator.playWakePulses(pulses);
+    await (alert.kind === 'call' ? this.startCall(alert) : this.postNotification(alert));
+    // The alert is on the band, so a failure from here on must not make the queue send it again.
+    connection.runDetached('play-vibration', vibrator.playPulses(pulses));
+  }
+
+  removeAlert(reference: AlertReference): Promise<void> {
+    const { notificationId } = reference;
+    const packageId = getIconPackageId(reference);
+    return this.connection.sendCommand(encodeDismissNotification({ notificationId, packageId }));
+  }
+
+  private startCall(alert: OutboundAlert): Promise<void> {
+    const command = encodeStartCall({
+      callerName: substituteEmoji(alert.title),
+      phoneNumber: alert.phoneNumber,
+      localTime: toLocalDateTime(alert.createdAt, this.connection.clock),
+      // A reply to a call is an SMS, which this app does not send.
+      canReply: false,
+    });
+    return this.connection.sendCommand(command);
+  }
+
+  private postNotification(alert: OutboundAlert): Promise<void> {
+    this.iconServer.registerIcon(alert);
+    const command = encodePostNotification({
+      notificationId: alert.notificationId,
+      packageId: getIconPackageId(alert),
+      appName: substituteEmoji(alert.appName),
+      title: substituteEmoji(alert.title),
+      body: substituteEmoji(alert.body),
+      localTime: toLocalDateTime(alert.createdAt, this.connection.clock),
+      canReply: alert.canReply,
+    });
+    return this.connection.sendCommand(command);
+  }
+}
