@@ -17,7 +17,8 @@ const VIBRATION_CATEGORY_BY_KIND: Readonly<Record<number, number>> = {
   0x05: 0x02,
 };
 
-type Notification = ReturnType<typeof readNotification>;
+type Header = ReturnType<typeof readHeader>;
+type Notification = Header & ReturnType<typeof readContent>;
 
 export function createNotificationService(context: ServiceContext): SimulatedService {
   const { hardware, memory, send } = context;
@@ -30,11 +31,23 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
   }
 
   function handleUpdate(parser: PayloadParser) {
-    const notification = readNotification(parser);
+    const header = readHeader(parser);
+    if (header.isCall) updateCall(header, readCallerName(parser));
+    else updateNotification({ ...header, ...readContent(parser) });
+  }
+
+  function updateCall({ isRemoved, category }: Header, callerName: string) {
+    if (isRemoved) {
+      state.endCall();
+      return;
+    }
+    state.startCall(callerName);
+    state.playPulses(memory.patternsByCategory.get(category) ?? []);
+  }
+
+  function updateNotification(notification: Notification) {
     const { notificationId, appId } = notification;
-    if (notification.isCall) {
-      updateCall(notification);
-    } else if (notification.isRemoved) {
+    if (notification.isRemoved) {
       withheldNotifications.delete(notificationId);
       state.removeAlert(notificationId);
     } else if (memory.iconAppIds.has(appId)) {
@@ -45,17 +58,9 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
     }
   }
 
-  function updateCall({ isRemoved, title, category }: Notification) {
-    if (isRemoved) {
-      state.endCall();
-      return;
-    }
-    state.startCall(title);
-    state.playPulses(memory.patternsByCategory.get(category) ?? []);
-  }
-
   function showNotification(notification: Notification) {
     const { notificationId, appId, title, body, canReply, category } = notification;
+    withheldNotifications.delete(notificationId);
     state.showAlert({ notificationId, title, body, canReply, iconId: identifyIcon(appId) });
     state.playPulses(memory.patternsByCategory.get(category) ?? []);
   }
@@ -71,9 +76,7 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
     parser.expectBytes(0x01);
     if (!memory.iconAppIds.has(appId)) throw new Error(`Icon was not transferred: appId=${appId}`);
     for (const notification of withheldNotifications.values()) {
-      if (notification.appId !== appId) continue;
-      withheldNotifications.delete(notification.notificationId);
-      showNotification(notification);
+      if (notification.appId === appId) showNotification(notification);
     }
   }
 
@@ -95,7 +98,7 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
   };
 }
 
-function readNotification(parser: PayloadParser) {
+function readHeader(parser: PayloadParser) {
   const notificationId = parser.readUint32();
   const kind = parser.readUint8();
   const stateCode = parser.readUint8();
@@ -103,20 +106,30 @@ function readNotification(parser: PayloadParser) {
   if (category === undefined || (stateCode !== STATE_SHOWN && stateCode !== STATE_REMOVED)) {
     throw new Error(`Unknown notification: kind=${kind}, stateCode=${stateCode}`);
   }
-  const notification = {
-    notificationId,
-    category,
-    isCall: kind === KIND_CALL,
-    isRemoved: stateCode === STATE_REMOVED,
+  const isRemoved = stateCode === STATE_REMOVED;
+  return { notificationId, category, isCall: kind === KIND_CALL, isRemoved };
+}
+
+function readCallerName(parser: PayloadParser): string {
+  parser.expectZeros(1);
+  const callerName = parser.readTerminatedText();
+  parser.expectZeros(2);
+  const hasPhoneNumber = parser.readTerminatedText() !== '';
+  parser.expectBytes(Number(hasPhoneNumber));
+  return callerName;
+}
+
+function readContent(parser: PayloadParser) {
+  const content = {
     appId: parser.readTerminatedText(),
     title: parser.readTerminatedText(),
     body: parser.readTerminatedText(),
     appName: parser.readTerminatedText(),
     canReply: parser.readBoolean(),
   };
-  const bodyLength = new TextEncoder().encode(notification.body).length;
+  const bodyLength = new TextEncoder().encode(content.body).length;
   if (bodyLength > MAX_BODY_BYTES) throw new Error(`Body is too long: byteCount=${bodyLength}`);
-  return notification;
+  return content;
 }
 
 function validateReplyAck(parser: PayloadParser): void {

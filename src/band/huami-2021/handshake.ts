@@ -47,15 +47,25 @@ export async function runHandshake(
   sendCommand: SendCommand,
 ): Promise<SessionSecrets> {
   const { nonce, bandPublicKey } = await exchangeKeys(keyPair, sendCommand);
-  const sharedPoint = deriveSharedPoint(keyPair, bandPublicKey);
-  const keyMaterial = new ByteReader(sharedPoint.subarray(SESSION_KEY_OFFSET));
-  const sessionKey = authKey.map((byte) => byte ^ keyMaterial.readUint8());
-
-  const proof = joinBytes(encryptAes(authKey, nonce), encryptAes(sessionKey, nonce));
+  const secrets = deriveSessionSecrets(authKey, keyPair, bandPublicKey);
+  const proof = joinBytes(encryptAes(authKey, nonce), encryptAes(secrets.sessionKey, nonce));
   const reply = await sendCommand(joinBytes(COMMAND_PROVE_KEYS, proof));
   if (reply.status === STATUS_WRONG_KEY) throw new BandError('wrong-key', 'Band refused authKey');
   assertSuccess(reply);
-  return { sessionKey, firstSequence: new ByteReader(sharedPoint).readUint32() };
+  return secrets;
+}
+
+export function deriveSessionSecrets(
+  authKey: Uint8Array,
+  keyPair: KeyPair,
+  bandPublicKey: Uint8Array,
+): SessionSecrets {
+  const sharedPoint = deriveSharedPoint(keyPair, bandPublicKey);
+  const keyMaterial = new ByteReader(sharedPoint.subarray(SESSION_KEY_OFFSET));
+  return {
+    sessionKey: authKey.map((byte) => byte ^ keyMaterial.readUint8()),
+    firstSequence: new ByteReader(sharedPoint).readUint32(),
+  };
 }
 
 async function exchangeKeys(keyPair: KeyPair, sendCommand: SendCommand) {

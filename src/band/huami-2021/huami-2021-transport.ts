@@ -71,16 +71,13 @@ export class Huami2021Transport {
   }
 
   async authenticate(authKey: Uint8Array, keyPair: KeyPair): Promise<void> {
-    try {
-      const secrets = await runHandshake(authKey, keyPair, (payload) =>
-        this.sendHandshakeCommand(payload),
-      );
-      this.encoder.startEncryption(secrets);
-      this.decoder.sessionKey = secrets.sessionKey;
-    } catch (error) {
-      // A concurrent handshake by another app makes the band refuse a correct key.
-      throw this.conflictError ?? error;
-    }
+    const sendCommand = (payload: Uint8Array) => this.sendHandshakeCommand(payload);
+    const secrets = await runHandshake(authKey, keyPair, sendCommand).finally(() => {
+      // Beside another app's handshake, neither a success nor a refused key can be trusted.
+      if (this.conflictError) throw this.conflictError;
+    });
+    this.encoder.startEncryption(secrets);
+    this.decoder.sessionKey = secrets.sessionKey;
   }
 
   /** Resolves when every frame is written. The frames of two messages never interleave. */

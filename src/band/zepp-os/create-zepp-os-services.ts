@@ -24,7 +24,7 @@ export function createZeppOsServices(
   events: Emitter<BandEvent>,
 ) {
   const channel = new ServiceChannel(transport, errorLog);
-  const icons = new IconService(channel, iconRenderer);
+  const icons = new IconService(channel, iconRenderer, clock);
   return {
     channel,
     icons,

@@ -10,7 +10,8 @@ const OPCODE_ICON_REQUEST = 0x10;
 const OPCODE_ICON_DELIVERED = 0x11;
 
 const KIND_CODES = { app: 0xfa, sms: 0x05, call: 0x03 };
-const STATE_CODES = { shown: 0x00, removed: 0x02 };
+const STATE_SHOWN = 0x00;
+const STATE_REMOVED = 0x02;
 
 const ACTION_REJECT_CALL = 0x01;
 const ACTION_MUTE_CALL = 0x02;
@@ -40,14 +41,13 @@ export type NotificationMessage =
 
 interface NotificationFields {
   id: number;
-  kind: keyof typeof KIND_CODES;
-  state?: keyof typeof STATE_CODES;
+  kind: 'app' | 'sms';
   /** Selects the icon. With an empty one, the band shows the previous notification's icon. */
-  appId?: string;
-  title?: string;
-  body?: string;
-  appName?: string;
-  canReply?: boolean;
+  appId: string;
+  title: string;
+  body: string;
+  appName: string;
+  canReply: boolean;
 }
 
 export const NOTIFICATION_CODEC: ServiceCodec<NotificationMessage> = {
@@ -75,35 +75,25 @@ export const NOTIFICATION_CODEC: ServiceCodec<NotificationMessage> = {
 };
 
 export function encodeNotification(fields: NotificationFields): Uint8Array {
-  const texts = [fields.appId, fields.title, fields.body, fields.appName];
+  const { id, kind, appId, title, body, appName, canReply } = fields;
   return joinBytes(
-    OPCODE_UPDATE,
-    encodeUint32(fields.id),
-    KIND_CODES[fields.kind],
-    STATE_CODES[fields.state ?? 'shown'],
-    ...texts.map((text) => encodeCString(text ?? '')),
-    fields.canReply ? 1 : 0,
+    encodeHeader(id, KIND_CODES[kind], STATE_SHOWN),
+    ...[appId, title, body, appName].map(encodeCString),
+    canReply ? 1 : 0,
   );
 }
 
-/** The kind is `app` for an SMS too. */
+/** The kind is `app` for an SMS too. The five zeros are the empty texts and `canReply`. */
 export function encodeNotificationRemoval(id: number): Uint8Array {
-  return encodeNotification({ id, kind: 'app', state: 'removed' });
+  return joinBytes(encodeHeader(id, KIND_CODES.app, STATE_REMOVED), new Uint8Array(5));
 }
 
-/** A call uses the notification layout, with the phone number in the `appName` field. */
 export function encodeIncomingCall(callerName: string, phoneNumber: string): Uint8Array {
-  return encodeNotification({
-    id: CALL_NOTIFICATION_ID,
-    kind: 'call',
-    title: callerName,
-    appName: phoneNumber,
-    canReply: phoneNumber !== '',
-  });
+  return encodeCall(STATE_SHOWN, callerName, phoneNumber);
 }
 
 export function encodeCallEnd(): Uint8Array {
-  return encodeNotification({ id: CALL_NOTIFICATION_ID, kind: 'call', state: 'removed' });
+  return encodeCall(STATE_REMOVED, '', '');
 }
 
 export function encodeReplyAck(id: number): Uint8Array {
@@ -112,6 +102,19 @@ export function encodeReplyAck(id: number): Uint8Array {
 
 export function encodeIconDelivered(appId: string): Uint8Array {
   return joinBytes(OPCODE_ICON_DELIVERED, encodeCString(appId), 0x01);
+}
+
+function encodeHeader(id: number, kindCode: number, stateCode: number): Uint8Array {
+  return joinBytes(OPCODE_UPDATE, encodeUint32(id), kindCode, stateCode);
+}
+
+/** The meaning of the three empty texts is unknown. */
+function encodeCall(stateCode: number, callerName: string, phoneNumber: string): Uint8Array {
+  return joinBytes(
+    encodeHeader(CALL_NOTIFICATION_ID, KIND_CODES.call, stateCode),
+    ...['', callerName, '', '', phoneNumber].map(encodeCString),
+    phoneNumber === '' ? 0 : 1,
+  );
 }
 
 function readCapabilities(reader: ByteReader): NotificationMessage {

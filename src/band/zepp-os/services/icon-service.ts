@@ -1,6 +1,8 @@
 import { Mutex } from 'async-mutex';
 
+import type { Clock } from '../../../platform/clock';
 import type { IconRenderer } from '../../../platform/icon-renderer';
+import { awaitWithTimeout } from '../../../scheduler/timers';
 import { BandError } from '../../band-error';
 import { encodeRgb565 } from '../../bytes';
 import { renderAlertIcon } from '../../render-alert-icon';
@@ -23,6 +25,7 @@ import type { ServiceChannel } from '../service-channel';
 
 const MAX_TRANSFER_VERSION = 2;
 const MAX_PENDING_TRANSFERS = 8;
+const RENDER_TIMEOUT_MS = 3_000;
 const RGB565_BYTES_PER_PIXEL = 2;
 
 /** Serves the band's icon requests through the file-transfer service, one at a time. */
@@ -34,6 +37,7 @@ export class IconService {
   constructor(
     private readonly channel: ServiceChannel,
     private readonly iconRenderer: IconRenderer,
+    private readonly clock: Pick<Clock, 'startTimer'>,
   ) {}
 
   /** Resolves with the block size. */
@@ -79,8 +83,13 @@ export class IconService {
 
   private async renderPixels(request: IconRequest): Promise<Uint8Array> {
     try {
-      const icon = decodeIconAppId(request.appId);
-      return encodeRgb565(await renderAlertIcon(this.iconRenderer, icon, request));
+      const argbPixels = await awaitWithTimeout(
+        this.clock,
+        renderAlertIcon(this.iconRenderer, decodeIconAppId(request.appId), request),
+        RENDER_TIMEOUT_MS,
+        () => new BandError('timeout', `Icon rendering timed out: timeoutMs=${RENDER_TIMEOUT_MS}`),
+      );
+      return encodeRgb565(argbPixels);
     } catch (error) {
       // The band withholds the notification until it has an icon, so a black one is better than none.
       this.channel.logFailure('render-icon', error);

@@ -1,0 +1,177 @@
+import { connectZeppOsAdapter } from '../../../../test/connect-zepp-os-adapter';
+import { ALERT_ICON_IDS } from '../../alert-icons';
+
+const FILE_TRANSFER_ENDPOINT = 0x0d;
+const VIBRATION_ENDPOINT = 0x18;
+
+let session;
+let state;
+
+function buildAlert(overrides = {}) {
+  return {
+    kind: 'message',
+    notificationId: 7,
+    iconId: 'app',
+    title: 'Maya',
+    body: 'Lunch? 🍜',
+    appName: 'Chat',
+    packageId: 'org.example.chat',
+    phoneNumber: null,
+    canReply: true,
+    vibration: [250],
+    repeatCount: 1,
+    ...overrides,
+  };
+}
+
+function sendAlert(overrides = {}) {
+  return session.awaitTask(session.adapter.sendAlert(buildAlert(overrides)));
+}
+
+beforeEach(async () => {
+  session = await connectZeppOsAdapter();
+  state = session.band.state;
+});
+
+afterEach(() => {
+  expect(state.protocolViolations).toEqual([]);
+});
+
+test('sendAlert resolves only after the band has its icon and shows the alert', async () => {
+  session.band.faults.operationDelayMs = 10;
+
+  await sendAlert();
+
+  expect(state.listedAlerts).toMatchObject([
+    { notificationId: 7, title: 'Maya', body: 'Lunch? 🍜', canReply: true },
+  ]);
+});
+
+test('the band shows each icon that an alert can choose', async () => {
+  for (const iconId of ALERT_ICON_IDS) await sendAlert({ iconId });
+
+  expect(state.receivedAlerts.map(({ iconId }) => iconId)).toEqual(ALERT_ICON_IDS);
+});
+
+test('the app icon is rendered from the source package', async () => {
+  await sendAlert();
+
+  expect(session.platform.iconRenderer.renderedSources).toEqual([
+    { kind: 'app', packageId: 'org.example.chat' },
+  ]);
+});
+
+test('a packageId with URL syntax is kept out of the icon URL', async () => {
+  await sendAlert({ packageId: 'a&width=1' });
+
+  expect(session.platform.iconRenderer.renderedSources).toMatchObject([{ kind: 'symbol' }]);
+});
+
+test('a cached icon is not transferred again after a reconnection', async () => {
+  await sendAlert();
+  session = await connectZeppOsAdapter(session.platform);
+
+  await sendAlert({ notificationId: 8 });
+
+  expect(state.listedAlerts).toHaveLength(2);
+  expect(session.platform.iconRenderer.renderedSources).toHaveLength(1);
+});
+
+test('the alert is shown even if its icon cannot be rendered', async () => {
+  session.platform.iconRenderer.renderIcon = () => Promise.reject(new Error('Renderer failed'));
+
+  await sendAlert();
+
+  expect(state.listedAlerts).toHaveLength(1);
+});
+
+test('sendAlert rejects, and the band shows nothing, if the icon transfer times out', async () => {
+  session.dropBandMessages(FILE_TRANSFER_ENDPOINT);
+
+  await expect(sendAlert()).rejects.toMatchObject({ code: 'timeout' });
+  expect(state.receivedAlerts).toEqual([]);
+});
+
+test('a retry after a failed icon transfer shows the alert once', async () => {
+  session.dropBandMessages(FILE_TRANSFER_ENDPOINT);
+  await sendAlert().catch(() => undefined);
+  session.band.faults.transformFrame = null;
+
+  await sendAlert();
+
+  expect(state.receivedAlerts).toHaveLength(1);
+});
+
+test('a call rings while another alert waits for its icon', async () => {
+  session.platform.iconRenderer.renderIcon = () => new Promise(() => undefined);
+  session.adapter.sendAlert(buildAlert());
+  await session.clock.advanceTime(0);
+  const startMs = session.clock.getNowMs();
+
+  await sendAlert({ kind: 'call', title: 'Mum' });
+
+  expect(state.receivedAlerts).toMatchObject([{ kind: 'call', receivedAtMs: startMs }]);
+});
+
+test('the alert is shown even if the icon renderer never answers', async () => {
+  session.platform.iconRenderer.renderIcon = () => new Promise(() => undefined);
+
+  await sendAlert();
+
+  expect(state.listedAlerts).toHaveLength(1);
+});
+
+test('callEnded does not overtake a call whose pattern is being written', async () => {
+  const alerts = [buildAlert({ kind: 'call' }), buildAlert({ kind: 'callEnded' })];
+
+  await session.awaitTask(Promise.all(alerts.map((alert) => session.adapter.sendAlert(alert))));
+
+  expect(state.receivedAlerts.map(({ kind }) => kind)).toEqual(['call', 'callEnded']);
+});
+
+test('an unchanged pattern is written once', async () => {
+  await sendAlert();
+  await sendAlert({ notificationId: 8 });
+
+  expect(session.countMessages(VIBRATION_ENDPOINT)).toBe(1);
+});
+
+test('concurrent alerts each play their own pattern', async () => {
+  const alerts = [300, 900].map((onMs) => buildAlert({ notificationId: onMs, vibration: [onMs] }));
+
+  await session.awaitTask(Promise.all(alerts.map((alert) => session.adapter.sendAlert(alert))));
+
+  expect(state.playedPulses.map(({ onMs }) => onMs)).toEqual([300, 900]);
+});
+
+test('the alert is shown even if its pattern is not acknowledged', async () => {
+  session.dropBandMessages(VIBRATION_ENDPOINT);
+
+  await sendAlert();
+
+  expect(state.listedAlerts).toHaveLength(1);
+});
+
+test('each wakePulse vibrates and shows nothing', async () => {
+  await sendAlert({ kind: 'wakePulse' });
+  await sendAlert({ kind: 'wakePulse' });
+
+  expect(state).toMatchObject({ playedPulses: [{ onMs: 250 }, { onMs: 250 }], receivedAlerts: [] });
+});
+
+test('removeAlert takes the alert off the band', async () => {
+  await sendAlert();
+
+  await session.awaitTask(session.adapter.removeAlert(buildAlert()));
+
+  expect(state.listedAlerts).toEqual([]);
+});
+
+test('a reply takes its alert off the band', async () => {
+  await sendAlert();
+
+  session.band.performInput({ type: 'sendReply', notificationId: 7, text: 'Yes' });
+  await session.clock.advanceTime(0);
+
+  expect(state.listedAlerts).toEqual([]);
+});
