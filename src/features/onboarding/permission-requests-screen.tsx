@@ -1,0 +1,117 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { runDetached } from '../../platform/error-log';
+import type { PermissionName } from '../../platform/permissions';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { Icon } from '../../ui/icon';
+import { Row, RowGroup } from '../../ui/row';
+import { SectionHeader } from '../../ui/section-header';
+import { StatusPill } from '../../ui/status-pill';
+import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
+import type { PermissionsStore } from '../permissions/permissions-store';
+import { OnboardingHeading, OnboardingPage } from './onboarding-page';
+import type { OnboardingStore } from './onboarding-store';
+import { RestrictedSettingsSheet } from './restricted-settings-sheet';
+
+const NEARBY_DEVICES_API_LEVEL = 31;
+const RESTRICTED_SETTINGS_API_LEVEL = 33;
+
+// The battery exemption is first because it also covers service starts and exact alarms.
+const ESSENTIAL_PERMISSIONS = [
+  { name: 'batteryExemption', icon: 'battery-heart-outline', tone: 'amber' },
+  { name: 'notificationAccess', icon: 'message-badge-outline', tone: 'primary' },
+  { name: 'bluetooth', icon: 'bluetooth', tone: 'blue' },
+  { name: 'postNotifications', icon: 'bell-outline', tone: 'violet' },
+] as const;
+
+const OPTIONAL_PERMISSIONS = [
+  { name: 'phone', icon: 'phone-outline', tone: 'primary' },
+  { name: 'contacts', icon: 'account-outline', tone: 'blue' },
+  { name: 'calendar', icon: 'calendar-outline', tone: 'amber' },
+] as const;
+
+type PermissionEntry = (typeof ESSENTIAL_PERMISSIONS | typeof OPTIONAL_PERMISSIONS)[number];
+
+interface PermissionRequestsScreenProps {
+  onboardingStore: OnboardingStore;
+  permissionsStore: PermissionsStore;
+  platform: PlatformAdapters;
+}
+
+function GrantIndicator({ isGranted }: { isGranted: boolean }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!isGranted) return <StatusPill label={t('onboarding.permissions.allow')} />;
+
+  return (
+    <View accessible role="img" aria-label={t('onboarding.permissions.allowed')}>
+      <Icon name="check-circle" color={colors.primary} />
+    </View>
+  );
+}
+
+export const PermissionRequestsScreen = observer(function PermissionRequestsScreen({
+  onboardingStore,
+  permissionsStore,
+  platform,
+}: PermissionRequestsScreenProps) {
+  const { t } = useTranslation();
+  const [isRestrictedSheetVisible, setIsRestrictedSheetVisible] = useState(false);
+  const { apiLevel } = platform.phoneInfo;
+
+  const requestPermission = async (name: PermissionName) => {
+    const isGranted = await permissionsStore.requestPermission(name);
+    // Android offers "Allow restricted settings" only after one refused attempt.
+    if (name === 'notificationAccess' && apiLevel >= RESTRICTED_SETTINGS_API_LEVEL) {
+      setIsRestrictedSheetVisible(!isGranted);
+    }
+  };
+  const startRequest = (name: PermissionName) =>
+    runDetached(platform.errorLog, 'request-permission', requestPermission(name));
+
+  const renderRow = ({ name, icon, tone }: PermissionEntry) => {
+    const isGranted = permissionsStore.isGranted(name);
+    return (
+      <Row
+        key={name}
+        icon={icon}
+        tone={tone}
+        title={t(`onboarding.permissions.${name}.title`)}
+        subtitle={t(`onboarding.permissions.${name}.reason`)}
+        trailing={<GrantIndicator isGranted={isGranted} />}
+        onPress={isGranted ? undefined : () => startRequest(name)}
+      />
+    );
+  };
+
+  return (
+    <OnboardingPage
+      onboardingStore={onboardingStore}
+      step="permissions"
+      isSkipping={ESSENTIAL_PERMISSIONS.some(({ name }) => !permissionsStore.isGranted(name))}
+    >
+      <OnboardingHeading
+        title={t('onboarding.permissions.title')}
+        message={t('onboarding.permissions.message')}
+      />
+      <RowGroup>{ESSENTIAL_PERMISSIONS.map(renderRow)}</RowGroup>
+      <SectionHeader title={t('onboarding.permissions.optional')} />
+      <RowGroup>{OPTIONAL_PERMISSIONS.map(renderRow)}</RowGroup>
+      <Text variant="caption" tone="neutral" isCentered>
+        {apiLevel >= NEARBY_DEVICES_API_LEVEL
+          ? t('onboarding.permissions.locationNote')
+          : t('onboarding.permissions.legacyLocationNote')}
+      </Text>
+      <RestrictedSettingsSheet
+        platform={platform}
+        isVisible={isRestrictedSheetVisible}
+        onRetry={() => startRequest('notificationAccess')}
+        onClose={() => setIsRestrictedSheetVisible(false)}
+      />
+    </OnboardingPage>
+  );
+});
