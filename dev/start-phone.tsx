@@ -42,12 +42,13 @@ async function runClockInRealTime(harness: AppHarness): Promise<never> {
 
 async function renderApp({ platform, services }: AppHarness): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', `<style>${RIGHT_TO_LEFT_CSS}</style>`);
+  const initialUrl = new URL(location.href);
   registerRootComponent(
     observer(function Phone() {
       const directionProps = { dir: platform.layoutDirection.isRightToLeft ? 'rtl' : 'ltr' };
       return (
         <View style={{ flex: 1 }} {...directionProps}>
-          <App services={services} />
+          <App services={services} initialUrl={initialUrl} />
         </View>
       );
     }),

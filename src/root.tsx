@@ -6,13 +6,19 @@ import { useAppFonts } from './ui/use-app-fonts';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
-export function App({ services }: { services: Services }) {
+interface AppProps {
+  services: Services;
+  /** The first route. By default it comes from the link that opened the app. */
+  initialUrl?: URL;
+}
+
+export function App({ services, initialUrl }: AppProps) {
   const areFontsReady = useAppFonts();
   if (!areFontsReady) return null;
 
   return (
     <AppProviders services={services}>
-      <ExpoRoot context={routes} />
+      <ExpoRoot context={routes} location={initialUrl} />
     </AppProviders>
   );
 }

@@ -52,7 +52,7 @@ export class BandConnection {
   private session: BandSession | null = null;
   private failureCount = 0;
   private connectedAtMs = 0;
-  private isPairing = false;
+  private pendingPairing: ConnectionTarget | null = null;
 
   constructor(private readonly options: BandConnectionOptions) {
     makeObservable<this, 'setState' | 'closeSession' | 'handleFailure'>(this, {
@@ -94,27 +94,25 @@ export class BandConnection {
   async pairBand(request: PairingRequest): Promise<void> {
     const { platform, pairedBandStore } = this.options;
     this.stopConnecting();
-    this.isPairing = true;
+    const target = createCandidateTarget(request, pairedBandStore, platform);
+    this.pendingPairing = target;
     try {
-      await this.openSession(createCandidateTarget(request, pairedBandStore, platform), false);
+      await this.openSession(target, false);
     } finally {
-      this.isPairing = false;
-      if (!this.session) {
-        this.stopConnecting();
-        this.ensureConnected();
-      }
+      if (this.pendingPairing === target) this.finishPairing();
     }
   }
 
   /** Makes a pending `pairBand` call reject with `disconnected`. */
   cancelPairing(): void {
-    if (this.isPairing) this.stopConnecting();
+    if (this.pendingPairing) this.stopConnecting();
   }
 
   /** Starts an attempt unless one is pending, the owner disconnected, or the key was refused. */
   ensureConnected(): void {
     const { band } = this;
-    if (!band || band.isDisconnectedByUser || this.isPairing || isKeyError(this.errorCode)) return;
+    if (!band || band.isDisconnectedByUser || this.pendingPairing || isKeyError(this.errorCode))
+      return;
     const blockingError = findBlockingError(band, this.options.platform);
     if (blockingError) {
       this.handleFailure(blockingError);
@@ -142,6 +140,14 @@ export class BandConnection {
   async forgetBand(): Promise<void> {
     this.stopConnecting();
     await this.options.pairedBandStore.replaceBand(null);
+  }
+
+  /** After a failed pairing, the previously paired band is connected again. */
+  private finishPairing(): void {
+    this.pendingPairing = null;
+    if (this.session) return;
+    this.stopConnecting();
+    this.ensureConnected();
   }
 
   private async openSession(target: ConnectionTarget, autoConnect: boolean): Promise<void> {
