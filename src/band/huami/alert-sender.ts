@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 import type { OutboundAlert } from '../outbound-alert';
 import { expandVibration, type VibrationPulse } from '../vibration-pattern';
 import { encodeAlert, encodeAlertHeader, encodeTextAlert, joinAlertText } from './alert-encoder';
-import { selectBuiltInIcon } from './built-in-icons';
+import { type BuiltInIcon, selectBuiltInIcon } from './built-in-icons';
 import type { CallScreen } from './call-screen';
 import { ALERT_LEVELS } from './characteristics';
 import { CHUNKED_CHANNELS } from './chunked-framing';
@@ -36,6 +36,21 @@ export class AlertSender {
     return this.mutex.runExclusive(() => this.sendOrdinaryAlert(alert, pulses));
   }
 
+  /** The Mi Band 2 sequence. Each write would replace the call screen, so it waits for the call. */
+  async sendIconThenText(icon: BuiltInIcon, text: string, pulses: VibrationPulse[]): Promise<void> {
+    const { clock, link, timers } = this.session;
+    await timers.waitForRemainingDelay(this.textShownAtMs, TEXT_DISPLAY_MS);
+    await this.callScreen.runAfterCall(() => this.writeIcon(icon));
+    const iconShownAtMs = clock.getNowMs();
+    await this.callScreen.runAfterCall(() => this.vibrationPlayer.playPulses(pulses));
+    await timers.waitForRemainingDelay(iconShownAtMs, ICON_DISPLAY_MS);
+
+    if (text === '' || !canShowText(this.session)) return;
+    const textAlert = encodeTextAlert('sms', text, 'icon-then-text');
+    await this.callScreen.runAfterCall(() => link.write('new-alert', textAlert));
+    this.textShownAtMs = clock.getNowMs();
+  }
+
   private async sendOrdinaryAlert(alert: OutboundAlert, pulses: VibrationPulse[]): Promise<void> {
     const { link, profile } = this.session;
     const { alertFormat } = profile;
@@ -43,7 +58,11 @@ export class AlertSender {
       // A ringing band already vibrates, and a write to alert-level could stop it.
       if (!this.callScreen.isRinging) await this.vibrationPlayer.playPulses(pulses);
     } else if (alertFormat === 'icon-then-text') {
-      await this.sendIconThenText(alert, pulses);
+      await this.sendIconThenText(
+        selectBuiltInIcon(alert),
+        joinAlertText(alert, alertFormat),
+        pulses,
+      );
     } else if (alert.iconId === 'missedCall' && profile.hasMissedCallCategory) {
       const text = joinAlertText(alert, alertFormat);
       await link.write('new-alert', encodeTextAlert('missedCall', text, alertFormat));
@@ -64,26 +83,10 @@ export class AlertSender {
     runDetachedInSession(session, 'huami-alert-vibration', playback);
   }
 
-  /** Every write here would replace the call screen, so each one waits for a call to end. */
-  private async sendIconThenText(alert: OutboundAlert, pulses: VibrationPulse[]): Promise<void> {
-    const { clock, link, timers } = this.session;
-    await timers.waitForRemainingDelay(this.textShownAtMs, TEXT_DISPLAY_MS);
-    await this.callScreen.runAfterCall(() => this.writeIcon(alert));
-    const iconShownAtMs = clock.getNowMs();
-    await this.callScreen.runAfterCall(() => this.vibrationPlayer.playPulses(pulses));
-    await timers.waitForRemainingDelay(iconShownAtMs, ICON_DISPLAY_MS);
-
-    const text = joinAlertText(alert, 'icon-then-text');
-    if (text === '' || !canShowText(this.session)) return;
-    const textAlert = encodeTextAlert('sms', text, 'icon-then-text');
-    await this.callScreen.runAfterCall(() => link.write('new-alert', textAlert));
-    this.textShownAtMs = clock.getNowMs();
-  }
-
-  private writeIcon(alert: OutboundAlert): Promise<void> {
+  private writeIcon(icon: BuiltInIcon): Promise<void> {
     const { link } = this.session;
     return canShowText(this.session)
-      ? link.write('new-alert', encodeAlertHeader(selectBuiltInIcon(alert), 'icon-then-text'))
+      ? link.write('new-alert', encodeAlertHeader(icon, 'icon-then-text'))
       : link.write('alert-level', ALERT_LEVELS.messageIcon);
   }
 }

@@ -77,7 +77,12 @@ export class Authenticator {
       await this.runAndStoreHandshake(preferredKind, authKey);
     } catch (error) {
       if (!FALLBACK_ERROR_CODES.includes(toBandError(error).code)) throw error;
-      await this.runAndStoreHandshake(preferredKind === 'classic' ? '2021' : 'classic', authKey);
+      const fallbackKind = preferredKind === 'classic' ? '2021' : 'classic';
+      await this.runAndStoreHandshake(fallbackKind, authKey).catch((fallbackError: unknown) => {
+        // Only the handshake that fits the current firmware says anything about the key.
+        const expectedKind = selectHandshake(this.context, this.session.firmwareVersion);
+        throw expectedKind === fallbackKind ? fallbackError : error;
+      });
     }
   }
 

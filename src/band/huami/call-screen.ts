@@ -10,18 +10,22 @@ const MAX_RINGING_MS = 2 * MINUTE_MS;
 
 /** Opens and closes the band's incoming-call screen. */
 export class CallScreen {
-  isRinging = false;
-  private readonly callEnds = new Emitter();
+  /** Set while a call rings. Emits when that call ends. */
+  private ringingCallEnd: Emitter | null = null;
 
   constructor(
     private readonly session: HuamiSession,
     private readonly vibrationPlayer: VibrationPlayer,
   ) {}
 
+  get isRinging(): boolean {
+    return this.ringingCallEnd !== null;
+  }
+
   async startCall(callerName: string, pulses: VibrationPulse[]): Promise<void> {
     const { session, vibrationPlayer } = this;
     const { link, profile } = session;
-    this.isRinging = true;
+    this.ringingCallEnd ??= new Emitter();
     vibrationPlayer.cancelPlayback();
     if (canShowText(session)) {
       await vibrationPlayer.storePattern('call', pulses);
@@ -34,19 +38,24 @@ export class CallScreen {
 
   async endCall(): Promise<void> {
     const { link } = this.session;
+    // The link keeps writes in order, so a waiting task still writes after the screen has closed.
+    this.ringingCallEnd?.emit();
+    this.ringingCallEnd = null;
     if (canShowText(this.session)) {
       await link.write('new-alert', CALL_ENDED_ALERT);
     } else {
       this.vibrationPlayer.cancelPlayback();
       await link.write('alert-level', ALERT_LEVELS.stop);
     }
-    this.isRinging = false;
-    this.callEnds.emit();
   }
 
-  /** Runs `task` as soon as no call is ringing, or after MAX_RINGING_MS at the latest. */
+  /** Runs `task` as soon as no call is ringing. A call counts as ended after MAX_RINGING_MS. */
   async runAfterCall(task: () => Promise<void>): Promise<void> {
-    if (this.isRinging) await this.session.timers.waitForDelay(MAX_RINGING_MS, this.callEnds);
+    while (this.ringingCallEnd) {
+      const callEnd = this.ringingCallEnd;
+      await this.session.timers.waitForDelay(MAX_RINGING_MS, callEnd);
+      if (this.ringingCallEnd === callEnd) this.ringingCallEnd = null;
+    }
     await task();
   }
 }

@@ -1,4 +1,4 @@
-import { joinBytes } from '../bytes';
+import { joinBytes, splitBytes } from '../bytes';
 import { getWriteSize } from '../huami-common/gatt-profile';
 
 export const CHUNKED_CHANNELS = { alert: 0, vibration: 2, music: 3 };
@@ -13,12 +13,10 @@ export function encodeChunkedFrames(
   payload: Uint8Array,
   mtu: number,
 ): Uint8Array[] {
-  const partSize = getWriteSize(mtu) - FRAME_HEADER_BYTES;
-  const frameCount = Math.ceil(payload.length / partSize);
-  return Array.from({ length: frameCount }, (_, frameIndex) => {
-    const part = payload.subarray(frameIndex * partSize, (frameIndex + 1) * partSize);
-    return joinBytes(0x00, getFramePosition(frameIndex, frameCount) | channel, frameIndex, part);
-  });
+  const parts = splitBytes(payload, getWriteSize(mtu) - FRAME_HEADER_BYTES);
+  return parts.map((part, frameIndex) =>
+    joinBytes(0x00, getFramePosition(frameIndex, parts.length) | channel, frameIndex, part),
+  );
 }
 
 function getFramePosition(frameIndex: number, frameCount: number): number {

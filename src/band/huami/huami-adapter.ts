@@ -12,7 +12,6 @@ import type { BandBattery, BandEvent } from '../band-event';
 import type { CapabilityName } from '../band-models';
 import type { KeyPair } from '../huami-2021/ecdh';
 import { readHardwareVersion } from '../huami-common/device-information';
-import { DEFAULT_MTU } from '../huami-common/gatt-profile';
 import { encodeTrack, encodeVolume, MUSIC_SCREEN_DELAY_MS } from '../huami-common/music-encoder';
 import type { OutboundAlert } from '../outbound-alert';
 import { UploadChannel } from '../upload/upload-channel';
@@ -24,17 +23,17 @@ import { Authenticator } from './authenticator';
 import { BandFinder } from './band-finder';
 import { CallScreen } from './call-screen';
 import { CHUNKED_CHANNELS } from './chunked-framing';
-import { decodeBattery, decodeDeviceEvent, type DeviceEvent } from './event-decoder';
+import { decodeBattery } from './event-decoder';
 import { HuamiLink } from './huami-link';
 import { getHuamiProfile } from './huami-profiles';
-import { type HuamiSession, runDetachedInSession } from './huami-session';
+import type { HuamiSession } from './huami-session';
+import { NotificationRouter } from './notification-router';
 import { SessionTimers } from './session-timers';
 import { encodeTime } from './time-encoder';
 import { uploadHuamiFile } from './upload-huami-file';
 import { VibrationPlayer } from './vibration-player';
 
 const ENABLE_CALLER_NAMES = Uint8Array.of(0x06, 0x10, 0x00, 0x00, 0x01);
-const FIND_PHONE_ACK = Uint8Array.of(0x06, 0x14, 0x00, 0x00);
 const FIND_PHONE_STOP = Uint8Array.of(0x06, 0x14, 0x00, 0x01);
 
 // The band has 10 slots, and the app leaves the last two alone.
@@ -57,12 +56,12 @@ export class HuamiAdapter implements BandAdapter {
   private readonly link: HuamiLink;
   private readonly session: HuamiSession;
   private readonly authenticator: Authenticator;
+  private readonly vibrationPlayer: VibrationPlayer;
   private readonly alertSender: AlertSender;
   private readonly bandFinder: BandFinder;
   private readonly alarmReader: AlarmReader;
   private readonly uploadChannel: UploadChannel;
-  private isSubscribed = false;
-  private musicScreenOpenedAtMs = -Infinity;
+  private readonly notificationRouter: NotificationRouter;
 
   constructor(gattLink: GattLink, context: BandAdapterContext, getKeyPair: () => KeyPair) {
     const { model, clock, errorLog } = context;
@@ -77,13 +76,18 @@ export class HuamiAdapter implements BandAdapter {
       errorLog,
       firmwareVersion: context.cachedFirmwareVersion,
     };
-    const vibrationPlayer = new VibrationPlayer(this.session);
-    const callScreen = new CallScreen(this.session, vibrationPlayer);
+    this.vibrationPlayer = new VibrationPlayer(this.session);
+    const callScreen = new CallScreen(this.session, this.vibrationPlayer);
     this.authenticator = new Authenticator(this.session, context, getKeyPair);
-    this.alertSender = new AlertSender(this.session, vibrationPlayer, callScreen);
+    this.alertSender = new AlertSender(this.session, this.vibrationPlayer, callScreen);
     this.bandFinder = new BandFinder(this.session, callScreen);
     this.alarmReader = new AlarmReader(this.session);
     this.uploadChannel = new UploadChannel(gattLink, clock);
+    this.notificationRouter = new NotificationRouter(
+      this.session,
+      this.bandFinder,
+      this.alarmReader,
+    );
   }
 
   async authenticate(): Promise<void> {
@@ -93,7 +97,7 @@ export class HuamiAdapter implements BandAdapter {
 
   async initialize(): Promise<void> {
     const { firmwareVersion, profile } = this.session;
-    this.ensureSubscribed();
+    this.notificationRouter.ensureSubscribed();
     const hardwareVersion = await readHardwareVersion(this.link.gattLink);
     if (firmwareVersion) this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion });
     await this.syncTime();
@@ -116,7 +120,7 @@ export class HuamiAdapter implements BandAdapter {
     if (isCallAlert) await this.bandFinder.interruptSignal();
     await this.alertSender.sendAlert(alert);
     // A queued call rings before `initialize` runs, and its buttons must already work.
-    if (alert.kind === 'call') this.ensureSubscribed();
+    if (alert.kind === 'call') this.notificationRouter.ensureSubscribed();
   }
 
   removeAlert(): Promise<void> {
@@ -128,7 +132,7 @@ export class HuamiAdapter implements BandAdapter {
   }
 
   async readAlarms(): Promise<BandAlarmSlot[]> {
-    this.ensureSubscribed();
+    this.notificationRouter.ensureSubscribed();
     const slots = await this.alarmReader.readSlots();
     return slots.filter((slot) => slot.slotIndex < ALARM_SLOT_COUNT);
   }
@@ -156,7 +160,8 @@ export class HuamiAdapter implements BandAdapter {
   async setMusicInfo({ nowPlaying, volumePercent }: MusicInfo): Promise<void> {
     const { link, timers } = this.session;
     this.assertCapability('musicInfo');
-    await timers.waitForRemainingDelay(this.musicScreenOpenedAtMs, MUSIC_SCREEN_DELAY_MS);
+    const { musicScreenOpenedAtMs } = this.notificationRouter;
+    await timers.waitForRemainingDelay(musicScreenOpenedAtMs, MUSIC_SCREEN_DELAY_MS);
     await link.writeChunked(CHUNKED_CHANNELS.music, encodeTrack(nowPlaying));
     await link.writeChunked(CHUNKED_CHANNELS.music, encodeVolume(volumePercent));
   }
@@ -175,8 +180,9 @@ export class HuamiAdapter implements BandAdapter {
   }
 
   async readBattery(): Promise<BandBattery> {
-    const battery = this.handleBatteryRecord(await this.link.read('battery'));
+    const battery = decodeBattery(await this.link.read('battery'));
     if (!battery) throw new BandError('protocol-error', 'Battery record is malformed');
+    this.events.emit({ type: 'battery', ...battery });
     return battery;
   }
 
@@ -188,48 +194,16 @@ export class HuamiAdapter implements BandAdapter {
   async uploadFile(payload: UploadPayload, control: UploadControl): Promise<void> {
     this.assertCapability(UPLOAD_CAPABILITIES[payload.kind]);
     await this.bandFinder.interruptSignal();
-    await uploadHuamiFile(this.session, this.uploadChannel, payload, control);
+    this.vibrationPlayer.cancelPlayback();
+    this.notificationRouter.isUploadActive = true;
+    try {
+      await uploadHuamiFile(this.session, this.uploadChannel, payload, control);
+    } finally {
+      this.notificationRouter.isUploadActive = false;
+    }
   }
 
   private assertCapability(name: CapabilityName): void {
     if (!this.session.model.capabilities[name]) throw createUnsupportedError(name);
-  }
-
-  private ensureSubscribed(): void {
-    if (this.isSubscribed) return;
-    this.isSubscribed = true;
-    this.link.subscribe('device-event', (bytes) => {
-      const event = decodeDeviceEvent(bytes);
-      if (event) this.handleDeviceEvent(event);
-    });
-    this.link.subscribe('battery', (bytes) => this.handleBatteryRecord(bytes));
-    this.link.subscribeToConfiguration((bytes) => this.alarmReader.handleConfigurationReply(bytes));
-  }
-
-  private handleBatteryRecord(bytes: Uint8Array): BandBattery | undefined {
-    const battery = decodeBattery(bytes);
-    if (battery) this.events.emit({ type: 'battery', ...battery });
-    return battery;
-  }
-
-  private handleDeviceEvent(event: DeviceEvent): void {
-    const { session, link, bandFinder } = this;
-    if (event.type === 'mtuReported') {
-      // Android truncates a write that exceeds the granted MTU, so a report can only lower it.
-      if (event.mtu >= DEFAULT_MTU && event.mtu < link.mtu) link.setMtu(event.mtu);
-      return;
-    }
-    const isCallButton = event.type === 'callRejected' || event.type === 'callSilenced';
-    if (isCallButton && bandFinder.isUsingCallScreen) {
-      runDetachedInSession(session, 'huami-find-band', bandFinder.interruptSignal());
-      return;
-    }
-    if (event.type === 'findPhone' && event.isActive && link.canSendCommands) {
-      runDetachedInSession(session, 'huami-find-phone', link.writeConfiguration(FIND_PHONE_ACK));
-    }
-    if (event.type === 'musicScreen' && event.isOpen) {
-      this.musicScreenOpenedAtMs = session.clock.getNowMs();
-    }
-    this.events.emit(event);
   }
 }
