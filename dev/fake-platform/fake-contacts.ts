@@ -17,10 +17,12 @@ export class FakeContacts implements Contacts {
   ];
   /** The picker returns this entry, then moves to the next. Null cancels the picker. */
   nextPickIndex: number | null = 0;
+  isPickerInstalled = true;
 
   constructor(private readonly permissions: Pick<Permissions, 'isGranted'>) {}
 
   async pickContact(): Promise<PhoneContact | null> {
+    if (!this.isPickerInstalled) throw new Error('No Activity handles ACTION_PICK');
     if (this.nextPickIndex === null) return null;
     const contact = this.addressBook[this.nextPickIndex % this.addressBook.length];
     this.nextPickIndex += 1;

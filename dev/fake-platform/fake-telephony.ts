@@ -12,6 +12,8 @@ export class FakeTelephony implements Telephony {
   readonly callStateChanges: Emitter<CallStateChange>;
   rejectedCallCount = 0;
   ringerMode: RingerMode = 'normal';
+  /** Lets a simulated dialer remove its notification when the app rejects the call. */
+  onCallRejected: (() => void) | null = null;
   private currentCall: CallStateChange = { state: 'idle', phoneNumber: '' };
 
   constructor(
@@ -19,6 +21,11 @@ export class FakeTelephony implements Telephony {
     private readonly permissions: Pick<Permissions, 'isGranted'>,
   ) {
     this.callStateChanges = process.createEmitter();
+  }
+
+  /** The true state, which the app can read only with the phone permission. */
+  get callState(): CallState {
+    return this.currentCall.state;
   }
 
   /** Broadcasts the change twice, as Android does. An empty `phoneNumber` is a withheld one. */
@@ -40,7 +47,10 @@ export class FakeTelephony implements Telephony {
   rejectRingingCall(): boolean {
     if (this.getCallState() !== 'ringing') return false;
     this.rejectedCallCount += 1;
-    void Promise.resolve().then(() => this.setCallState('idle'));
+    void Promise.resolve().then(() => {
+      this.setCallState('idle');
+      this.onCallRejected?.();
+    });
     return true;
   }
 

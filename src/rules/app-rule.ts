@@ -6,6 +6,9 @@ import { alertStyleSchema, createAlertStyle } from './alert-style';
 export const MAX_KEYWORD_COUNT = 50;
 export const MAX_KEYWORD_LENGTH = 60;
 
+export const DEFAULT_MESSAGE_STYLE = createAlertStyle('app', VIBRATION_PRESETS.triple);
+const DEFAULT_NOTICE_STYLE = createAlertStyle('app', VIBRATION_PRESETS.short);
+
 const MAX_INTERVAL_SECONDS = 3_600;
 
 export const keywordsSchema = z
@@ -47,7 +50,7 @@ export function createAppRule(app: {
     label: app.label,
     isEnabled: app.isMessagingApp,
     isCustomized: false,
-    style: createAlertStyle('app', VIBRATION_PRESETS[app.isMessagingApp ? 'triple' : 'short']),
+    style: app.isMessagingApp ? DEFAULT_MESSAGE_STYLE : DEFAULT_NOTICE_STYLE,
     muteKeywords: [],
     allowKeywords: [],
     muteGroups: false,

@@ -3,6 +3,7 @@ import type { AlertRequest } from '../alerts/queued-alert';
 import type { AlertKind } from '../band/outbound-alert';
 import { VIBRATION_PRESETS } from '../band/vibration-pattern';
 import { type AlertStyle, createAlertStyle } from './alert-style';
+import { DEFAULT_MESSAGE_STYLE } from './app-rule';
 import { getCallType } from './call-settings';
 import type { ClassifiedNotification, NotificationKind } from './classified-notification';
 import { getSourceKey } from './fingerprint';
@@ -19,8 +20,6 @@ const ALERT_KINDS: Record<NotificationKind, AlertKind> = {
   assistant: 'reminder',
   alarm: 'alarm',
 };
-
-const DEFAULT_STYLE = createAlertStyle('app', VIBRATION_PRESETS.short);
 
 const TOOL_STYLES: Partial<Record<NotificationKind, AlertStyle>> = {
   navigation: createAlertStyle('navigation', VIBRATION_PRESETS.double),
@@ -67,6 +66,9 @@ function selectStyle(
   if (callType === 'missed') return callSettings.missed.style;
   if (callType) return contactRule?.callStyle ?? callSettings[callType].style;
   return (
-    TOOL_STYLES[notification.kind] ?? contactRule?.messageStyle ?? appRule?.style ?? DEFAULT_STYLE
+    TOOL_STYLES[notification.kind] ??
+    contactRule?.messageStyle ??
+    appRule?.style ??
+    DEFAULT_MESSAGE_STYLE
   );
 }

@@ -8,7 +8,7 @@ import type { ClassifiedNotification } from './classified-notification';
 export const MAX_CALL_DELAY_SECONDS = 30;
 export const CALL_TYPES = ['incoming', 'voip', 'missed'] as const;
 
-export const callRuleSchema = z.object({ isEnabled: z.boolean(), style: alertStyleSchema });
+const callRuleSchema = z.object({ isEnabled: z.boolean(), style: alertStyleSchema });
 
 const callSettingsSchema = z.object({
   incoming: callRuleSchema,

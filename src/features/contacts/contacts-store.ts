@@ -48,6 +48,12 @@ export class ContactsStore {
     this.rules.put(rule);
   }
 
+  /** Does nothing for a contact that has no rule. */
+  updateRule(contactId: string, changes: Partial<Omit<ContactRule, 'contactId'>>): void {
+    const rule = this.getRule(contactId);
+    if (rule) this.saveRule({ ...rule, ...changes });
+  }
+
   removeRule(contactId: string): void {
     this.rules.remove(contactId);
   }

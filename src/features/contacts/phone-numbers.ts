@@ -7,7 +7,8 @@ export function normalizePhoneNumber(text: string, regionCode: string | null): s
   return phoneNumber?.isPossible() ? phoneNumber.number : parseDigits(text) || null;
 }
 
-/** Formats a result of `normalizePhoneNumber` for display. */
+/** Formats a result of `normalizePhoneNumber` for display, from left to right in any language. */
 export function formatPhoneNumber(normalizedNumber: string): string {
-  return parsePhoneNumberFromString(normalizedNumber)?.formatInternational() ?? normalizedNumber;
+  const formattedNumber = parsePhoneNumberFromString(normalizedNumber)?.formatInternational();
+  return `\u2066${formattedNumber ?? normalizedNumber}\u2069`;
 }

@@ -72,21 +72,15 @@ export class QuickRepliesStore {
     );
   }
 
-  /** Throws a ZodError if `text` is invalid or the list is full. */
-  addReply(text: string): void {
-    const id = this.options.platform.secureRandom.createUuid();
-    this.insertReply({ id, text }, this.replies.length);
+  /** Observable. */
+  get isFull(): boolean {
+    return this.replies.length >= MAX_REPLY_COUNT;
   }
 
-  /** Moves `reply` to `index`, or adds it there. */
-  insertReply(reply: QuickReply, index: number): void {
-    const replies = this.replies.filter(({ id }) => id !== reply.id);
-    replies.splice(index, 0, reply);
-    this.settings.update({ replies });
-  }
-
-  updateReply(id: string, text: string): void {
-    const replies = this.replies.map((reply) => (reply.id === id ? { id, text } : reply));
+  /** Stores a new or changed reply at `index`. Throws a ZodError for invalid text or a full list. */
+  saveReply({ id, text }: { id?: string; text: string }, index = this.replies.length): void {
+    const replies = this.replies.filter((reply) => reply.id !== id);
+    replies.splice(index, 0, { id: id ?? this.options.platform.secureRandom.createUuid(), text });
     this.settings.update({ replies });
   }
 
@@ -96,7 +90,7 @@ export class QuickRepliesStore {
 
   moveReply(fromIndex: number, toIndex: number): void {
     const reply = this.replies[fromIndex];
-    if (reply && toIndex >= 0) this.insertReply(reply, toIndex);
+    if (reply && toIndex >= 0) this.saveReply(reply, toIndex);
   }
 
   startSync(): void {

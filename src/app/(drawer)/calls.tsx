@@ -1,0 +1,6 @@
+import { CallsScreen } from '../../features/calls/calls-screen';
+import { useServices } from '../../services/services-context';
+
+export default function CallsRoute() {
+  return <CallsScreen {...useServices()} />;
+}

@@ -1,0 +1,62 @@
+import { observer } from 'mobx-react-lite';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BandTextStore } from '../../alerts/band-text-store';
+import { formatAlert } from '../../alerts/format-alert';
+import type { BandConnection } from '../../band/band-connection';
+import { useFormatters } from '../../i18n/formatters-context';
+import type { CallSettings } from '../../rules/call-settings';
+import { SECOND_MS } from '../../scheduler/durations';
+import { BandAlertFace, BandIconFace } from '../../ui/band-faces';
+import { BandIllustration } from '../../ui/band-illustration';
+import { HeroCard } from '../../ui/hero-card';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { ConnectionPill } from '../home/connection-pill';
+import { getConnectionStatus } from '../home/connection-status';
+import { getSampleCallValues } from './sample-call-values';
+
+interface CallStatusCardProps {
+  bandConnection: BandConnection;
+  bandTextStore: BandTextStore;
+  settings: CallSettings;
+}
+
+/** Says when the band rings, beside a preview of a ringing call. */
+export const CallStatusCard = observer(function CallStatusCard(props: CallStatusCardProps) {
+  const { bandConnection, bandTextStore, settings } = props;
+  const { t } = useTranslation();
+  const duration = useFormatters().formatDuration(settings.delaySeconds * SECOND_MS);
+  const hasCellularCalls = bandConnection.hasCapability('cellularCalls');
+  const callType = hasCellularCalls && settings.incoming.isEnabled ? 'incoming' : 'voip';
+  const { isEnabled, style } = settings[callType];
+  const iconId = bandConnection.hasCapability('callIcon') ? style.iconId : 'phone';
+  const alertText = formatAlert(style.textTemplate, getSampleCallValues(callType, t));
+  const ringingTitle =
+    settings.delaySeconds === 0 ? t('calls.ringsNow') : t('calls.ringsAfter', { duration });
+
+  const illustration = (
+    <BandIllustration model={bandConnection.model}>
+      {isEnabled ? (
+        <BandAlertFace iconId={iconId} {...bandTextStore.previewText(alertText)} />
+      ) : (
+        <BandIconFace icon="phone-off" />
+      )}
+    </BandIllustration>
+  );
+
+  return (
+    <HeroCard illustration={illustration} isInactive={!isEnabled} contentStyle={styles.content}>
+      <ConnectionPill status={getConnectionStatus(bandConnection)} />
+      <Text variant="screenTitle">{isEnabled ? ringingTitle : t('calls.ringingOff')}</Text>
+      <Text variant="caption" tone="neutral">
+        {t(isEnabled ? 'calls.ringingHint' : 'calls.ringingOffHint')}
+      </Text>
+    </HeroCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'flex-start', justifyContent: 'center', gap: SPACING.smallGap },
+});
