@@ -1,5 +1,5 @@
-import type { BandModel } from '../band-models';
 import { BandError } from '../band-error';
+import type { BandModel } from '../band-models';
 import type { VibrationPulse } from '../vibration-pattern';
 import {
   encodeFindBand,

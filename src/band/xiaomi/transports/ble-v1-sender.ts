@@ -17,7 +17,7 @@ import { createSessionWaiter, type TransportHost } from './transport';
 const STATUS_TIMEOUT_MS = 5_000;
 const MAX_SLICE_ROUND_COUNT = 5;
 
-export interface OutboundBody {
+interface OutboundBody {
   isEncrypted: boolean;
   body: Uint8Array;
   /** Replaces `body` if that does not fit in one write. */
@@ -50,9 +50,9 @@ export class BleV1Sender {
           await this.sendSlices(slicedBody, isEncrypted);
         }
       } catch (error) {
-        // After any failure but a refusal, the state of the channel is unknown.
+        // The band's keys, counter or channel state may now differ, and only a new link resets them.
         const bandError = toBandError(error);
-        if (bandError.code !== 'rejected') this.host.failSession(bandError);
+        this.host.failSession(bandError);
         throw bandError;
       }
     });

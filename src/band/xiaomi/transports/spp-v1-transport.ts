@@ -1,5 +1,6 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
 
+import { toBandError } from '../../band-error';
 import { decryptCcm, encryptCcm, type SessionKeys } from '../session-cipher';
 import type { ByteStream } from './byte-stream';
 import { MessageCounter } from './message-counter';
@@ -53,11 +54,16 @@ export class SppV1Transport implements Transport {
     return chunkSize;
   }
 
+  /** A failed write leaves the stream in an unknown state, and ends the session. */
   private writeFrame(channel: number, contentType: number, content: Uint8Array): Promise<void> {
     const serialNumber = this.nextSerialNumber;
     this.nextSerialNumber = (serialNumber + 1) % SERIAL_NUMBER_MODULUS;
     const frame = { ...DATA_FRAME_HEADER, channel, serialNumber, contentType, content };
-    return this.stream.writeFrame(encodeSppV1Frame(frame));
+    return this.stream.writeFrame(encodeSppV1Frame(frame)).catch((error: unknown) => {
+      const bandError = toBandError(error);
+      this.host.failSession(bandError);
+      throw bandError;
+    });
   }
 
   private handleFrame(frame: SppV1Frame): void {

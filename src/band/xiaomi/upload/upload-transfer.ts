@@ -54,6 +54,8 @@ export class UploadTransfer {
   isResumed = false;
   private isRequested = false;
   private result: Message | null = null;
+  /** Each resolves with the file offset that its acknowledgement confirms. */
+  private readonly inFlightParts: Promise<number>[] = [];
   private readonly unsubscribe: Unsubscribe;
 
   constructor(
@@ -102,8 +104,10 @@ export class UploadTransfer {
   }
 
   /** Makes the band discard the parts that it has received. */
-  cancel(): void {
+  async cancel(): Promise<void> {
     if (!this.isRequested) return;
+    // A command overtakes upload parts, and no part may follow the cancellation.
+    await Promise.allSettled(this.inFlightParts);
     const command = encodeCancelUpload(this.options.description);
     this.connection.runDetached('cancel-upload', this.connection.sendCommand(command));
   }
@@ -118,9 +122,9 @@ export class UploadTransfer {
 
   private async requestUpload(): Promise<{ encoder: PartEncoder; windowSize: number }> {
     const { source, description, resumedSize } = this.options;
-    const request = this.requestPreparation(encodeRequestUpload(description), 'uploadPrepared');
-    const { resumeOffset, chunkSize } = await request;
+    const command = encodeRequestUpload(description);
     this.isRequested = true;
+    const { resumeOffset, chunkSize } = await this.requestPreparation(command, 'uploadPrepared');
     this.isResumed = resumeOffset > 0;
     // An earlier message belongs to the previous transfer.
     this.result = null;
@@ -138,7 +142,7 @@ export class UploadTransfer {
   /** Resolves when every part but the last is acknowledged. Reads ahead while it waits. */
   private async sendLeadingParts(encoder: PartEncoder, windowSize: number): Promise<void> {
     const { control } = this.options;
-    const inFlightParts: Promise<number>[] = [];
+    const { inFlightParts } = this;
     const awaitOldestPart = async () => {
       const fileOffset = await inFlightParts.shift();
       if (fileOffset !== undefined) control.onProgress(fileOffset);

@@ -76,7 +76,7 @@ export class Uploader {
     try {
       await runProcedure(transfer);
     } catch (error) {
-      transfer.cancel();
+      await transfer.cancel();
       const isRefused = error instanceof UploadError && error.code !== 'cancelled';
       if (!isRefused || !transfer.isResumed || options.resumedSize === 'remaining') throw error;
       await this.runTransfer({ ...options, resumedSize: 'remaining' }, runProcedure);
