@@ -1,8 +1,9 @@
 import 'expo-router/testing-library';
 
-// Reanimated's own mock lacks two hooks that react-native-reorderable-list calls.
+// Reanimated's own mock lacks these hooks.
 Object.assign(jest.requireMock('react-native-reanimated'), {
   useAnimatedRef: () => jest.fn(),
+  useReducedMotion: () => false,
   useComposedEventHandler: () => jest.fn(),
 });
 
