@@ -28,7 +28,7 @@ const ownedSlotSchema = z.object({
   title: z.string(),
   occurrenceId: z.string(),
   macAddress: z.string().nullable(),
-  /** False from the start of a write until the band is known to hold the reminder. */
+  /** Whether the band is known to fire it. If not, the phone sends the alert. */
   isConfirmed: z.boolean(),
 });
 
@@ -55,6 +55,7 @@ function isSameReminder(slot: OwnedSlot, bandReminder: BandReminder): boolean {
 /** Keeps the nearest occurrences in the band's free reminder slots, so they fire out of range. */
 export class NativeReminderSync {
   private readonly ownedSlots: RecordCollection<OwnedSlot>;
+  private timeZoneId: string;
   private isSyncPending = false;
   private readonly syncBand = coalesceRuns(async () => {
     const { platform, bandConnection, bandSync } = this.options;
@@ -74,7 +75,11 @@ export class NativeReminderSync {
     });
     const startSync = () => runDetached(platform.errorLog, TASK_NAME, this.syncBand());
     bandSync.addSyncStep(TASK_NAME, this.syncBand);
-    platform.clock.timeChanges.subscribe(startSync);
+    this.timeZoneId = platform.clock.getTimeZoneId();
+    platform.clock.timeChanges.subscribe(() => {
+      this.handleTimeChange();
+      startSync();
+    });
     reaction(() => reminderSchedule.upcomingOccurrences, startSync, { equals: compareStructural });
   }
 
@@ -90,8 +95,20 @@ export class NativeReminderSync {
     if (this.isSyncPending) await this.syncBand();
   }
 
+  /**
+   * A band skips a reminder that its clock is set past. After the phone's clock is set, a slot
+   * therefore counts again only once a sync has found it still ahead.
+   */
+  private handleTimeChange(): void {
+    const previousTimeZoneId = this.timeZoneId;
+    this.timeZoneId = this.options.platform.clock.getTimeZoneId();
+    if (this.timeZoneId !== previousTimeZoneId) return;
+    for (const slot of this.ownedSlots.getAll())
+      this.ownedSlots.put({ ...slot, isConfirmed: false });
+  }
+
   private async syncSlots(adapter: BandAdapter): Promise<void> {
-    const { reminderSchedule } = this.options;
+    const { platform, reminderSchedule } = this.options;
     if (reminderSchedule.upcomingOccurrences.length + this.ownedSlots.getIds().length === 0) return;
     const { slotCount, reminders } = await adapter.readReminders();
     const occupiedIndexes = new Set(reminders.map(({ slotIndex }) => slotIndex));
@@ -99,7 +116,8 @@ export class NativeReminderSync {
     for (const slot of this.ownedSlots.getAll()) {
       const isOnBand = reminders.some((reminder) => isSameReminder(slot, reminder));
       if (this.shouldKeepSlot(slot, isOnBand)) {
-        if (isOnBand && !slot.isConfirmed) this.ownedSlots.put({ ...slot, isConfirmed: true });
+        const isAhead = slot.scheduledAt > platform.clock.getNowMs();
+        if (isAhead && !slot.isConfirmed) this.ownedSlots.put({ ...slot, isConfirmed: true });
         occupiedIndexes.add(slot.slotIndex);
         continue;
       }
