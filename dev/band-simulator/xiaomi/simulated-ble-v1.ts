@@ -1,4 +1,4 @@
-import { concatBytes } from '@noble/ciphers/utils.js';
+import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 import { hex } from '@scure/base';
 
 import { encryptCcm, type SessionKeys } from '../../../src/band/xiaomi/session-cipher';
@@ -154,8 +154,15 @@ export class SimulatedBleV1 implements BandTransport {
 
   private finishOutboundMessage(): void {
     this.cancelTimer?.();
-    this.outboundMessages.shift();
-    this.startOutboundMessage();
+    const finishedPacket = this.outboundMessages.shift()?.firstPacket;
+    const nextPacket = this.outboundMessages[0]?.firstPacket;
+    if (finishedPacket && nextPacket && equalBytes(finishedPacket, nextPacket)) {
+      // With no latency, an equal message would overtake the result of the phone's acknowledgement
+      // write and count as a repeated frame. A real one arrives a connection interval later.
+      this.cancelTimer = this.hardware.startTimer(0, () => this.startOutboundMessage());
+    } else {
+      this.startOutboundMessage();
+    }
   }
 }
 

@@ -152,12 +152,15 @@ export class XiaomiAdapter implements BandAdapter {
   }
 
   private async sendStartupRequests(): Promise<BandEvent[]> {
-    const [, deviceInfo, , battery] = await Promise.all([
+    const requests = [
       this.syncTime(),
       this.connection.sendRequest(encodeCommand('getDeviceInfo'), 'deviceInfo'),
       this.connection.sendCommand(encodeCommand('getDeviceState')),
       this.requestBattery(),
-    ]);
+    ] as const;
+    // A request that was still pending would take the response to its own repetition.
+    await Promise.allSettled(requests);
+    const [, deviceInfo, , battery] = await Promise.all(requests);
     const { firmwareVersion, modelNumber } = deviceInfo;
     return [
       { type: 'deviceInfo', firmwareVersion, hardwareVersion: modelNumber || null },

@@ -1,0 +1,112 @@
+import { hex } from '@scure/base';
+
+import { createTestPlatform } from '../../../test/create-test-context';
+import { connectXiaomiSession, XiaomiTestSession } from '../../../test/xiaomi-test-session';
+import { Handshake } from './handshake';
+import { deriveSessionKeys } from './session-cipher';
+
+const AUTH_KEY = new Uint8Array(16).fill(1);
+const NONCE = new Uint8Array(16).fill(2);
+const { bandProof } = deriveSessionKeys(AUTH_KEY, NONCE, NONCE);
+const CHALLENGE = { kind: 'authChallenge', bandNonce: NONCE, bandProof };
+
+function runHandshake(messages, onConfirmationRequested) {
+  const handshake = new Handshake({
+    authKey: AUTH_KEY,
+    phoneNonce: NONCE,
+    phone: { apiLevel: 35, phoneName: 'Phone', region: 'EN' },
+    clock: createTestPlatform().clock,
+    sendMessage: async () => {},
+    onConfirmationRequested,
+  });
+  const result = handshake.run();
+  for (const message of messages) handshake.handleMessage(message);
+  return result;
+}
+
+function isRequest({ type, bytes }) {
+  const acknowledgementPattern = /^(00000300|a5a501)/;
+  return type === 'write' && !acknowledgementPattern.test(hex.encode(bytes));
+}
+
+test.each([
+  { cause: 'an auth error', messages: [{ kind: 'authError', code: 4 }] },
+  { cause: 'a refused proof', messages: [CHALLENGE, { kind: 'authResult', isAccepted: false }] },
+])('$cause fails with authentication-failed', async ({ messages }) => {
+  await expect(runHandshake(messages)).rejects.toMatchObject({ code: 'authentication-failed' });
+});
+
+test('an acceptance before a verified challenge is ignored', async () => {
+  const messages = [
+    { kind: 'authResult', isAccepted: true },
+    { ...CHALLENGE, bandProof: new Uint8Array(32) },
+  ];
+
+  await expect(runHandshake(messages)).rejects.toMatchObject({ code: 'wrong-key' });
+});
+
+test('a proof mismatch is tolerated while the band waits for a tap', async () => {
+  const onConfirmationRequested = jest.fn();
+  const beforeTap = [{ kind: 'bondConfirmation' }, { ...CHALLENGE, bandProof: new Uint8Array(32) }];
+  const afterTap = [CHALLENGE, { kind: 'authResult', isAccepted: true }];
+
+  await runHandshake([...beforeTap, ...afterTap], onConfirmationRequested);
+
+  expect(onConfirmationRequested).toHaveBeenCalledTimes(1);
+});
+
+test('a key that has worked before is wrong only after three consecutive mismatches', async () => {
+  const session = new XiaomiTestSession();
+  session.cachedFirmwareVersion = '3.2.7';
+  session.authKey = AUTH_KEY;
+  const getErrorCode = () => session.authenticate().catch((error) => error.code);
+
+  const errorCodes = [await getErrorCode(), await getErrorCode(), await getErrorCode()];
+
+  expect(errorCodes).toEqual(['authentication-failed', 'authentication-failed', 'wrong-key']);
+});
+
+test.each([
+  { transportName: 'BLE v1', expectedCount: 6 },
+  { transportName: 'BLE v2', expectedCount: 7 },
+  { transportName: 'SPP v1', expectedCount: 7 },
+  { transportName: 'SPP v2', expectedCount: 8 },
+])(
+  '$transportName starts up with $expectedCount requests',
+  async ({ transportName, expectedCount }) => {
+    const session = new XiaomiTestSession(transportName);
+    const operations = [];
+    session.band.operations.subscribe((operation) => operations.push(operation));
+
+    await session.connect();
+
+    expect(operations.filter(isRequest)).toHaveLength(expectedCount);
+  },
+);
+
+describe.each(['BLE v1', 'BLE v2'])('%s', (transportName) => {
+  test('a handshake by the official app ends the session with official-app-conflict', async () => {
+    const session = await connectXiaomiSession(transportName);
+
+    await session.performInput({ type: 'connectOfficialApp' });
+
+    expect(session.events).toMatchObject([
+      { type: 'sessionFailed', error: { code: 'official-app-conflict' } },
+    ]);
+  });
+
+  test('nothing is acknowledged after a takeover', async () => {
+    const session = await connectXiaomiSession(transportName);
+
+    await session.performInput({ type: 'connectOfficialApp' });
+
+    expect(session.operations).toEqual([]);
+  });
+
+  test('a band that serves the official app fails the handshake with official-app-conflict', async () => {
+    const session = new XiaomiTestSession(transportName);
+    session.band.setOfficialAppConnected(true);
+
+    await expect(session.authenticate()).rejects.toMatchObject({ code: 'official-app-conflict' });
+  });
+});
