@@ -1,3 +1,4 @@
+import { serializeGattLink } from '../src/band/serialized-link';
 import { prepareZeppOsAdapter } from '../src/band/zepp-os/prepare-zepp-os-adapter';
 import { createTestPlatform } from './create-test-context';
 
@@ -11,7 +12,8 @@ export async function connectZeppOsAdapter(
   const operations = [];
   const link = band.openGattLink();
   const context = { ...platform, model: band.model, authKey: band.authKey };
-  const adapter = prepareZeppOsAdapter(context)(link);
+  const serializedLink = serializeGattLink(link, { clock, onTimeout: () => link.close() });
+  const adapter = prepareZeppOsAdapter(context)(serializedLink);
   const awaitTask = (task) => clock.advanceUntilSettled(task, 300_000);
   link.closures.subscribe(() => adapter.dispose());
   adapter.events.subscribe((event) => events.push(event));

@@ -1,36 +1,10 @@
 import { hex } from '@scure/base';
 
 import { detectModel } from '../../src/band/band-models';
-import { ALARM_CODEC } from '../../src/band/zepp-os/codecs/alarm-codec';
-import { BATTERY_CODEC } from '../../src/band/zepp-os/codecs/battery-codec';
-import { CANNED_REPLY_CODEC } from '../../src/band/zepp-os/codecs/canned-reply-codec';
-import { DEVICE_INFO_CODEC } from '../../src/band/zepp-os/codecs/device-info-codec';
-import { FILE_TRANSFER_CODEC } from '../../src/band/zepp-os/codecs/file-transfer-codec';
-import { FIND_CODEC } from '../../src/band/zepp-os/codecs/find-codec';
-import { LINK_CODEC } from '../../src/band/zepp-os/codecs/link-codec';
-import { MUSIC_CODEC } from '../../src/band/zepp-os/codecs/music-codec';
-import { NOTIFICATION_CODEC } from '../../src/band/zepp-os/codecs/notification-codec';
-import { REMINDER_CODEC } from '../../src/band/zepp-os/codecs/reminder-codec';
 import { decodeAck, decodeMessage } from '../../src/band/zepp-os/codecs/service-codec';
-import { SERVICE_LIST_CODEC } from '../../src/band/zepp-os/codecs/service-list-codec';
-import { WATCHFACE_CODEC } from '../../src/band/zepp-os/codecs/watchface-codec';
 import type { VectorOperations } from './load-vectors';
+import { ZEPP_OS_CODECS } from './zepp-os-codecs';
 import { createScriptedBand } from './zepp-os-scripted-band';
-
-const CODECS = [
-  ALARM_CODEC,
-  BATTERY_CODEC,
-  CANNED_REPLY_CODEC,
-  DEVICE_INFO_CODEC,
-  FILE_TRANSFER_CODEC,
-  FIND_CODEC,
-  LINK_CODEC,
-  MUSIC_CODEC,
-  NOTIFICATION_CODEC,
-  REMINDER_CODEC,
-  SERVICE_LIST_CODEC,
-  WATCHFACE_CODEC,
-];
 
 const UNUSED_EVENT_TYPES = ['sms-reply'];
 
@@ -56,7 +30,7 @@ function convertToVectorNames(message) {
 }
 
 function decodePayload(endpoint, payload) {
-  const codec = CODECS.find((candidate) => candidate.endpoint === endpoint) ?? { endpoint };
+  const codec = ZEPP_OS_CODECS.find((candidate) => candidate.endpoint === endpoint) ?? { endpoint };
   return decodeMessage(codec, payload) ?? { type: 'ack', ...decodeAck(payload) };
 }
 

@@ -43,7 +43,7 @@ export class UploadService {
       throw error;
     } finally {
       uploadChannel.unsubscribe();
-      transport.subscribe();
+      await this.resumeTransport();
     }
     if (payload.watchfaceId === null) return;
     // The file is installed by now, and the owner can also select it on the band.
@@ -56,10 +56,19 @@ export class UploadService {
     this.uploadChannel.dispose();
   }
 
+  private async resumeTransport(): Promise<void> {
+    try {
+      this.transport.subscribe();
+      // This read gives the subscription time to take effect.
+      await readFirmwareVersion(this.link);
+    } catch (error) {
+      // The band may be rebooting, which must not change the upload's result.
+      this.channel.logFailure('resume-transport', error);
+    }
+  }
+
   private async selectWatchface(watchfaceId: number): Promise<void> {
     const { channel } = this;
-    // This read gives the transport's new subscription time to take effect.
-    await readFirmwareVersion(this.link);
     const [list, current] = await Promise.all([
       channel.sendRequest(WATCHFACE_CODEC, WATCHFACE_LIST_REQUEST, 'watchface-list'),
       channel.sendRequest(WATCHFACE_CODEC, CURRENT_WATCHFACE_REQUEST, 'watchface-current'),
