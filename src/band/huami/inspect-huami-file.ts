@@ -2,7 +2,7 @@ import type { ReadableFile } from '../../platform/files';
 import { BAND_MODELS, type BandModel } from '../band-models';
 import { compareFirmwareVersions } from '../firmware-version';
 import { computeFileCrc16 } from '../upload/checksums';
-import { FileFormatError } from '../upload/file-format-error';
+import { catchFormatError, FileFormatError } from '../upload/file-format-error';
 import type { FileInspector, InspectionContext, RecognizedFile } from '../upload/upload-types';
 import { detectFileType, type FileType } from './file-signatures';
 import { findKnownFile, type KnownFile } from './known-files';
@@ -23,14 +23,8 @@ interface Candidate {
   fileType: FileType;
 }
 
-export const inspectHuamiFile: FileInspector = async (file, context) => {
-  try {
-    return await recognizeFile(file, context);
-  } catch (error) {
-    if (error instanceof FileFormatError) return { isRecognized: false, cause: error.code };
-    throw error;
-  }
-};
+export const inspectHuamiFile: FileInspector = (file, context) =>
+  catchFormatError(recognizeFile(file, context));
 
 async function recognizeFile(
   file: ReadableFile,

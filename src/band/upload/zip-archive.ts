@@ -60,7 +60,7 @@ export class ZipArchive {
     let byteCount = 0;
     let crc32 = 0;
     const expandData = compressionMethod === METHOD_STORED ? forEachChunk : inflateFile;
-    await expandData(await openEntryData(this.file, entry), async (chunk: Uint8Array) => {
+    await expandData(await openEntryData(this.file, entry), async (chunk) => {
       byteCount += chunk.length;
       if (byteCount > sizeBytes) {
         assertWithinExpansionLimit(this.declaredByteCount - sizeBytes + byteCount);
