@@ -20,7 +20,7 @@ const WRITTEN_WITH_RESPONSE: readonly CharacteristicName[] = ['current-time', 'n
  * The path of configuration, vibration and music commands. Newer Mi Band 6 firmware accepts them
  * only encrypted, so they are `unavailable` on a link that the official app authenticated.
  */
-export type CommandRoute =
+type CommandRoute =
   { type: 'classic' | 'unavailable' } | { type: 'encrypted'; transport: Huami2021Transport };
 
 function throwBandError(error: unknown): never {

@@ -13,7 +13,7 @@ const PATTERN_FLAGS = { store: 0x40, preview: 0xc0 };
 const COMMAND_PULSES = 0xff;
 
 /** A write to `alert-level`, and the time until the next one. */
-export interface PulseStep {
+interface PulseStep {
   bytes: Uint8Array;
   durationMs: number;
 }

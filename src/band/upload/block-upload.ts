@@ -16,7 +16,7 @@ const OPCODE_COMMIT = 0xd6;
 
 const MAX_RESEND_COUNT = 16;
 
-export interface BlockUploadOptions {
+interface BlockUploadOptions {
   payload: UploadPayload;
   control: UploadControl;
   mtu: number;
