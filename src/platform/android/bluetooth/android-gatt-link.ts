@@ -1,0 +1,141 @@
+import { base64 } from '@scure/base';
+import type { BleManager, Characteristic } from 'react-native-ble-plx';
+
+import { BluetoothError, type GattLink, type WriteType } from '../../bluetooth';
+import { Emitter, type Subscribable, type Unsubscribe } from '../../emitter';
+import { type ErrorLog, runDetached } from '../../error-log';
+import type { CallbackRunner } from '../runtime/android-background-runtime';
+import { convertBleError } from './ble-errors';
+import type { LinkLifetime } from './link-lifetime';
+
+/** Values of the library's `ConnectionPriority`. */
+const CONNECTION_PRIORITIES = { balanced: 0, high: 1 };
+
+// Transaction ids are global in the library, and reusing one cancels its pending operation.
+let lastTransactionNumber = 0;
+
+export interface GattDependencies {
+  bleManager: BleManager;
+  runtime: CallbackRunner;
+  errorLog: ErrorLog;
+}
+
+export class AndroidGattLink implements GattLink {
+  readonly closures: Subscribable<void>;
+  private readonly notificationsByUuid = new Map<string, Emitter<Uint8Array>>();
+  private readonly pendingTransactionIds = new Set<string>();
+
+  constructor(
+    private readonly dependencies: GattDependencies,
+    private readonly address: string,
+    private readonly lifetime: LinkLifetime,
+    private readonly characteristics: Map<string, Characteristic>,
+  ) {
+    this.closures = lifetime.closures;
+    lifetime.addCleanup(() => this.cancelTransactions());
+  }
+
+  close(): void {
+    this.lifetime.close();
+  }
+
+  hasCharacteristic(uuid: string): boolean {
+    return this.characteristics.has(uuid);
+  }
+
+  getWriteTypes(uuid: string): WriteType[] {
+    const characteristic = this.characteristics.get(uuid);
+    const writeTypes: WriteType[] = [];
+    if (characteristic?.isWritableWithResponse) writeTypes.push('with-response');
+    if (characteristic?.isWritableWithoutResponse) writeTypes.push('without-response');
+    return writeTypes;
+  }
+
+  async requestMtu(mtu: number): Promise<number> {
+    const device = await this.runTransaction((transactionId) =>
+      this.dependencies.bleManager.requestMTUForDevice(this.address, mtu, transactionId),
+    );
+    return device.mtu;
+  }
+
+  async requestPriority(priority: 'balanced' | 'high'): Promise<void> {
+    await this.runTransaction((transactionId) =>
+      this.dependencies.bleManager.requestConnectionPriorityForDevice(
+        this.address,
+        CONNECTION_PRIORITIES[priority],
+        transactionId,
+      ),
+    );
+  }
+
+  async read(uuid: string): Promise<Uint8Array> {
+    const { value } = await this.runTransaction((transactionId) =>
+      this.getCharacteristic(uuid).read(transactionId),
+    );
+    return base64.decode(value ?? '');
+  }
+
+  async write(uuid: string, bytes: Uint8Array, writeType: WriteType): Promise<void> {
+    const characteristic = this.getCharacteristic(uuid);
+    const value = base64.encode(bytes);
+    await this.runTransaction((transactionId) =>
+      writeType === 'with-response'
+        ? characteristic.writeWithResponse(value, transactionId)
+        : characteristic.writeWithoutResponse(value, transactionId),
+    );
+  }
+
+  subscribe(uuid: string, listener: (bytes: Uint8Array) => void): Unsubscribe {
+    const notifications = this.notificationsByUuid.get(uuid) ?? this.startMonitoring(uuid);
+    return notifications.subscribe(listener);
+  }
+
+  // Removing a monitor disables the characteristic's notifications for the official app too, so
+  // it stays until the disconnection ends it, which also frees its JavaScript listener.
+  private startMonitoring(uuid: string): Emitter<Uint8Array> {
+    const notifications = new Emitter<Uint8Array>();
+    this.getCharacteristic(uuid).monitor((error, characteristic) =>
+      this.dependencies.runtime.runCallback('ble-notification', () => {
+        if (error) this.handleMonitorError(convertBleError(error, 'operation'));
+        else notifications.emit(base64.decode(characteristic?.value ?? ''));
+      }),
+    );
+    this.notificationsByUuid.set(uuid, notifications);
+    this.lifetime.addCleanup(() => notifications.removeAllListeners());
+    return notifications;
+  }
+
+  // A refused subscription leaves the link open: a request that depends on it times out.
+  private handleMonitorError(error: BluetoothError): void {
+    if (error.code === 'disconnected') this.close();
+    if (this.lifetime.isOpen) this.dependencies.errorLog.logError('ble-monitor', error);
+  }
+
+  private getCharacteristic(uuid: string): Characteristic {
+    const characteristic = this.characteristics.get(uuid);
+    if (characteristic) return characteristic;
+    throw new BluetoothError('operation-failed', `Characteristic not found: uuid=${uuid}`);
+  }
+
+  private async runTransaction<Result>(
+    operation: (transactionId: string) => Promise<Result>,
+  ): Promise<Result> {
+    lastTransactionNumber += 1;
+    const transactionId = `gatt-${lastTransactionNumber}`;
+    this.pendingTransactionIds.add(transactionId);
+    try {
+      return await this.lifetime.runOperation(() => operation(transactionId));
+    } catch (error) {
+      throw convertBleError(error, 'operation');
+    } finally {
+      this.pendingTransactionIds.delete(transactionId);
+    }
+  }
+
+  private cancelTransactions(): void {
+    const { bleManager, errorLog } = this.dependencies;
+    for (const transactionId of this.pendingTransactionIds) {
+      runDetached(errorLog, 'ble-cancel-transaction', bleManager.cancelTransaction(transactionId));
+    }
+  }
+}
