@@ -9,7 +9,7 @@ export const SIMULATED_MODELS: Record<BandModelId, { name: string; firmwareVersi
   'mi-band-3': { name: 'Mi Band 3', firmwareVersion: '2.4.0.20' },
   'mi-band-4': { name: 'Mi Smart Band 4', firmwareVersion: '1.0.7.14' },
   'mi-band-5': { name: 'Mi Smart Band 5', firmwareVersion: '1.0.1.32' },
-  'mi-band-6': { name: 'Mi Smart Band 6', firmwareVersion: '1.0.6.16' },
+  'mi-band-6': { name: 'Mi Smart Band 6', firmwareVersion: '1.0.6.10' },
   'smart-band-7': { name: 'Xiaomi Smart Band 7 410C', firmwareVersion: '2.0.0.2' },
   'amazfit-band-7': { name: 'Amazfit Band 7', firmwareVersion: '2.0.0.2' },
   'smart-band-8': { name: 'Xiaomi Smart Band 8 410C', firmwareVersion: '2.3.14' },

@@ -7,7 +7,7 @@ export interface BandBattery {
   isCharging: boolean;
 }
 
-/** An adapter emits each event once, even if the protocol delivers its frame twice. */
+/** Where the protocol numbers its frames, a frame that arrives twice gives one event. */
 export type BandEvent =
   | ({ type: 'battery' } & BandBattery)
   | { type: 'deviceInfo'; firmwareVersion: string; hardwareVersion: string | null }
