@@ -9,6 +9,7 @@ const esModulePackages = [
   'color',
   'fast-check',
   'mobx',
+  'nitro-core',
   'pure-rand',
   'standard-navigation',
 ];
