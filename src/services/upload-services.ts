@@ -1,7 +1,10 @@
+import { ExpectedDisconnection } from '../features/uploads/expected-disconnection';
+import { UploadStore } from '../features/uploads/upload-store';
 import type { CoreServices } from './core-services';
 
 export type UploadServices = ReturnType<typeof createUploadServices>;
 
-export function createUploadServices(services: CoreServices) {
-  return { uploadPlatform: services.platform };
+export function createUploadServices({ scheduler, platform, bandConnection }: CoreServices) {
+  const disconnection = new ExpectedDisconnection(scheduler, platform.clock, bandConnection);
+  return { uploadStore: new UploadStore(disconnection) };
 }
