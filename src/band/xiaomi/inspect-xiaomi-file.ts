@@ -1,5 +1,5 @@
 import type { ReadableFile } from '../../platform/files';
-import { FileFormatError } from '../upload/file-format-error';
+import { catchFormatError, FileFormatError } from '../upload/file-format-error';
 import type { FileInspector, InspectionContext, RecognizedFile } from '../upload/upload-types';
 import { isZipFile, openZipArchive } from '../upload/zip-archive';
 import { readFileHeader } from './files/file-header';
@@ -21,12 +21,7 @@ const REFUSED_ENTRY_NAMES = [
 
 export const inspectXiaomiFile: FileInspector = async (file, context) => {
   if (file.sizeBytes > MAX_FILE_BYTES) return { isRecognized: false, cause: 'too-large' };
-  try {
-    return await recognizeFile(file, context);
-  } catch (error) {
-    if (error instanceof FileFormatError) return { isRecognized: false, cause: error.code };
-    throw error;
-  }
+  return catchFormatError(recognizeFile(file, context));
 };
 
 async function recognizeFile(

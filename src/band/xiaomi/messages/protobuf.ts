@@ -41,7 +41,7 @@ function writeField(writer: BinaryWriter, fieldNumber: number, value: FieldValue
 
 function encodeContent(value: string | Uint8Array | Fields): Uint8Array {
   if (typeof value === 'string') return encodeUtf8(value);
-  return ArrayBuffer.isView(value) ? (value as Uint8Array) : encodeFields(value);
+  return ArrayBuffer.isView(value) ? value : encodeFields(value);
 }
 
 /** One level of a protobuf message. An absent field reads as 0 or empty. */
