@@ -12,13 +12,12 @@ import type { AlertStyle } from '../../rules/alert-style';
 import { BandAlertFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { Banner } from '../../ui/banner';
-import { CapabilityNotice } from '../../ui/capability-notice';
 import { HeroCard } from '../../ui/hero-card';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { VibrationShake } from '../../ui/vibration-shake';
 import { IconSheet } from './icon-sheet';
-import { getIconSupport, listQuickIcons } from './icon-support';
+import { describeIconSupport, getIconSupport, listQuickIcons } from './icon-support';
 import { IconTile } from './icon-tile';
 import { repeatPattern } from './repeat-pattern';
 
@@ -43,6 +42,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
   const support = getIconSupport(bandConnection, isRingingCall);
   const canDrawIcon = (iconId: AlertIconId) => support.drawableIconIds.includes(iconId);
   const drawnIconId = canDrawIcon(alertStyle.iconId) ? alertStyle.iconId : support.fallbackIconId;
+  const iconNotice = describeIconSupport(support, model, t);
   const alertText = formatAlert(alertStyle.textTemplate, props.sampleValues);
   const { title, body } = bandTextStore.previewText(alertText);
 
@@ -98,17 +98,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
             : t('alertStyle.characterCount', { length: body.length, maxLength: MAX_BODY_LENGTH })}
         </Text>
       </HeroCard>
-      {support.capability.level === 'experimental' ? (
-        <Banner tone="violet" icon="flask-outline" message={t('alertStyle.experimentalIcons')} />
-      ) : (
-        <CapabilityNotice
-          capability={support.capability}
-          model={model}
-          modelMessage={
-            isRingingCall ? t('alertStyle.noCallIcon', { model: model?.displayName }) : undefined
-          }
-        />
-      )}
+      {iconNotice !== undefined && <Banner message={iconNotice} />}
       <IconSheet
         isVisible={isSheetVisible}
         model={model}

@@ -1,6 +1,8 @@
 import { ALERT_ICON_IDS, ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
 import type { BandConnection } from '../../band/band-connection';
+import type { BandModel } from '../../band/band-models';
 import type { Capability } from '../../band/capabilities';
+import type { Translate } from '../../i18n/localization';
 
 const QUICK_ICON_COUNT = 5;
 const SUGGESTED_ICON_IDS: readonly AlertIconId[] = [
@@ -27,6 +29,20 @@ export function getIconSupport(connection: BandConnection, isRingingCall: boolea
       ? []
       : ALERT_ICON_IDS.filter((iconId) => hasCustomIcons || ALERT_ICONS[iconId].isBuiltIn);
   return { capability, drawableIconIds, fallbackIconId: isRingingCall ? 'phone' : 'app' };
+}
+
+/** One sentence on why icons are unavailable or experimental, or undefined if they just work. */
+export function describeIconSupport(
+  { capability }: IconSupport,
+  model: BandModel | null,
+  t: Translate,
+): string | undefined {
+  if (capability.level === 'unsupported') {
+    return capability.reason === 'relay'
+      ? t('alertStyle.relayIcon')
+      : t('alertStyle.fixedIcon', { model: model?.displayName });
+  }
+  return capability.level === 'experimental' ? t('alertStyle.experimentalIcons') : undefined;
 }
 
 /** The icons offered beside the preview. They always include `selectedIconId`. */

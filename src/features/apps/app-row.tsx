@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { Translate } from '../../i18n/localization';
 import type { InstalledApps } from '../../platform/installed-apps';
@@ -10,8 +9,7 @@ import { AppIcon } from '../../ui/app-icon';
 import { Row } from '../../ui/row';
 import { useSnackbar } from '../../ui/snackbar';
 import { Switch } from '../../ui/switch';
-import { Text } from '../../ui/text';
-import { VibrationBars } from '../../ui/vibration-bars';
+import { VibrationCaption } from '../../ui/vibration-caption';
 import type { AppRulesStore } from '../notifications/app-rules-store';
 
 interface AppRowProps {
@@ -47,12 +45,10 @@ export const AppRow = observer(function AppRow(props: AppRowProps) {
     });
   };
   const subtitle = (
-    <View style={styles.subtitle}>
-      {rule.isEnabled && <VibrationBars pattern={rule.style.vibration} />}
-      <Text variant="caption" tone="neutral" numberOfLines={1}>
-        {describeRule(rule, todayCount, t)}
-      </Text>
-    </View>
+    <VibrationCaption
+      pattern={rule.isEnabled ? rule.style.vibration : null}
+      caption={describeRule(rule, todayCount, t)}
+    />
   );
 
   return (
@@ -71,8 +67,4 @@ export const AppRow = observer(function AppRow(props: AppRowProps) {
       onPress={() => router.push(`/apps/${encodeURIComponent(packageId)}`)}
     />
   );
-});
-
-const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -66,7 +66,9 @@ export const AppRuleScreen = observer(function AppRuleScreen(props: AppRuleScree
   const sampleValues = {
     app: rule.label,
     title: latestNotification?.title ?? t('apps.rule.sampleTitle'),
-    body: rule.hideText ? '' : (latestNotification?.body ?? t('apps.rule.sampleBody')),
+    body: rule.hideText
+      ? t('notifications.hiddenText')
+      : (latestNotification?.body ?? t('apps.rule.sampleBody')),
   };
   const enabledSwitch = (
     <Switch

@@ -54,8 +54,8 @@ export function describeEntry(entry: HistoryEntry, t: Translate): EntryDescripti
 
 function getSourceName(entry: HistoryEntry): keyof typeof SOURCE_BADGES | null {
   if (entry.type === 'alert') return entry.kind;
-  if (entry.type === 'reminderMissed') return 'reminder';
   if (entry.type === 'actionFinished') return 'action';
+  if (entry.type !== 'notification') return 'reminder';
   const { kind, isGroup } = entry.notification;
   if (kind === 'call' || kind === 'missedCall') return kind;
   return isGroup ? 'group' : null;

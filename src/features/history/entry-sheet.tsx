@@ -15,12 +15,12 @@ import { useSnackbar } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { describeEntry } from './describe-entry';
+import { findEntryLink } from './entry-link';
 import { type HistoryItem, STATUS_GROUPS } from './entry-status';
 import { explainEntry } from './explain-entry';
 import { findFix, type FixStores } from './find-fix';
 import type { HistoryFix } from './history-fix';
 import { HistoryRow } from './history-row';
-import { findSettingsLink } from './settings-link';
 
 export interface EntrySheetStores extends FixStores {
   platform: Pick<PlatformAdapters, 'clock' | 'installedApps'>;
@@ -48,9 +48,10 @@ export const EntrySheet = observer(function EntrySheet({ item, stores, onClose }
   const { colors } = useTheme();
   const { installedApps } = stores.platform;
   const { body } = describeEntry(item.entry, t);
-  const link = findSettingsLink(item.entry, t);
+  const link = findEntryLink(item, t);
   const decidedEntry = item.entry.type === 'notification' ? item.entry : null;
-  const fix = decidedEntry && findFix(decidedEntry, stores);
+  const isDecidedByRules = item.status === 'muted' || STATUS_GROUPS[item.status] === 'sent';
+  const fix = decidedEntry && isDecidedByRules ? findFix(decidedEntry, stores) : null;
   const isSilentOnPhone =
     decidedEntry !== null && findBlockingStep(decidedEntry.decision)?.code === 'silent';
 

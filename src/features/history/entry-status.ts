@@ -46,12 +46,13 @@ export function getEntryStatus(
   alertQueue: { isWaiting(alertId: string): boolean },
 ): EntryStatus {
   if (entry.type === 'reminderMissed') return 'missed';
+  if (entry.type === 'reminderFiredOnBand') return 'sent';
   if (entry.type === 'actionFinished') return entry.failureCause ? 'failed' : 'completed';
   if (entry.type === 'notification' && !entry.decision.isAllowed) {
     return isSkipped(entry.decision) ? 'skipped' : 'muted';
   }
   if (entry.outcome) return entry.outcome;
-  return entry.alertId !== null && alertQueue.isWaiting(entry.alertId) ? 'waiting' : 'interrupted';
+  return alertQueue.isWaiting(entry.id) ? 'waiting' : 'interrupted';
 }
 
 function isSkipped(decision: AlertDecision): boolean {

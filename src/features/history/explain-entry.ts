@@ -44,6 +44,11 @@ export function explainEntry(
     const subtitle = t('history.why.missedReminder.caption', { time });
     return [{ icon: 'clock-alert-outline', tone, title, subtitle }];
   }
+  if (entry.type === 'reminderFiredOnBand') {
+    const title = t('history.why.storedReminder.title');
+    const subtitle = t('history.why.storedReminder.caption');
+    return [{ icon: DELIVERY_ICONS.sent, tone, title, subtitle }];
+  }
   if (entry.type === 'actionFinished') {
     const { failureCause, httpStatus } = entry;
     const detail = failureCause ?? (httpStatus === null ? null : 'http-status');

@@ -3,6 +3,7 @@ import type { DecisionStep } from '../../rules/alert-decision';
 import type { AppRule } from '../../rules/app-rule';
 import { type CallSettings, getCallType } from '../../rules/call-settings';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
+import { listAppRuleMutes } from '../../rules/evaluate-mutes';
 import type { ForwardingSettings } from '../../rules/forwarding-settings';
 import { findKeyword, includesName } from '../../rules/text-matching';
 import type { RecordValue } from '../../storage/record-value';
@@ -31,9 +32,13 @@ export function findFix(
   stores: FixStores,
 ): FixResult {
   if (decision.isAllowed) return findMuteFix(notification, decision.steps, stores);
-  const results = decision.steps
-    .filter((step) => step.result === 'blocked')
-    .map((step) => findStepFix(step, notification, stores));
+  const blockedSteps = decision.steps.filter((step) => step.result === 'blocked');
+  const rule = stores.appRulesStore.getRule(notification.packageId);
+  // Evaluation stops at an app that is off, so `decision` omits the filters that would apply next.
+  if (rule && blockedSteps[0]?.code === 'appOff' && !getCallType(notification)) {
+    blockedSteps.push(...listAppRuleMutes({ ...notification, dndState: 'off' }, rule, null));
+  }
+  const results = blockedSteps.map((step) => findStepFix(step, notification, stores));
   if (results.includes(null)) return null;
   return combineFixes(results.filter((result) => result !== null && result !== 'resolved'));
 }

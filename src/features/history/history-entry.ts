@@ -17,12 +17,12 @@ const DELIVERY_OUTCOMES = [
 ] as const satisfies DeliveryOutcome[];
 
 const baseEntrySchema = z.object({
+  /** Also the id of the entry's alert, if it has one. */
   id: z.string(),
   /** The time of the latest occurrence, in epoch milliseconds. */
   occurredAt: z.number(),
   occurrenceCount: z.int().min(1),
-  alertId: z.string().nullable(),
-  /** Null until the alert with `alertId` leaves the queue. */
+  /** Null until the alert leaves the queue. */
   outcome: z.enum(DELIVERY_OUTCOMES).nullable(),
 });
 
@@ -38,13 +38,13 @@ export const historyEntrySchema = z.discriminatedUnion('type', [
     kind: outboundAlertSchema.shape.kind.exclude(['wakePulse', 'callEnded']),
     title: z.string(),
     body: z.string(),
-    sourceKey: z.string().nullable(),
   }),
   baseEntrySchema.extend({
     type: z.literal('reminderMissed'),
     title: z.string(),
     scheduledAt: z.number(),
   }),
+  baseEntrySchema.extend({ type: z.literal('reminderFiredOnBand'), title: z.string() }),
   baseEntrySchema.extend({
     type: z.literal('actionFinished'),
     title: z.string(),

@@ -17,11 +17,10 @@ const MAX_REMOVALS_PER_CALL = 200;
 const slotSchema = z.object({
   sequenceNumber: z.int().min(0),
   recordedAt: z.number(),
-  lookupKeys: z.array(z.string()),
   entry: historyEntrySchema,
 });
 
-const indexRecordSchema = z.object({ lookupKey: z.string(), sequenceNumber: z.int().min(0) });
+const indexRecordSchema = z.object({ entryId: z.string(), sequenceNumber: z.int().min(0) });
 
 const boundsSchema = z.object({
   firstSequenceNumber: z.int().min(0),
@@ -38,7 +37,7 @@ function getSlotId(sequenceNumber: number): string {
 }
 
 /**
- * A persistent ring buffer of entries, with an index by lookup key. A kill between two writes
+ * A persistent ring buffer of entries, with an index by entry id. A kill between two writes
  * leaves at most an empty slot or an index record without a slot, and reads skip both.
  */
 export class HistoryLog {
@@ -59,7 +58,7 @@ export class HistoryLog {
     this.index = database.openCollection({
       name: 'history-index',
       schema: indexRecordSchema,
-      getId: (record) => record.lookupKey,
+      getId: (record) => record.entryId,
     });
     this.bounds = database.openCollection({
       name: 'history-bounds',
@@ -84,19 +83,13 @@ export class HistoryLog {
     });
   }
 
-  findEntry(lookupKey: string): HistoryEntry | undefined {
-    return this.findSlot(lookupKey)?.entry;
+  findEntry(entryId: string): HistoryEntry | undefined {
+    return this.findSlot(entryId)?.entry;
   }
 
-  /** Replaces the entry with the same id, or appends. `aliases` are further lookup keys. */
-  putEntry(entry: HistoryEntry, aliases: readonly string[] = []): void {
-    const slot = this.findSlot(entry.id) ?? this.allocateSlot();
-    const { sequenceNumber } = slot;
-    const lookupKeys = [...new Set([...slot.lookupKeys, entry.id, ...aliases])];
-    for (const lookupKey of lookupKeys.slice(slot.lookupKeys.length)) {
-      this.index.put({ lookupKey, sequenceNumber });
-    }
-    this.slots.put({ ...slot, lookupKeys, entry });
+  /** Replaces the entry with the same id, or appends. */
+  putEntry(entry: HistoryEntry): void {
+    this.slots.put({ ...(this.findSlot(entry.id) ?? this.allocateSlot(entry.id)), entry });
   }
 
   rewriteEntries(rewriteEntry: (entry: HistoryEntry) => HistoryEntry): void {
@@ -129,13 +122,13 @@ export class HistoryLog {
     return slot?.sequenceNumber === sequenceNumber ? slot : undefined;
   }
 
-  private findSlot(lookupKey: string): Slot | undefined {
-    const indexRecord = this.index.get(lookupKey);
+  private findSlot(entryId: string): Slot | undefined {
+    const indexRecord = this.index.get(entryId);
     const slot = indexRecord && this.getSlot(indexRecord.sequenceNumber);
-    return slot?.lookupKeys.includes(lookupKey) ? slot : undefined;
+    return slot?.entry.id === entryId ? slot : undefined;
   }
 
-  private allocateSlot(): Omit<Slot, 'entry'> {
+  private allocateSlot(entryId: string): Omit<Slot, 'entry'> {
     const { firstSequenceNumber, nextSequenceNumber: sequenceNumber } = this.getBounds();
     if (sequenceNumber - firstSequenceNumber >= MAX_ENTRY_COUNT) this.removeFirstSlot();
     const recordedAt = this.clock.getNowMs();
@@ -145,17 +138,15 @@ export class HistoryLog {
       nextSequenceNumber: sequenceNumber + 1,
       firstRecordedAt: bounds.firstRecordedAt ?? recordedAt,
     });
-    return { sequenceNumber, recordedAt, lookupKeys: [] };
+    this.index.put({ entryId, sequenceNumber });
+    return { sequenceNumber, recordedAt };
   }
 
   private removeFirstSlot(): void {
     const bounds = this.getBounds();
     const sequenceNumber = bounds.firstSequenceNumber;
-    for (const lookupKey of this.getSlot(sequenceNumber)?.lookupKeys ?? []) {
-      // A later entry may have taken over an alias.
-      if (this.index.get(lookupKey)?.sequenceNumber === sequenceNumber)
-        this.index.remove(lookupKey);
-    }
+    const slot = this.getSlot(sequenceNumber);
+    if (slot) this.index.remove(slot.entry.id);
     this.slots.remove(getSlotId(sequenceNumber));
 
     const firstSequenceNumber = sequenceNumber + 1;

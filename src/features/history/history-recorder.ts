@@ -2,21 +2,12 @@ import type { DeliveryOutcome, QueuedAlert } from '../../alerts/queued-alert';
 import { truncateToLength } from '../../band/text-truncation';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { type DecisionEvent, findBlockingStep, STEP_STAGES } from '../../rules/alert-decision';
-import { MINUTE_MS } from '../../scheduler/durations';
 import { toEpochDay, toLocalDateTime } from '../../scheduler/local-time';
-import { STATUS_GROUPS } from './entry-status';
 import { type HistoryEntry, removeMessageText } from './history-entry';
 import type { HistoryEvent } from './history-event';
 import type { HistoryLog } from './history-log';
 
 const MAX_STORED_BODY_LENGTH = 500;
-
-// Longer than the interval at which a ringing alarm repeats, and shorter than a snooze.
-const ALARM_REPETITION_WINDOW_MS = 2 * MINUTE_MS;
-
-function getAlarmAlias(sourceKey: string): string {
-  return `alarm/${sourceKey}`;
-}
 
 /** Turns decisions, delivery outcomes and other events into entries of the log. */
 export class HistoryRecorder {
@@ -27,64 +18,52 @@ export class HistoryRecorder {
   ) {}
 
   recordDecision(event: DecisionEvent): void {
-    const { notification, decision, alertId } = event;
+    const { notification, decision } = event;
     const repeatedDropId = this.getRepeatedDropId(event);
-    const id = repeatedDropId ?? event.id;
+    const id = event.alertId ?? repeatedDropId ?? event.id;
     const previousEntry = this.log.findEntry(id);
-    const aliases = alertId === null ? [] : [alertId];
-    if (notification.kind === 'alarm' && decision.isAllowed) {
-      aliases.push(getAlarmAlias(notification.key));
-    }
+    // After a kill, a delivered notification can be decided again, with another result.
+    if (previousEntry?.outcome) return;
     const body = truncateToLength(notification.body, MAX_STORED_BODY_LENGTH);
-    const entry: HistoryEntry = {
+    this.saveEntry({
       type: 'notification',
       id,
       occurredAt: this.platform.clock.getNowMs(),
       occurrenceCount: repeatedDropId && previousEntry ? previousEntry.occurrenceCount + 1 : 1,
-      alertId,
-      outcome: previousEntry?.alertId === alertId ? previousEntry.outcome : null,
+      outcome: null,
       notification: { ...notification, body },
       decision,
-    };
-    this.saveEntry(entry, aliases);
+    });
   }
 
   recordOutcome(alert: QueuedAlert, outcome: DeliveryOutcome): void {
-    const { id, kind, title, body, sourceKey, createdAt: occurredAt } = alert;
+    const { id, kind, title, body, createdAt: occurredAt } = alert;
+    // A ringing alarm repeats as wake pulses, so it has one entry.
     if (kind === 'wakePulse' || kind === 'callEnded') return;
-    const entry = this.log.findEntry(id);
-    if (entry) {
-      this.saveEntry({ ...entry, outcome });
-      return;
-    }
-
-    const alarmAlias = kind === 'alarm' ? getAlarmAlias(sourceKey ?? '') : null;
-    const alarmEntry = alarmAlias === null ? undefined : this.log.findEntry(alarmAlias);
-    if (alarmEntry && Math.abs(occurredAt - alarmEntry.occurredAt) <= ALARM_REPETITION_WINDOW_MS) {
-      // An alarm counts as delivered if any of its repetitions was.
-      const wasDelivered = alarmEntry.outcome && STATUS_GROUPS[alarmEntry.outcome] === 'sent';
-      const alarmOutcome = wasDelivered ? alarmEntry.outcome : outcome;
-      this.saveEntry({ ...alarmEntry, occurredAt, outcome: alarmOutcome });
-      return;
-    }
-
-    const baseFields = { id, occurredAt, occurrenceCount: 1, alertId: id, outcome };
-    this.saveEntry(
-      { type: 'alert', ...baseFields, kind, title, body, sourceKey },
-      alarmAlias === null ? [] : [alarmAlias],
-    );
+    const ownEntry = {
+      type: 'alert',
+      id,
+      occurredAt,
+      occurrenceCount: 1,
+      kind,
+      title,
+      body,
+    } as const;
+    this.saveEntry({ ...(this.log.findEntry(id) ?? ownEntry), outcome });
   }
 
   recordEvent(event: HistoryEvent): void {
     const { clock, secureRandom } = this.platform;
-    const baseFields = { occurredAt: clock.getNowMs(), outcome: null };
+    const defaults = { occurredAt: clock.getNowMs(), occurrenceCount: 1, outcome: null };
     if (event.type === 'actionFinished') {
-      const id = event.alertId ?? secureRandom.createUuid();
-      this.saveEntry({ ...event, ...baseFields, id, occurrenceCount: 1 });
+      this.saveEntry({ ...event, ...defaults, id: event.alertId ?? secureRandom.createUuid() });
+      return;
+    }
+    const id = `${event.type}/${event.id}`;
+    if (event.type === 'reminderMissed') {
+      this.saveEntry({ ...event, ...defaults, id, occurrenceCount: event.missedCount });
     } else {
-      const id = `missed/${event.id}`;
-      const occurrenceCount = event.missedCount;
-      this.saveEntry({ ...event, ...baseFields, id, occurrenceCount, alertId: null });
+      this.saveEntry({ ...event, ...defaults, id, occurredAt: event.scheduledAt });
     }
   }
 
