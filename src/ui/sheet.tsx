@@ -93,7 +93,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  scrim: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, outlineWidth: 0 },
+  scrim: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, outlineWidth: 0, outlineStyle: 'solid' },
   panel: {
     flexShrink: 1,
     borderTopWidth: 1,
