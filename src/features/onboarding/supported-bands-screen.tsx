@@ -19,13 +19,13 @@ function BandLineup() {
 
   return (
     <View style={styles.lineup}>
-      <BandIllustration model={BAND_MODELS['mi-band-3']} width={48}>
+      <BandIllustration model={BAND_MODELS['mi-band-3']} width={54}>
         <BandIconFace icon="phone" color={blue.foreground} />
       </BandIllustration>
-      <BandIllustration model={BAND_MODELS['smart-band-10']} width={60}>
+      <BandIllustration model={BAND_MODELS['smart-band-10']} width={68}>
         <BandClockFace />
       </BandIllustration>
-      <BandIllustration model={BAND_MODELS['smart-band-9-active']} width={58}>
+      <BandIllustration model={BAND_MODELS['smart-band-9-active']} width={66}>
         <BandIconFace icon="message-text" color={amber.foreground} />
       </BandIllustration>
     </View>
@@ -57,4 +57,4 @@ export function SupportedBandsScreen({ onboardingStore }: { onboardingStore: Onb
   );
 }
 
-const styles = StyleSheet.create({ lineup: { flexDirection: 'row', gap: 32 } });
+const styles = StyleSheet.create({ lineup: { height: 172, flexDirection: 'row', gap: 28 } });

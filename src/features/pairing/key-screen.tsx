@@ -18,6 +18,7 @@ import { HERO_THEME } from '../../ui/theme';
 import { AUTH_KEY_HEX_LENGTH, normalizeAuthKeyText, parseAuthKey } from './auth-key';
 import { CaptionedBandHero } from './band-heroes';
 import { NoSelectionScreen } from './no-selection-screen';
+import { isDirectModeExclusive } from './pairing-modes';
 import { useStartPairing } from './pairing-navigation';
 import type { PairingStore } from './pairing-store';
 import { resolveOfficialApp } from './resolve-official-app';
@@ -115,7 +116,7 @@ export const KeyScreen = observer(function KeyScreen({ pairingStore, platform }:
           onPress={() => router.push('/pair/key-guide')}
         />
       </RowGroup>
-      {!candidate.model.canShareLink && installedApps.isAppInstalled(packageId) && (
+      {isDirectModeExclusive(candidate.model) && installedApps.isAppInstalled(packageId) && (
         <Banner
           title={t('pairing.key.exclusiveTitle')}
           message={t('pairing.key.exclusiveMessage', { app })}

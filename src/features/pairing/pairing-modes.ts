@@ -1,6 +1,6 @@
 import type { BandModel, CapabilityName } from '../../band/band-models';
 import { type Band, isSharedLink } from '../../band/band-record';
-import { type BandSetup, resolveCapability } from '../../band/capabilities';
+import { type BandSetup, resolveCapability, usesEncryptedCommands } from '../../band/capabilities';
 
 /** The owner's three choices. `shared` is stored as direct mode with no key. */
 export type PairingMode = 'shared' | 'direct' | 'relay';
@@ -28,6 +28,11 @@ export function recommendPairingMode(model: BandModel, isUsedByOfficialApp: bool
   return model.canShareLink ? 'shared' : 'relay';
 }
 
+/** Whether a handshake with the key ends the official app's session. */
+export function isDirectModeExclusive(model: BandModel): boolean {
+  return !model.canShareLink || usesEncryptedCommands({ modelId: model.id, firmwareVersion: null });
+}
+
 function hasCapability(model: BandModel, mode: PairingMode, name: CapabilityName): boolean {
   const setup: BandSetup = {
     modelId: model.id,
@@ -47,7 +52,7 @@ export function hasBenefit(
     case 'rules':
       return true;
     case 'officialApp':
-      return mode !== 'direct' || model.canShareLink;
+      return mode !== 'direct' || !isDirectModeExclusive(model);
     case 'keyless':
       return mode !== 'direct';
     default:

@@ -62,7 +62,7 @@ export class PairingStore {
     return band.macAddress === this.candidate.macAddress ? band : null;
   }
 
-  /** `isKnownToPhone` means bonded or connected, which the official app is the usual cause of. */
+  /** `isKnownToPhone` is true for a bonded or connected band, a sign that the official app uses it. */
   selectBand(band: Omit<PairingCandidate, 'recommendedMode'>, isKnownToPhone = false): void {
     const officialApp = findInstalledOfficialApp(band.model, this.options.platform.installedApps);
     const isUsedByOfficialApp = isKnownToPhone && officialApp !== undefined;

@@ -36,6 +36,7 @@ export function RelaySteps(props: RelayInstructionsProps) {
           lines={[
             { icon: 'watch-vibrate', label: ownApp, control: 'on' },
             { icon: 'apps', label: t('pairing.excerpt.otherApps'), control: 'off' },
+            { icon: 'phone-outline', label: t('pairing.excerpt.calls'), control: 'on' },
           ]}
         />
       ),

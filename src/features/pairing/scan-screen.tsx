@@ -2,6 +2,7 @@ import { useFocusEffect, useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BandConnection } from '../../band/band-connection';
 import { Banner } from '../../ui/banner';
@@ -69,7 +70,7 @@ export const ScanScreen = observer(function ScanScreen(props: ScanScreenProps) {
             variant="text"
             isCompact
             onPress={finishSetup}
-            style={{ maxWidth: '45%', paddingHorizontal: 12 }}
+            style={styles.postponeButton}
           />
         )
       }
@@ -92,3 +93,5 @@ export const ScanScreen = observer(function ScanScreen(props: ScanScreenProps) {
     </Screen>
   );
 });
+
+const styles = StyleSheet.create({ postponeButton: { maxWidth: '45%', paddingHorizontal: 12 } });
