@@ -22,7 +22,7 @@ export function createServices(platform: PlatformAdapters) {
   const setup = createSetupServices(core);
   const schedule = createScheduleServices(core);
   const upload = createUploadServices(core);
-  const tool = createToolServices({ ...core, ...upload });
+  const tool = createToolServices({ ...core, ...schedule, ...upload });
   const remote = createRemoteServices({ ...core, ...profile, ...notification, ...tool });
   const widget = createWidgetServices({ ...core, ...schedule, ...tool });
   const settings = createSettingsServices({ ...core, ...notification, ...history });

@@ -19,7 +19,7 @@ interface RunningTimerRowProps {
 }
 
 /** `17:42`, or `1:17:42` from one hour. */
-function formatTimerFigure(durationMs: number): string {
+export function formatTimerFigure(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.round(durationMs / SECOND_MS));
   const hours = Math.floor(totalSeconds / 3_600);
   const minutesAndSeconds = [Math.floor(totalSeconds / 60) % 60, totalSeconds % 60]
