@@ -6,7 +6,11 @@ import type { AppHarness } from '../app-harness';
 export function addSampleContacts({ platform, services: { contactsStore } }: AppHarness): void {
   for (const contact of platform.contacts.addressBook) contactsStore.addContact(contact);
   const heartStyle = createAlertStyle('heart', VIBRATION_PRESETS.heartbeat);
-  contactsStore.updateRule('1', { isVip: true, callStyle: heartStyle, messageStyle: heartStyle });
+  contactsStore.updateRule('1', {
+    isVip: true,
+    callStyle: { ...heartStyle, textTemplate: '{title}' },
+    messageStyle: heartStyle,
+  });
   contactsStore.updateRule('2', {
     messageStyle: createAlertStyle('star', VIBRATION_PRESETS.double),
   });

@@ -52,6 +52,16 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: 'quick-replies-error',
+    ...pairedList,
+    setUp: async (harness) => {
+      await harness.pairBand();
+      harness.band.faults.transformFrame = () => [];
+      harness.services.quickRepliesStore.moveReply(3, 0);
+      await harness.advanceClock(15_000);
+    },
+  },
+  {
     name: 'quick-replies-permission',
     ...pairedList,
     getSteps: (_, { platform }) => [

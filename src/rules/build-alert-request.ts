@@ -1,4 +1,4 @@
-import { formatAlert } from '../alerts/format-alert';
+import { type AlertText, formatAlert } from '../alerts/format-alert';
 import type { AlertRequest } from '../alerts/queued-alert';
 import type { AlertKind } from '../band/outbound-alert';
 import { VIBRATION_PRESETS } from '../band/vibration-pattern';
@@ -7,6 +7,7 @@ import { DEFAULT_MESSAGE_STYLE } from './app-rule';
 import { getCallType } from './call-settings';
 import type { ClassifiedNotification, NotificationKind } from './classified-notification';
 import { getSourceKey } from './fingerprint';
+import { formatCallAlert } from './format-call-alert';
 import { scaleVibration } from './profile-overrides';
 import type { RuleContext } from './rule-context';
 
@@ -33,17 +34,11 @@ export function buildAlertRequest(
   context: RuleContext,
   hiddenBody: string,
 ): AlertRequest {
-  const { profile, contactRule, appRule } = context;
+  const { profile, contactRule } = context;
   const isCall = notification.kind === 'call';
   const { iconId, textTemplate, vibration, repeatCount } = selectStyle(notification, context);
-  const text = formatAlert(textTemplate, {
-    app: notification.appLabel,
-    // Without the contacts permission, a call is reported by its number alone.
-    title: isCall && contactRule ? contactRule.displayName : notification.title,
-    body: appRule?.hideText && !getCallType(notification) ? hiddenBody : notification.body,
-  });
   return {
-    ...text,
+    ...formatText(textTemplate, notification, context, hiddenBody),
     kind: ALERT_KINDS[notification.kind],
     iconId,
     vibration: scaleVibration(vibration, profile?.overrides.vibrationStrength ?? 'normal'),
@@ -55,6 +50,22 @@ export function buildAlertRequest(
     sourceKey: getSourceKey(notification),
     isVip: contactRule?.isVip ?? false,
   };
+}
+
+function formatText(
+  textTemplate: string,
+  { kind, appLabel: app, title, body }: ClassifiedNotification,
+  { contactRule, appRule }: RuleContext,
+  hiddenBody: string,
+): AlertText {
+  if (kind === 'call') {
+    // Without the contacts permission, a call is reported by its number alone.
+    const callerName = contactRule?.displayName ?? title;
+    // Only relay mode shows the body, where it tells the call from a message.
+    return { ...formatCallAlert(textTemplate, { app, title: callerName, body }), body };
+  }
+  const isHidden = appRule?.hideText && kind !== 'missedCall';
+  return formatAlert(textTemplate, { app, title, body: isHidden ? hiddenBody : body });
 }
 
 function selectStyle(

@@ -23,12 +23,17 @@ const callSettingsSchema = z.object({
 export type CallType = (typeof CALL_TYPES)[number];
 export type CallSettings = z.infer<typeof callSettingsSchema>;
 
+const RINGING_STYLE = {
+  ...createAlertStyle('phone', VIBRATION_PRESETS.ring),
+  textTemplate: '{title}',
+};
+
 export const CALL_SETTINGS: ValueDefinition<CallSettings> = {
   name: 'call-settings',
   schema: callSettingsSchema,
   defaultValue: {
-    incoming: { isEnabled: true, style: createAlertStyle('phone', VIBRATION_PRESETS.ring) },
-    voip: { isEnabled: true, style: createAlertStyle('phone', VIBRATION_PRESETS.ring) },
+    incoming: { isEnabled: true, style: RINGING_STYLE },
+    voip: { isEnabled: true, style: RINGING_STYLE },
     missed: { isEnabled: true, style: createAlertStyle('missedCall', VIBRATION_PRESETS.double) },
     delaySeconds: 0,
     muteInDnd: true,

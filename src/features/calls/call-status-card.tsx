@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BandTextStore } from '../../alerts/band-text-store';
-import { formatAlert } from '../../alerts/format-alert';
 import type { BandConnection } from '../../band/band-connection';
 import { useFormatters } from '../../i18n/formatters-context';
 import type { CallSettings } from '../../rules/call-settings';
+import { formatCallAlert } from '../../rules/format-call-alert';
 import { SECOND_MS } from '../../scheduler/durations';
 import { BandAlertFace, BandIconFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
@@ -32,7 +32,7 @@ export const CallStatusCard = observer(function CallStatusCard(props: CallStatus
   const callType = hasCellularCalls && settings.incoming.isEnabled ? 'incoming' : 'voip';
   const { isEnabled, style } = settings[callType];
   const iconId = bandConnection.hasCapability('callIcon') ? style.iconId : 'phone';
-  const alertText = formatAlert(style.textTemplate, getSampleCallValues(callType, t));
+  const alertText = formatCallAlert(style.textTemplate, getSampleCallValues(callType, t));
   const ringingTitle =
     settings.delaySeconds === 0 ? t('calls.ringsNow') : t('calls.ringsAfter', { duration });
 

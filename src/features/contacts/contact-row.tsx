@@ -44,7 +44,6 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
           <IconButton
             icon={isVip ? 'star' : 'star-outline'}
             tone={isVip ? 'amber' : 'neutral'}
-            isTonal={isVip}
             label={t(isVip ? 'contacts.removeVip' : 'contacts.makeVip', { name: displayName })}
             onPress={() => contactsStore.saveRule({ ...rule, isVip: !isVip })}
           />

@@ -67,7 +67,7 @@ test("a contact's message style replaces the app's", async () => {
 });
 
 test("a contact's call style replaces that of the call settings", async () => {
-  const callStyle = { ...DEFAULT_MESSAGE_STYLE, textTemplate: 'Dear {title}: {body}' };
+  const callStyle = { ...DEFAULT_MESSAGE_STYLE, textTemplate: 'Dear {title}' };
   contactsStore.updateRule('1', { callStyle });
 
   context.platform.telephony.setCallState('ringing', '2025550143');
