@@ -5,6 +5,8 @@ export const notifyKitModule = {
   addListener: jest.fn(),
   removeListeners: jest.fn(),
   getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
+  getPowerManagerInfo: async () => ({ activity: null }),
+  cancelAllNotificationsWithIds: async () => {},
   createChannel: jest.fn(async () => {}),
   displayNotification: jest.fn(async () => {}),
   stopForegroundService: jest.fn(async () => {}),

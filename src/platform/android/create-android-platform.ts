@@ -26,7 +26,7 @@ import {
   Vibration,
 } from 'react-native';
 import * as WidgetLibrary from 'react-native-android-widget';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, ConnectionPriority } from 'react-native-ble-plx';
 import * as Mmkv from 'react-native-mmkv';
 import * as NotifyKit from 'react-native-notify-kit';
 
@@ -117,6 +117,7 @@ export function createAndroidPlatform(): PlatformAdapters {
     backgroundRuntime: runtime,
     bluetooth: new AndroidBluetooth({
       bleManager: new BleManager(),
+      connectionPriorities: ConnectionPriority,
       devicesModule: bluetoothDevicesModule,
       rfcommModule,
       intentLauncher: IntentLauncher,

@@ -1,5 +1,5 @@
 import { base64 } from '@scure/base';
-import type { BleManager, Characteristic } from 'react-native-ble-plx';
+import type { BleManager, Characteristic, ConnectionPriority } from 'react-native-ble-plx';
 
 import { BluetoothError, type GattLink, type WriteType } from '../../bluetooth';
 import { Emitter, type Subscribable, type Unsubscribe } from '../../emitter';
@@ -8,14 +8,12 @@ import type { CallbackRunner } from '../runtime/android-background-runtime';
 import { convertBleError } from './ble-errors';
 import type { LinkLifetime } from './link-lifetime';
 
-/** Values of the library's `ConnectionPriority`. */
-const CONNECTION_PRIORITIES = { balanced: 0, high: 1 };
-
 // Transaction ids are global in the library, and reusing one cancels its pending operation.
 let lastTransactionNumber = 0;
 
 export interface GattDependencies {
   bleManager: BleManager;
+  connectionPriorities: typeof ConnectionPriority;
   runtime: CallbackRunner;
   errorLog: ErrorLog;
 }
@@ -59,10 +57,11 @@ export class AndroidGattLink implements GattLink {
   }
 
   async requestPriority(priority: 'balanced' | 'high'): Promise<void> {
+    const { Balanced, High } = this.dependencies.connectionPriorities;
     await this.runTransaction((transactionId) =>
       this.dependencies.bleManager.requestConnectionPriorityForDevice(
         this.address,
-        CONNECTION_PRIORITIES[priority],
+        priority === 'high' ? High : Balanced,
         transactionId,
       ),
     );

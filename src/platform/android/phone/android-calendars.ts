@@ -72,7 +72,7 @@ export class AndroidCalendars implements Calendars {
     if (!ownerAccount) return false;
     const attendees = await event.getAttendees();
     const owner = attendees.find(
-      ({ email }) => email?.toLowerCase() === ownerAccount.toLowerCase(),
+      ({ email }) => readColumnText(email).toLowerCase() === ownerAccount.toLowerCase(),
     );
     return owner?.status === this.dependencies.calendar.AttendeeStatus.DECLINED;
   }
