@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { App } from '../src/root';
 import { AppHarness } from './app-harness';
 import { createFakePlatform } from './fake-platform/create-fake-platform';
+import { setUpSampleFiles } from './samples/picker-samples';
 import { addSampleContent } from './samples/sample-content';
 import { ALL_SCENARIOS } from './scenarios/all-scenarios';
 import { performStep, waitForRender } from './scenarios/perform-step';
@@ -70,6 +71,7 @@ export async function startPhone(parameters: URLSearchParams): Promise<void> {
 
   const harness = new AppHarness(platform);
   await scenario?.setUp?.(harness);
+  setUpSampleFiles(harness);
   await harness.advanceClock();
   const route = typeof scenario?.route === 'function' ? scenario.route(harness) : scenario?.route;
   history.replaceState(null, '', route ?? '/');

@@ -120,6 +120,18 @@ describe.each(SETUPS)('$title', ({ modelId, firmware }) => {
       expect(getReceivedText().match(/Lunch/g)).toHaveLength(1);
     });
 
+    test('one refusal of a key that has worked does not stop reconnection', async () => {
+      const { authKey } = context.band;
+      context.band.authKey = new Uint8Array(16);
+      context.band.dropLink();
+      await context.advanceClock(1_000);
+
+      context.band.authKey = authKey;
+      await context.advanceClock(MINUTE_MS);
+
+      expect(context.services.bandConnection.state).toBe('connected');
+    });
+
     test('a time-zone change reaches the band', async () => {
       context.platform.clock.setTimeZone('Asia/Kolkata');
       await context.advanceClock(10_000);

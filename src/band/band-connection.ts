@@ -20,7 +20,12 @@ import {
   recordBandEvent,
 } from './connection-target';
 import type { PairedBandStore } from './paired-band-store';
-import { getReconnectDelayMs, isKeyError, shouldAutoConnect } from './reconnect-policy';
+import {
+  getReconnectDelayMs,
+  isKeyError,
+  KEY_REFUSAL_LIMIT,
+  shouldAutoConnect,
+} from './reconnect-policy';
 
 export type ConnectionState = 'disconnected' | 'connecting' | 'authenticating' | 'connected';
 
@@ -51,6 +56,7 @@ export class BandConnection {
 
   private session: BandSession | null = null;
   private failureCount = 0;
+  private keyRefusalCount = 0;
   private connectedAtMs = 0;
   private pendingPairing: ConnectionTarget | null = null;
 
@@ -188,6 +194,7 @@ export class BandConnection {
       this.handleFailure(bandError);
       throw bandError;
     }
+    this.keyRefusalCount = 0;
     this.connectedAtMs = platform.clock.getNowMs();
     runInAction(() => {
       target.updateBand({ lastConnectedAt: this.connectedAtMs });
@@ -203,13 +210,17 @@ export class BandConnection {
     const nowMs = platform.clock.getNowMs();
     const wasStable = this.state === 'connected' && nowMs - this.connectedAtMs >= STABLE_SESSION_MS;
     this.failureCount = wasStable ? 1 : this.failureCount + 1;
-    this.closeSession(error.code);
-    const delayMs = getReconnectDelayMs(error.code, this.failureCount);
+    if (error.code === 'wrong-key') this.keyRefusalCount += 1;
+    const isUnconfirmed = error.code === 'wrong-key' && this.keyRefusalCount < KEY_REFUSAL_LIMIT;
+    const errorCode = isUnconfirmed ? 'authentication-failed' : error.code;
+    this.closeSession(errorCode);
+    const delayMs = getReconnectDelayMs(errorCode, this.failureCount);
     if (delayMs !== null) scheduler.setDeadline(...RECONNECT_DEADLINE, nowMs + delayMs);
   }
 
   private stopConnecting(): void {
     this.failureCount = 0;
+    this.keyRefusalCount = 0;
     this.options.scheduler.cancelDeadline(...RECONNECT_DEADLINE);
     this.closeSession(null);
   }

@@ -21,6 +21,12 @@ const BLOCKING_ERROR_CODES: readonly BandErrorCode[] = [
   'notifications-blocked',
 ];
 
+/**
+ * A correct key also fails when the challenge is damaged or answers another app's handshake, so a
+ * key that has worked counts as wrong only after this many refusals with no success between them.
+ */
+export const KEY_REFUSAL_LIMIT = 3;
+
 export function isKeyError(errorCode: BandErrorCode | null): boolean {
   return errorCode !== null && KEY_ERROR_CODES.includes(errorCode);
 }

@@ -57,6 +57,7 @@ test('a damaged challenge does not report a key that has worked as wrong', async
   transformNextChallenge(context.band, (frame) => [frame.with(10, frame[10] ^ 0xff)]);
 
   await reconnectBand(context);
+  await context.advanceClock(10_000);
 
   expect(context.services.bandConnection.state).toBe('connected');
 });
@@ -66,6 +67,7 @@ test('a key that the band no longer holds fails with wrong-key', async () => {
   context.band.authKey = new Uint8Array(16);
 
   await reconnectBand(context);
+  await context.advanceClock(10_000);
 
   expect(context.services.bandConnection.errorCode).toBe('wrong-key');
 });

@@ -96,34 +96,21 @@ export class Authenticator {
 
   private async runClassicHandshake(authKey: Uint8Array): Promise<void> {
     this.classicHandshake.subscribe();
-    await this.proveKey(() => this.classicHandshake.authenticate(authKey));
+    await this.refreshFirmwareVersion();
+    await this.classicHandshake.authenticate(authKey);
   }
 
   private async run2021Handshake(authKey: Uint8Array): Promise<void> {
     const { transport, session } = this;
     const keyPair = this.getKeyPair();
     transport.subscribe();
-    await this.proveKey(() => transport.authenticate(authKey, keyPair));
+    await this.refreshFirmwareVersion();
+    await transport.authenticate(authKey, keyPair);
     transport.failures.subscribe((error) => session.events.emit({ type: 'sessionFailed', error }));
     session.link.route = { type: 'encrypted', transport };
   }
 
-  /**
-   * `wrong-key` stops all reconnection, and a damaged challenge or another app's handshake can
-   * cause it too. A key that has worked before therefore gets a second attempt.
-   */
-  private async proveKey(runHandshake: () => Promise<void>): Promise<void> {
-    // This read also gives the new subscription time to take effect.
-    await this.refreshFirmwareVersion();
-    try {
-      await runHandshake();
-    } catch (error) {
-      const hasConnectedBefore = this.context.cachedFirmwareVersion !== null;
-      if (!hasConnectedBefore || toBandError(error).code !== 'wrong-key') throw error;
-      await runHandshake();
-    }
-  }
-
+  /** After a subscription, this read also gives it time to take effect. */
   private async refreshFirmwareVersion(): Promise<string | null> {
     const firmwareVersion = await readFirmwareVersion(this.session.link.gattLink);
     this.session.firmwareVersion = firmwareVersion ?? this.context.cachedFirmwareVersion;

@@ -15,7 +15,11 @@ import { readHardwareVersion } from '../huami-common/device-information';
 import { encodeTrack, encodeVolume, MUSIC_SCREEN_DELAY_MS } from '../huami-common/music-encoder';
 import type { OutboundAlert } from '../outbound-alert';
 import { UploadChannel } from '../upload/upload-channel';
-import type { UploadControl, UploadKind, UploadPayload } from '../upload/upload-types';
+import {
+  UPLOAD_CAPABILITIES,
+  type UploadControl,
+  type UploadPayload,
+} from '../upload/upload-types';
 import { encodeAlarm, encodeAlarmDeletion } from './alarm-encoder';
 import { AlarmReader } from './alarm-reader';
 import { AlertSender } from './alert-sender';
@@ -38,13 +42,6 @@ const FIND_PHONE_STOP = Uint8Array.of(0x06, 0x14, 0x00, 0x01);
 
 // The band has 10 slots, and the app leaves the last two alone.
 const ALARM_SLOT_COUNT = 8;
-
-const UPLOAD_CAPABILITIES: Record<UploadKind, CapabilityName> = {
-  firmware: 'firmwareUpload',
-  resource: 'firmwareUpload',
-  font: 'fontUpload',
-  watchface: 'watchfaceUpload',
-};
 
 function createUnsupportedError(name: CapabilityName): BandError {
   return new BandError('unsupported-operation', `Band lacks the capability: name=${name}`);

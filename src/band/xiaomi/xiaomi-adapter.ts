@@ -29,7 +29,6 @@ import { syncQuickReplies } from './quick-replies';
 import type { LinkDriver } from './transports/select-transport';
 import { Uploader } from './upload/uploader';
 import { Vibrator } from './vibrator';
-import { runWithWrongKeyConfirmation } from './wrong-key-confirmation';
 import { XiaomiConnection } from './xiaomi-connection';
 
 /** Smart Band 8 and later. */
@@ -59,7 +58,7 @@ export class XiaomiAdapter implements BandAdapter {
   }
 
   async authenticate(): Promise<void> {
-    await runWithWrongKeyConfirmation(this.context, () => this.connection.authenticate());
+    await this.connection.authenticate();
     // A band restarts the handshake unless these requests follow it at once. An alert does not
     // wait for their responses, and `initialize` repeats them if they fail.
     this.startupEvents = this.sendStartupRequests().catch(() => null);
