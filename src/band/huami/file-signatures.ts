@@ -116,6 +116,13 @@ const SIGNATURE_RULES: readonly SignatureRule[] = [
   },
 ];
 
+/** Other models have their resources inside the firmware. */
+export function hasResourceFile(modelId: BandModelId): boolean {
+  return SIGNATURE_RULES.some(
+    (rule) => rule.kind === 'resource' && rule.modelIds.includes(modelId),
+  );
+}
+
 /** Returns null if `file` has none of the signatures that the model accepts. */
 export async function detectFileType(
   file: ReadableFile,

@@ -116,9 +116,9 @@ function isWithinSize(size: ImageSize, maxSize: ImageSize): boolean {
 
 function findRequiredFirmware(
   knownFile: KnownFile | null,
-  { firmwareVersion }: InspectionContext,
+  { model, firmwareVersion }: InspectionContext,
 ): string | null {
-  if (knownFile?.modelId !== 'mi-band-2') return null;
+  if (model.id !== 'mi-band-2' || knownFile?.modelId !== model.id) return null;
   const requiredVersion = MI_BAND_2_INTERMEDIATE_FIRMWARE;
   const isFileNewer = compareFirmwareVersions(knownFile.version, requiredVersion) > 0;
   const mayBandBeOlder =

@@ -1,7 +1,19 @@
 import type { ReadableFile, TemporaryFiles } from '../../platform/files';
-import type { BandModel, BandModelId } from '../band-models';
+import type { BandModel, BandModelId, CapabilityName } from '../band-models';
 
-export type UploadKind = 'firmware' | 'resource' | 'font' | 'watchface';
+export const MAX_FILE_BYTES = 128 * 1024 * 1024;
+export const MAX_EXPANDED_BYTES = 256 * 1024 * 1024;
+
+export const UPLOAD_KINDS = ['watchface', 'font', 'firmware', 'resource'] as const;
+
+export type UploadKind = (typeof UPLOAD_KINDS)[number];
+
+export const UPLOAD_CAPABILITIES: Record<UploadKind, CapabilityName> = {
+  watchface: 'watchfaceUpload',
+  font: 'fontUpload',
+  firmware: 'firmwareUpload',
+  resource: 'firmwareUpload',
+};
 
 /** The bytes to transfer, which may be an entry extracted from the file that the user picked. */
 export interface UploadPayload {
@@ -38,7 +50,13 @@ export interface RecognizedFile {
 
 export interface UnrecognizedFile {
   isRecognized: false;
-  cause: 'unknown-format' | 'truncated' | 'checksum-failed' | 'too-large' | 'expands-too-large';
+  cause:
+    | 'empty'
+    | 'unknown-format'
+    | 'truncated'
+    | 'checksum-failed'
+    | 'too-large'
+    | 'expands-too-large';
 }
 
 export type FileInspection = RecognizedFile | UnrecognizedFile;

@@ -3,14 +3,13 @@ import { updateCrc32 } from './checksums';
 import { FileFormatError } from './file-format-error';
 import { forEachChunk, hasSignature } from './file-reader';
 import { inflateFile } from './inflate-file';
+import { MAX_EXPANDED_BYTES } from './upload-types';
 import {
   LOCAL_HEADER_SIGNATURE,
   openEntryData,
   readZipEntries,
   type ZipEntry,
 } from './zip-directory';
-
-const MAX_EXPANDED_BYTES = 256 * 1024 * 1024;
 
 const METHOD_STORED = 0;
 const METHOD_DEFLATE = 8;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ReadableFile } from '../../platform/files';
-import { FileFormatError } from '../upload/file-format-error';
+import { catchFormatError, FileFormatError } from '../upload/file-format-error';
 import { TYPE_CODE_FIRMWARE } from '../upload/upload-channel';
 import type { FileInspector, InspectionContext, RecognizedFile } from '../upload/upload-types';
 import { isZipFile, openZipArchive, type ZipArchive } from '../upload/zip-archive';
@@ -23,15 +23,12 @@ interface ZipContext extends InspectionContext {
   nestingDepth: number;
 }
 
-export const inspectZeppOsFile: FileInspector = async (file, context) => {
-  try {
-    if (await isFirmwareContainer(file)) return await inspectContainer(file, context);
-    return await inspectZip(file, { ...context, nestingDepth: 0 });
-  } catch (error) {
-    if (error instanceof FileFormatError) return { isRecognized: false, cause: error.code };
-    throw error;
-  }
-};
+export const inspectZeppOsFile: FileInspector = async (file, context) =>
+  catchFormatError(
+    (await isFirmwareContainer(file))
+      ? inspectContainer(file, context)
+      : inspectZip(file, { ...context, nestingDepth: 0 }),
+  );
 
 async function inspectContainer(
   file: ReadableFile,
