@@ -1,3 +1,4 @@
+import { WidgetController } from '../features/widgets/widget-controller';
 import type { CoreServices } from './core-services';
 import type { ScheduleServices } from './schedule-services';
 import type { ToolServices } from './tool-services';
@@ -5,5 +6,7 @@ import type { ToolServices } from './tool-services';
 export type WidgetServices = ReturnType<typeof createWidgetServices>;
 
 export function createWidgetServices(services: CoreServices & ScheduleServices & ToolServices) {
-  return { widgetPlatform: services.platform };
+  const widgetController = new WidgetController(services);
+  services.reconciler.addStep('widgets', () => widgetController.reconcileWidgets());
+  return { widgetController };
 }

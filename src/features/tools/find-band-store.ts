@@ -1,0 +1,109 @@
+import { action, makeObservable, observable } from 'mobx';
+import { z } from 'zod';
+
+import type { BandAdapter } from '../../band/band-adapter';
+import type { BandConnection } from '../../band/band-connection';
+import type { BandSync } from '../../band/band-sync';
+import type { Localization } from '../../i18n/localization';
+import type { CancelTimer } from '../../platform/clock';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { SECOND_MS } from '../../scheduler/durations';
+import type { Database } from '../../storage/database';
+import type { RecordValue } from '../../storage/record-value';
+import { runBackgroundTask } from '../notifications/run-background-task';
+
+export const FIND_BAND_DURATION_MS = 30 * SECOND_MS;
+
+const OPERATION_NAME = 'find-band';
+
+interface FindBandStoreOptions {
+  platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'clock' | 'errorLog'>;
+  database: Database;
+  localization: Localization;
+  bandConnection: BandConnection;
+  bandSync: BandSync;
+}
+
+/** Makes the band signal for at most FIND_BAND_DURATION_MS. */
+export class FindBandStore {
+  /** `failed` means that the band did not accept the last request. */
+  state: 'idle' | 'active' | 'failed' = 'idle';
+  /** Some bands keep signalling without a link, so a stop that was missed is sent on connecting. */
+  private readonly stored: RecordValue<{ isStopPending: boolean }>;
+  private cancelTimeout: CancelTimer | null = null;
+
+  constructor(private readonly options: FindBandStoreOptions) {
+    const { database, bandConnection, bandSync } = options;
+    this.stored = database.openValue({
+      name: 'find-band',
+      schema: z.object({ isStopPending: z.boolean() }),
+      defaultValue: { isStopPending: false },
+    });
+    makeObservable<this, 'setState'>(this, { state: observable, setState: action });
+    bandConnection.disconnections.subscribe(() => this.setState('idle'));
+    bandConnection.events.subscribe((event) => {
+      if (event.type !== 'findBandStopped') return;
+      this.setState('idle');
+      this.stored.reset();
+    });
+    bandSync.addSyncStep(OPERATION_NAME, (adapter) => this.sendPendingStop(adapter));
+  }
+
+  get isActive(): boolean {
+    return this.state === 'active';
+  }
+
+  /** One sentence on why the band cannot signal now, or null if it can. */
+  get unavailableMessage(): string | null {
+    const { bandConnection, bandSync } = this.options;
+    const { t } = this.options.localization;
+    const capability = bandConnection.getCapability('findBand');
+    if (!bandConnection.model) return t('tools.findBand.unpaired');
+    if (capability.level === 'unsupported') {
+      return t(`band.unsupported.${capability.reason}`, {
+        model: bandConnection.model.displayName,
+      });
+    }
+    if (bandSync.isLinkReserved) return t('tools.findBand.busy');
+    return bandSync.availableAdapter ? null : t('tools.findBand.offline');
+  }
+
+  /** Returns false, and does nothing, while there is an `unavailableMessage`. */
+  startFindBand(): boolean {
+    const { platform, bandSync } = this.options;
+    if (this.unavailableMessage !== null) return false;
+    if (this.isActive) return true;
+    this.stored.update({ isStopPending: true });
+    this.setState('active');
+    this.cancelTimeout = platform.clock.startTimer(FIND_BAND_DURATION_MS, () =>
+      this.stopFindBand(),
+    );
+    runBackgroundTask(platform, OPERATION_NAME, async () => {
+      const isStarted = await bandSync.runIfAvailable(OPERATION_NAME, (adapter) =>
+        adapter.startFindBand(),
+      );
+      if (!isStarted && this.isActive) this.setState('failed');
+    });
+    return true;
+  }
+
+  stopFindBand(): void {
+    const { platform, bandSync } = this.options;
+    this.setState('idle');
+    runBackgroundTask(platform, OPERATION_NAME, () =>
+      bandSync.runIfAvailable(OPERATION_NAME, (adapter) => this.sendPendingStop(adapter)),
+    );
+  }
+
+  private async sendPendingStop(adapter: BandAdapter): Promise<void> {
+    if (this.isActive || !this.stored.get().isStopPending) return;
+    if (this.options.bandConnection.hasCapability('findBand')) await adapter.stopFindBand();
+    if (this.state !== 'active') this.stored.reset();
+  }
+
+  private setState(state: FindBandStore['state']): void {
+    this.state = state;
+    this.cancelTimeout?.();
+    this.cancelTimeout = null;
+  }
+}

@@ -1,0 +1,102 @@
+import { reaction } from 'mobx';
+import { z } from 'zod';
+
+import type { AlertQueue } from '../../alerts/alert-queue';
+import type { BandConnection } from '../../band/band-connection';
+import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
+import type { Localization } from '../../i18n/localization';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { MINUTE_MS } from '../../scheduler/durations';
+import type { Scheduler } from '../../scheduler/scheduler';
+import type { Database } from '../../storage/database';
+import type { RecordValue } from '../../storage/record-value';
+import type { ToolSettings } from './tool-settings';
+
+const SOURCE_KEY = 'timer';
+const DEADLINE = ['timer-interval', 'next'] as const;
+
+interface TimerStoreOptions {
+  platform: Pick<PlatformAdapters, 'clock'>;
+  database: Database;
+  scheduler: Scheduler;
+  localization: Localization;
+  bandConnection: BandConnection;
+  alertQueue: AlertQueue;
+  toolSettings: RecordValue<ToolSettings>;
+}
+
+/** Counts up, and shows the elapsed time on the band at each multiple of the interval. */
+export class TimerStore {
+  private readonly stored: RecordValue<{ startedAtMs: number | null }>;
+
+  constructor(private readonly options: TimerStoreOptions) {
+    this.stored = options.database.openValue({
+      name: 'timer',
+      schema: z.object({ startedAtMs: z.number().nullable() }),
+      defaultValue: { startedAtMs: null },
+    });
+    options.scheduler.registerHandler(DEADLINE[0], ({ dueAtMs }) => {
+      this.sendElapsedTime(dueAtMs);
+      this.scheduleInterval();
+    });
+    reaction(
+      () => options.toolSettings.get().timerIntervalMinutes,
+      () => this.scheduleInterval(),
+    );
+  }
+
+  /** Observable. Null unless the timer is running. */
+  get startedAtMs(): number | null {
+    return this.stored.get().startedAtMs;
+  }
+
+  /** Restarts a running timer from zero. */
+  startTimer(): void {
+    this.stopTimer();
+    this.stored.update({ startedAtMs: this.options.platform.clock.getNowMs() });
+    this.scheduleInterval();
+  }
+
+  stopTimer(): void {
+    this.stored.reset();
+    this.scheduleInterval();
+    this.options.alertQueue.dropWaitingAlerts(SOURCE_KEY);
+  }
+
+  /** Restores the deadline after an interrupted start, or after the clock is set back. */
+  reconcileTimer(): void {
+    const nowMs = this.options.platform.clock.getNowMs();
+    if (nowMs < (this.startedAtMs ?? nowMs)) this.stored.update({ startedAtMs: nowMs });
+    const isDue = (this.options.scheduler.getDueAtMs(...DEADLINE) ?? Infinity) <= nowMs;
+    if (!isDue) this.scheduleInterval(nowMs);
+  }
+
+  private scheduleInterval(nowMs = this.options.platform.clock.getNowMs()): void {
+    const { scheduler, toolSettings } = this.options;
+    const { timerIntervalMinutes } = toolSettings.get();
+    if (this.startedAtMs === null || timerIntervalMinutes === null) {
+      scheduler.cancelDeadline(...DEADLINE);
+      return;
+    }
+    const intervalMs = timerIntervalMinutes * MINUTE_MS;
+    const intervalCount = Math.floor((nowMs - this.startedAtMs) / intervalMs) + 1;
+    scheduler.setDeadline(...DEADLINE, this.startedAtMs + intervalCount * intervalMs);
+  }
+
+  private sendElapsedTime(dueAtMs: number): void {
+    const { platform, alertQueue, bandConnection, localization } = this.options;
+    // An alert that waited for a reconnection would show a wrong time.
+    if (this.startedAtMs === null || bandConnection.state === 'disconnected') return;
+    const elapsedMinutes = Math.floor((platform.clock.getNowMs() - this.startedAtMs) / MINUTE_MS);
+    alertQueue.dropWaitingAlerts(SOURCE_KEY);
+    alertQueue.enqueueAlert({
+      id: `${SOURCE_KEY}/${dueAtMs}`,
+      kind: 'status',
+      sourceKey: SOURCE_KEY,
+      iconId: 'timer',
+      title: localization.t('tools.timer.title'),
+      body: localization.formatters.formatDuration(elapsedMinutes * MINUTE_MS),
+      vibration: VIBRATION_PRESETS.double,
+    });
+  }
+}
