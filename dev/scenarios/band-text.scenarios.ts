@@ -10,6 +10,7 @@ export const scenarios: Scenario[] = [
     setUp: (harness) => harness.pairBand(),
     getSteps: (t) => [
       { press: t('bandText.emoji.fontSwitch') },
+      { press: t('bandText.scripts.names.hebrew') },
       { press: t('bandText.direction.switch') },
       { press: t('alertStyle.test.send') },
       { advanceMs: 5_000 },

@@ -7,8 +7,9 @@ import type { BandTextStore } from '../../alerts/band-text-store';
 import { formatAlert, type TemplateValues } from '../../alerts/format-alert';
 import { ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
 import type { BandConnection } from '../../band/band-connection';
-import { MAX_BODY_LENGTH } from '../../band/outbound-alert';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../band/outbound-alert';
 import type { AlertStyle } from '../../rules/alert-style';
+import { formatCallAlert } from '../../rules/format-call-alert';
 import { BandAlertFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { Banner } from '../../ui/banner';
@@ -26,7 +27,7 @@ export interface AlertPreviewProps {
   bandTextStore: BandTextStore;
   alertStyle: AlertStyle;
   sampleValues: TemplateValues;
-  /** The icon of a ringing call depends on the `callIcon` capability. */
+  /** A ringing call has only a title, and its icon depends on the `callIcon` capability. */
   isRingingCall?: boolean;
   onChange: (changes: Partial<AlertStyle>) => void;
 }
@@ -43,8 +44,12 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
   const canDrawIcon = (iconId: AlertIconId) => support.drawableIconIds.includes(iconId);
   const drawnIconId = canDrawIcon(alertStyle.iconId) ? alertStyle.iconId : support.fallbackIconId;
   const iconNotice = describeIconSupport(support, model, t);
-  const alertText = formatAlert(alertStyle.textTemplate, props.sampleValues);
+  const formatText = isRingingCall ? formatCallAlert : formatAlert;
+  const alertText = formatText(alertStyle.textTemplate, props.sampleValues);
   const { title, body } = bandTextStore.previewText(alertText);
+  const lengths = isRingingCall
+    ? { length: title.length, maxLength: MAX_TITLE_LENGTH }
+    : { length: body.length, maxLength: MAX_BODY_LENGTH };
 
   const selectIcon = (iconId: AlertIconId) => {
     setIsSheetVisible(false);
@@ -95,7 +100,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
         <Text variant="caption" tone="neutral">
           {bandTextStore.isBodyTruncated(alertText)
             ? t('alertStyle.truncated')
-            : t('alertStyle.characterCount', { length: body.length, maxLength: MAX_BODY_LENGTH })}
+            : t('alertStyle.characterCount', lengths)}
         </Text>
       </HeroCard>
       {iconNotice !== undefined && <Banner message={iconNotice} />}

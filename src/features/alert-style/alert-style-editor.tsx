@@ -20,6 +20,7 @@ export function AlertStyleEditor({ placeholderLabels, ...previewProps }: AlertSt
       <TemplateCard
         textTemplate={alertStyle.textTemplate}
         placeholderLabels={placeholderLabels}
+        isTitleOnly={previewProps.isRingingCall}
         onChange={(textTemplate) => onChange({ textTemplate })}
       />
       <VibrationCard

@@ -39,7 +39,14 @@ export function IconTile(props: IconTileProps) {
         <Icon name={icon} size={22} color={isSelected ? colors.onPrimary : colors.text} />
       </View>
       {hasCaption && (
-        <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.caption}>
+        <Text
+          variant="caption"
+          tone="neutral"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.15}
+          style={styles.caption}
+        >
           {label}
         </Text>
       )}

@@ -18,10 +18,13 @@ export type PlaceholderLabels = Partial<Record<PlaceholderName, string>>;
 interface TemplateCardProps {
   textTemplate: string;
   placeholderLabels?: PlaceholderLabels;
+  /** True if the whole template becomes the title, so a colon has no special meaning. */
+  isTitleOnly?: boolean;
   onChange: (textTemplate: string) => void;
 }
 
-export function TemplateCard({ textTemplate, placeholderLabels, onChange }: TemplateCardProps) {
+export function TemplateCard(props: TemplateCardProps) {
+  const { textTemplate, placeholderLabels, isTitleOnly, onChange } = props;
   const { t } = useTranslation();
   const [selection, setSelection] = useState<TextSelection>();
   const unknownPlaceholder = findUnknownPlaceholder(textTemplate);
@@ -46,7 +49,7 @@ export function TemplateCard({ textTemplate, placeholderLabels, onChange }: Temp
         maxLength={MAX_TEMPLATE_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
-        helperText={t('alertStyle.template.hint')}
+        helperText={isTitleOnly ? undefined : t('alertStyle.template.hint')}
         errorText={errorText}
         onChangeText={onChange}
         onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}

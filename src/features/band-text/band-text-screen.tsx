@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AlertQueue } from '../../alerts/alert-queue';
-import { MAX_LINE_LENGTH, MIN_LINE_LENGTH } from '../../alerts/band-text-settings';
 import type { BandTextStore } from '../../alerts/band-text-store';
 import { limitAlertText } from '../../alerts/format-alert';
 import type { BandConnection } from '../../band/band-connection';
@@ -14,12 +13,10 @@ import { BandAlertFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { HeroCard } from '../../ui/hero-card';
-import { Row, RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section-header';
-import { Stepper } from '../../ui/stepper';
 import { TextField } from '../../ui/text-field';
 import { TestAlertButton } from '../alert-style/test-alert-button';
+import { DirectionSection } from './direction-section';
 import { EmojiSection } from './emoji-section';
 import { ScriptsCard } from './scripts-card';
 
@@ -35,7 +32,7 @@ export const BandTextScreen = observer(function BandTextScreen(props: BandTextSc
   const router = useRouter();
   const [sampleBody, setSampleBody] = useState(t('bandText.sampleBody'));
   const { model } = bandConnection;
-  const { settings, isRelayed } = bandTextStore;
+  const { settings } = bandTextStore;
 
   if (!model || !settings) {
     return (
@@ -54,7 +51,6 @@ export const BandTextScreen = observer(function BandTextScreen(props: BandTextSc
   const { title, body } = bandTextStore.previewText(sampleText);
   const conversionKey = body === sampleText.body ? 'bandText.unchanged' : 'bandText.converted';
   const isTruncated = bandTextStore.isBodyTruncated(sampleText);
-  const isReordering = settings.reordersRightToLeft && !isRelayed;
 
   const illustration = (
     <View
@@ -90,31 +86,7 @@ export const BandTextScreen = observer(function BandTextScreen(props: BandTextSc
       </HeroCard>
       <EmojiSection bandConnection={bandConnection} bandTextStore={bandTextStore} />
       <ScriptsCard bandTextStore={bandTextStore} model={model} settings={settings} />
-      <SectionHeader title={t('bandText.direction.title')} />
-      <RowGroup>
-        <ToggleRow
-          title={t('bandText.direction.switch')}
-          subtitle={t(isRelayed ? 'bandText.direction.relayHint' : 'bandText.direction.hint')}
-          isOn={isReordering}
-          isDisabled={isRelayed}
-          onChange={(reordersRightToLeft) => bandTextStore.updateSettings({ reordersRightToLeft })}
-        />
-        {isReordering && (
-          <Row
-            title={t('bandText.direction.lineLength')}
-            control={
-              <Stepper
-                label={t('bandText.direction.lineLength')}
-                valueText={String(settings.rightToLeftLineLength)}
-                value={settings.rightToLeftLineLength}
-                min={MIN_LINE_LENGTH}
-                max={MAX_LINE_LENGTH}
-                onChange={(value) => bandTextStore.updateSettings({ rightToLeftLineLength: value })}
-              />
-            }
-          />
-        )}
-      </RowGroup>
+      <DirectionSection bandTextStore={bandTextStore} settings={settings} />
     </Screen>
   );
 });

@@ -29,7 +29,7 @@ export const EmojiSection = observer(function EmojiSection(props: EmojiSectionPr
   return (
     <>
       <SectionHeader title={t('bandText.emoji.title')} />
-      {!canUseFont && !hasCustomFont && (
+      {!canUseFont && (
         <Banner
           tone={emojiSupport === 'builtIn' ? 'primary' : 'blue'}
           icon="emoticon-happy-outline"
@@ -48,7 +48,7 @@ export const EmojiSection = observer(function EmojiSection(props: EmojiSectionPr
           {canUseFont && (
             <Row
               title={t('bandText.emoji.installFont')}
-              onPress={() => router.navigate('/uploads')}
+              onPress={() => router.dismissTo('/uploads')}
             />
           )}
         </RowGroup>

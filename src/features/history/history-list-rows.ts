@@ -9,7 +9,7 @@ export type HistoryListRow =
   | { type: 'day'; key: string; startOfDayMs: number }
   | { type: 'entry'; key: string; item: HistoryItem };
 
-export interface HistoryFilter {
+interface HistoryFilter {
   statusGroup: StatusGroup | null;
   query: string;
 }

@@ -77,7 +77,7 @@ export class HistoryRecorder {
     return `drop/${epochDay}/${code}/${notification.key}`;
   }
 
-  private saveEntry(entry: HistoryEntry, aliases?: readonly string[]): void {
-    this.log.putEntry(this.settings.keepsMessageText ? entry : removeMessageText(entry), aliases);
+  private saveEntry(entry: HistoryEntry): void {
+    this.log.putEntry(this.settings.keepsMessageText ? entry : removeMessageText(entry));
   }
 }

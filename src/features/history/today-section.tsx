@@ -15,7 +15,7 @@ import { useStartOfTodayMs } from './use-start-of-today';
 
 const LATEST_ENTRY_COUNT = 3;
 
-export interface TodaySectionProps extends EntrySheetStores {
+interface TodaySectionProps extends EntrySheetStores {
   historyStore: HistoryStore;
   bandConnection: BandConnection;
 }
