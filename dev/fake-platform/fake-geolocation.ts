@@ -1,3 +1,4 @@
+import { computeDistanceMeters } from '../../src/features/profiles/distance';
 import type { Emitter } from '../../src/platform/emitter';
 import type {
   Coordinates,
@@ -7,19 +8,21 @@ import type {
 } from '../../src/platform/geolocation';
 import type { FakeProcess } from './fake-process';
 
-const METERS_PER_DEGREE = 111_320;
+export const INITIAL_POSITION = { latitude: 52.52, longitude: 13.405 };
 
 export class FakeGeolocation implements Geolocation {
   readonly geofenceTransitions: Emitter<GeofenceTransition>;
-  position: Coordinates | null = { latitude: 52.52, longitude: 13.405 };
+  position: Coordinates | null = INITIAL_POSITION;
   geofences: Geofence[] = [];
 
-  constructor(process: FakeProcess) {
+  constructor(private readonly process: FakeProcess) {
     this.geofenceTransitions = process.createEmitter();
   }
 
+  /** Null switches Location off. As on Android, that drops the geofences and reports no exit. */
   setPosition(position: Coordinates | null): void {
     this.position = position;
+    if (!position) this.geofences = [];
     this.emitTransitions();
   }
 
@@ -28,6 +31,7 @@ export class FakeGeolocation implements Geolocation {
   }
 
   async setGeofences(geofences: Geofence[]): Promise<void> {
+    if (!this.process.isAlive || !this.position) return;
     this.geofences = geofences;
     await Promise.resolve();
     this.emitTransitions();
@@ -36,14 +40,9 @@ export class FakeGeolocation implements Geolocation {
   private emitTransitions(): void {
     const { position } = this;
     if (!position) return;
-    for (const { id, latitude, longitude, radiusMeters } of this.geofences) {
-      const longitudeScale = Math.cos((latitude * Math.PI) / 180);
-      const distanceDegrees = Math.hypot(
-        position.latitude - latitude,
-        (position.longitude - longitude) * longitudeScale,
-      );
-      const isInside = distanceDegrees * METERS_PER_DEGREE <= radiusMeters;
-      this.geofenceTransitions.emit({ geofenceId: id, isInside });
+    for (const geofence of this.geofences) {
+      const isInside = computeDistanceMeters(position, geofence) <= geofence.radiusMeters;
+      this.geofenceTransitions.emit({ geofenceId: geofence.id, isInside });
     }
   }
 }

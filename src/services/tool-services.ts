@@ -1,3 +1,5 @@
+import { reaction } from 'mobx';
+
 import { AntiLossMonitor } from '../features/tools/anti-loss-monitor';
 import { BandBatteryMonitor } from '../features/tools/band-battery-monitor';
 import { CountdownStore } from '../features/tools/countdown-store';
@@ -7,12 +9,13 @@ import { PhoneBatteryMonitor } from '../features/tools/phone-battery-monitor';
 import { TimerStore } from '../features/tools/timer-store';
 import { TOOL_SETTINGS } from '../features/tools/tool-settings';
 import type { CoreServices } from './core-services';
+import type { ScheduleServices } from './schedule-services';
 import type { UploadServices } from './upload-services';
 
 export type ToolServices = ReturnType<typeof createToolServices>;
 
-export function createToolServices(services: CoreServices & UploadServices) {
-  const { database, reconciler } = services;
+export function createToolServices(services: CoreServices & ScheduleServices & UploadServices) {
+  const { database, reconciler, wakeSessionStore } = services;
   const toolSettings = database.openValue(TOOL_SETTINGS);
   const options = { ...services, toolSettings };
   const phoneBatteryMonitor = new PhoneBatteryMonitor(options);
@@ -22,6 +25,13 @@ export function createToolServices(services: CoreServices & UploadServices) {
   const countdownStore = new CountdownStore(options);
   const findPhoneStore = new FindPhoneStore(options);
 
+  // Find phone on the band also stops a wake-up, and must then not ring the phone.
+  reaction(
+    () => wakeSessionStore.session,
+    (session) => {
+      if (!session) findPhoneStore.suppressBandRequests();
+    },
+  );
   reconciler.addStep('phone-battery', () => phoneBatteryMonitor.checkBattery());
   reconciler.addStep('band-battery', () => bandBatteryMonitor.pollBattery());
   reconciler.addStep('anti-loss', () => antiLossMonitor.reconcileMonitor());

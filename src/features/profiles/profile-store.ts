@@ -9,7 +9,7 @@ import { EVERY_DAY_MASK } from '../../scheduler/weekdays';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { RecordValue } from '../../storage/record-value';
-import { GEOFENCE_PERMISSIONS } from './geofence-monitor';
+import { GEOFENCE_PERMISSIONS, MAX_GEOFENCE_COUNT } from './geofence-monitor';
 import { compareProfiles, type Profile, PROFILES } from './profile';
 import type { ProfileSelector } from './profile-selector';
 
@@ -23,6 +23,10 @@ const manualOverrideSchema = z.object({
 });
 
 type ManualOverride = z.infer<typeof manualOverrideSchema>;
+
+function usesGeofence(profile: Profile): boolean {
+  return profile.isEnabled && profile.geofence !== null;
+}
 
 interface ProfileStoreOptions {
   platform: Pick<PlatformAdapters, 'clock' | 'secureRandom'>;
@@ -86,8 +90,7 @@ export class ProfileStore {
 
   /** The permissions that the enabled profiles need, granted or not. */
   get requiredPermissions(): readonly PermissionName[] {
-    const hasGeofence = this.profiles.some((profile) => profile.isEnabled && profile.geofence);
-    return hasGeofence ? GEOFENCE_PERMISSIONS : [];
+    return this.profiles.some(usesGeofence) ? GEOFENCE_PERMISSIONS : [];
   }
 
   getProfile(profileId: string): Profile | undefined {
@@ -97,6 +100,11 @@ export class ProfileStore {
   /** Ignores letter case and extra spaces. */
   findProfileByName(name: string): Profile | undefined {
     return this.profiles.find((profile) => includesName([profile.name], name));
+  }
+
+  exceedsGeofenceLimit(profile: Profile): boolean {
+    const otherProfiles = this.profiles.filter(({ id }) => id !== profile.id);
+    return usesGeofence(profile) && otherProfiles.filter(usesGeofence).length >= MAX_GEOFENCE_COUNT;
   }
 
   /** An unsaved profile with no name, no conditions and the highest priority. */

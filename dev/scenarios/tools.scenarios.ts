@@ -1,0 +1,68 @@
+import { SECOND_MS } from '../../src/scheduler/durations';
+import type { AppHarness } from '../app-harness';
+import { enableSampleTools, startSampleTimers } from '../samples/sample-tools';
+import type { Scenario } from './scenario';
+
+const TILE_LABEL_KEYS = {
+  find: 'tools.find',
+  timer: 'tools.timer.title',
+  countdown: 'tools.countdown.title',
+  nap: 'tools.nap',
+} as const;
+
+function createScenario(state: string, change?: Scenario['setUp']): Scenario {
+  return {
+    name: `tools-${state}`,
+    route: '/tools',
+    setUp: async (harness) => {
+      await harness.pairBand();
+      enableSampleTools(harness);
+      await change?.(harness);
+    },
+  };
+}
+
+function createSheetScenario(
+  toolId: keyof typeof TILE_LABEL_KEYS,
+  state: string,
+  change?: Scenario['setUp'],
+): Scenario {
+  return {
+    ...createScenario(`${toolId}-${state}`, change),
+    getSteps: (t) => [{ press: t(TILE_LABEL_KEYS[toolId]) }],
+  };
+}
+
+function moveBandAway({ band }: AppHarness): void {
+  band.setInRange(false);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'tools-defaults', route: '/tools', setUp: (harness) => harness.pairBand() },
+  createScenario('filled'),
+  createScenario('running', startSampleTimers),
+  createScenario('anti-loss-ringing', async (harness) => {
+    moveBandAway(harness);
+    await harness.advanceClock(31 * SECOND_MS);
+  }),
+  createScenario('permission-needed', ({ platform }) =>
+    platform.permissions.setGranted('postNotifications', false),
+  ),
+  {
+    name: 'tools-unsupported',
+    route: '/tools',
+    setUp: (harness) => harness.pairBand({ mode: 'relay' }),
+  },
+  createSheetScenario('find', 'sheet'),
+  createSheetScenario('find', 'active', ({ services }) => {
+    services.findBandStore.startFindBand();
+  }),
+  createSheetScenario('find', 'band-offline', moveBandAway),
+  createSheetScenario('find', 'unsupported', (harness) => harness.pairBand({ mode: 'relay' })),
+  createSheetScenario('timer', 'sheet'),
+  createSheetScenario('timer', 'running', startSampleTimers),
+  createSheetScenario('countdown', 'sheet'),
+  createSheetScenario('countdown', 'running', startSampleTimers),
+  createSheetScenario('countdown', 'band-offline', moveBandAway),
+  createSheetScenario('nap', 'sheet'),
+];

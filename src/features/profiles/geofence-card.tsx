@@ -1,0 +1,170 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '../../i18n/formatters-context';
+import type { Coordinates } from '../../platform/geolocation';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { Slider } from '../../ui/slider';
+import { StatusPill } from '../../ui/status-pill';
+import { Switch } from '../../ui/switch';
+import { Text } from '../../ui/text';
+import { TextField } from '../../ui/text-field';
+import { SPACING } from '../../ui/theme';
+import type { PermissionsStore } from '../permissions/permissions-store';
+import { formatDistance } from './describe-profile';
+import { computeDistanceMeters } from './distance';
+import { GeofenceIllustration } from './geofence-illustration';
+import { LocationPermissionBanner } from './location-permission-banner';
+import { formatCoordinates, parseCoordinates } from './parse-coordinates';
+import type { ProfileFormControl } from './profile-form';
+import { useCurrentPosition } from './use-current-position';
+
+const RADIUS_STOPS_METERS = [
+  100, 150, 200, 300, 400, 500, 750, 1_000, 1_500, 2_000, 3_000, 4_000, 5_000,
+];
+const NEW_GEOFENCE = { coordinatesText: '', radiusMeters: 200 };
+const EXAMPLE_COORDINATES = '48.8584, 2.2945';
+
+interface GeofenceCardProps {
+  control: ProfileFormControl;
+  platform: Pick<PlatformAdapters, 'clipboard' | 'geolocation' | 'permissions'>;
+  permissionsStore: PermissionsStore;
+}
+
+export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCardProps) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'geofence' });
+  const { ref: textRef, value: geofence, onChange, onBlur } = field;
+  // Switching the place off and on again restores it.
+  const [inactiveGeofence, setInactiveGeofence] = useState(NEW_GEOFENCE);
+  const [textAtRequest, setTextAtRequest] = useState('');
+  const { coordinatesText, radiusMeters } = geofence ?? inactiveGeofence;
+  const changeText = (text: string) => onChange({ coordinatesText: text, radiusMeters });
+  const { position, status, requestPosition } = useCurrentPosition({
+    geolocation: platform.geolocation,
+    permissionsStore,
+    onPosition: (coordinates) => {
+      if (geofence?.coordinatesText === textAtRequest) changeText(formatCoordinates(coordinates));
+    },
+  });
+
+  const fillPosition = () => {
+    setTextAtRequest(coordinatesText);
+    void requestPosition();
+  };
+  const toggleGeofence = (isOn: boolean) => {
+    setInactiveGeofence({ coordinatesText, radiusMeters });
+    onChange(isOn ? inactiveGeofence : null);
+    if (isOn && coordinatesText === '') fillPosition();
+  };
+  const pasteText = async () => {
+    const text = (await platform.clipboard.readText()).trim();
+    if (text !== '') changeText(text);
+    onBlur();
+  };
+
+  const title = t('profiles.place.title');
+  const toggle = <Switch label={title} isOn={geofence !== null} onChange={toggleGeofence} />;
+  if (!geofence) return <Card title={title} accessory={toggle} />;
+
+  const result = parseCoordinates(coordinatesText);
+  const center = 'coordinates' in result ? result.coordinates : null;
+  const errorText =
+    'errorCode' in result && (fieldState.isTouched || fieldState.invalid)
+      ? t(`profiles.place.error.${result.errorCode}`, { example: EXAMPLE_COORDINATES })
+      : undefined;
+
+  return (
+    <Card title={title} accessory={toggle} style={styles.card}>
+      <LocationPermissionBanner permissionsStore={permissionsStore} />
+      <GeofenceIllustration
+        radiusMeters={radiusMeters}
+        hasCenter={center !== null}
+        status={center && position && <DistancePill {...{ center, position, radiusMeters }} />}
+      />
+      <RadiusSlider
+        radiusMeters={radiusMeters}
+        onChange={(meters) => onChange({ coordinatesText, radiusMeters: meters })}
+      />
+      <Button
+        label={t('profiles.place.useCurrent')}
+        icon="crosshairs-gps"
+        variant="tonal"
+        isCompact
+        isLoading={status === 'locating'}
+        onPress={fillPosition}
+      />
+      {status === 'unavailable' && (
+        <Banner
+          tone="amber"
+          message={t('profiles.place.positionUnavailable')}
+          action={{
+            label: t('permissions.openSettings'),
+            onPress: () => void platform.permissions.openLocationSettings(),
+          }}
+        />
+      )}
+      <TextField
+        ref={textRef}
+        label={t('profiles.place.coordinates')}
+        placeholder={EXAMPLE_COORDINATES}
+        helperText={t('profiles.place.coordinatesHint')}
+        errorText={errorText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        value={coordinatesText}
+        onChangeText={changeText}
+        onBlur={onBlur}
+        trailing={
+          <IconButton
+            icon="content-paste"
+            tone="primary"
+            label={t('profiles.place.paste')}
+            onPress={() => void pasteText()}
+          />
+        }
+      />
+      <Text variant="caption" tone="neutral" style={styles.hint}>
+        {t('profiles.place.delayHint')}
+      </Text>
+    </Card>
+  );
+}
+
+function RadiusSlider(props: { radiusMeters: number; onChange: (meters: number) => void }) {
+  const { radiusMeters, onChange } = props;
+  const { t } = useTranslation();
+
+  return (
+    <Slider
+      label={t('profiles.place.radius')}
+      valueText={formatDistance(radiusMeters, useFormatters(), t)}
+      value={RADIUS_STOPS_METERS.findIndex((meters) => meters >= radiusMeters)}
+      min={0}
+      max={RADIUS_STOPS_METERS.length - 1}
+      onChange={(index) => onChange(RADIUS_STOPS_METERS[index] ?? radiusMeters)}
+    />
+  );
+}
+
+function DistancePill(props: { center: Coordinates; position: Coordinates; radiusMeters: number }) {
+  const { t } = useTranslation();
+  const distanceMeters = computeDistanceMeters(props.center, props.position);
+  const distance = formatDistance(distanceMeters, useFormatters(), t);
+  if (distanceMeters <= props.radiusMeters) {
+    return <StatusPill hasDot label={t('profiles.place.inside')} />;
+  }
+  return <StatusPill hasDot tone="blue" label={t('profiles.place.distanceAway', { distance })} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.gap },
+  hint: { paddingHorizontal: 4 },
+});
