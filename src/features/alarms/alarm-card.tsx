@@ -82,13 +82,17 @@ export const AlarmCard = observer(function AlarmCard(props: AlarmCardProps) {
         <Switch
           label={t('alarms.switchLabel', { time })}
           isOn={alarm.isEnabled}
-          isDisabled={!isSupported}
+          isDisabled={!isSupported && !alarm.isEnabled}
           onChange={(isEnabled) => updateAlarm({ isEnabled })}
         />
       </View>
       {isMissingOnBand && (
         <View style={styles.line}>
-          <StatusPill label={t('alarms.notOnBand')} tone="amber" hasDot />
+          <StatusPill
+            label={t(alarm.isEnabled ? 'alarms.notOnBand' : 'alarms.changeNotOnBand')}
+            tone="amber"
+            hasDot
+          />
         </View>
       )}
       {isSupported && alarmStore.isSlotForeign(alarm.slotIndex) && (

@@ -9,6 +9,7 @@ import { Card } from '../../ui/card';
 import { IconBadge } from '../../ui/icon-badge';
 import { Slider } from '../../ui/slider';
 import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { useNowMs } from '../../ui/use-now';
 import { NAP_MINUTES_RANGE, type NapStore } from './nap-store';
 import { RunningNapRow } from './running-nap-row';
@@ -22,7 +23,7 @@ export const NapCard = observer(function NapCard({ napStore }: { napStore: NapSt
   const duration = formatters.formatDuration(durationMs);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <IconBadge icon="power-sleep" tone="violet" />
         <View style={styles.texts}>
@@ -52,6 +53,7 @@ export const NapCard = observer(function NapCard({ napStore }: { napStore: NapSt
 });
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-  texts: { flex: 1 },
+  card: { gap: 4, paddingBottom: SPACING.smallGap },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

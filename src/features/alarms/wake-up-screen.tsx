@@ -83,7 +83,6 @@ export const WakeUpScreen = observer(function WakeUpScreen(props: WakeUpScreenPr
         </Text>
         <Button
           label={t('alarms.wakeUp.setTime')}
-          icon="pencil-outline"
           variant="inverse"
           isCompact
           style={styles.timeButton}

@@ -19,7 +19,7 @@ import {
 } from './calendar-sync-store';
 import { describeLeadTime } from './describe-reminder';
 
-const LEAD_MINUTES_OPTIONS = [0, 5, 10, 15, 30, 60, MAX_LEAD_MINUTES];
+const LEAD_MINUTES_OPTIONS = [0, 5, 10, 15, 30, MAX_LEAD_MINUTES];
 
 interface StoreProps {
   calendarSyncStore: CalendarSyncStore;

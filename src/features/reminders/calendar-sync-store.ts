@@ -32,7 +32,7 @@ import {
 import type { ReminderSchedule } from './reminder-schedule';
 import { MAX_CLOCK_SETBACK_MS } from './schedule-entry';
 
-export const MAX_LEAD_MINUTES = 120;
+export const MAX_LEAD_MINUTES = 60;
 export const ALL_DAY_ALERT_TIME = { hour: 8, minute: 0 };
 
 const TASK_NAME = 'calendar-sync';

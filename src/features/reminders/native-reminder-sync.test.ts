@@ -36,6 +36,16 @@ test('a native slot that fired while the process was dead is not sent again', as
   expect(listAlertKinds(context)).toEqual(['nativeReminder']);
 });
 
+test('History is told of an occurrence that fired from a native slot', async () => {
+  const context = await createReminderContext({}, BAND_OPTIONS);
+  const events = [];
+  context.services.historyEvents.subscribe((event) => events.push(event));
+
+  await context.advanceClock(HOUR_MS);
+
+  expect(events).toMatchObject([{ type: 'reminderFiredOnBand', scheduledAt: DUE_AT_MS }]);
+});
+
 test('slots are refilled, so each of 30 occurrences alerts once', async () => {
   const repeatRule = { type: 'interval', intervalMinutes: 60, activeHours: null };
   const context = await createReminderContext({ repeatRule }, BAND_OPTIONS);

@@ -1,5 +1,6 @@
 import type { AlertQueue } from '../../alerts/alert-queue';
 import { type AlertText, limitAlertText } from '../../alerts/format-alert';
+import type { AlertRequest } from '../../alerts/queued-alert';
 import { MAX_TITLE_LENGTH } from '../../band/outbound-alert';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
 import type { Localization } from '../../i18n/localization';
@@ -7,6 +8,7 @@ import type { Emitter } from '../../platform/emitter';
 import type { HistoryEvent } from '../history/history-event';
 import { describeCalendarEvent } from './describe-reminder';
 import type { NativeReminderSync } from './native-reminder-sync';
+import type { Reminder } from './reminder';
 import type { DueReminder } from './reminder-schedule';
 import { getOccurrenceId, MAX_LATENESS_MS } from './schedule-entry';
 
@@ -27,7 +29,7 @@ export function formatReminderAlert(title: string, timeText: string): AlertText 
 }
 
 /**
- * Alerts for the latest occurrence unless it is too late, and records the others as missed. Skips
+ * Alerts for the latest occurrence unless it is too late, and records the others as missed, except
  * those that the band raised by itself. Idempotent while the alert waits in the queue.
  */
 export function deliverDueReminder(
@@ -35,37 +37,40 @@ export function deliverDueReminder(
   options: ReminderAlertOptions,
 ): void {
   const { alertQueue, historyEvents, localization, nativeReminderSync, nowMs } = options;
-  const { formatters, t } = localization;
-  const latest = occurrences.at(-1);
-  const missed: { id: string; dueAtMs: number }[] = [];
+  const missedEvents: { id: string; title: string; scheduledAt: number }[] = [];
 
   for (const occurrence of occurrences) {
+    const { dueAtMs } = occurrence;
     const id = getOccurrenceId(reminder, occurrence);
-    if (nativeReminderSync.hasFiredOnBand(id) || alertQueue.isWaiting(id)) continue;
-    if (occurrence !== latest || nowMs - occurrence.dueAtMs > MAX_LATENESS_MS) {
-      missed.push({ id, dueAtMs: occurrence.dueAtMs });
-      continue;
+    const event = { id, title: reminder.title, scheduledAt: dueAtMs };
+    if (nativeReminderSync.hasFiredOnBand(id)) {
+      historyEvents.emit({ ...event, type: 'reminderFiredOnBand' });
+    } else if (occurrence === occurrences.at(-1) && nowMs - dueAtMs <= MAX_LATENESS_MS) {
+      alertQueue.enqueueAlert({ ...buildAlertRequest(reminder, dueAtMs, localization), id });
+    } else if (!alertQueue.isWaiting(id)) {
+      missedEvents.push({ ...event, id: `missed/${id}` });
     }
-    const isEvent = reminder.source === 'calendar';
-    const timeText = isEvent
-      ? describeCalendarEvent(reminder, formatters, t)
-      : formatters.formatTime(occurrence.dueAtMs);
-    alertQueue.enqueueAlert({
-      id,
-      kind: 'reminder',
-      iconId: isEvent ? 'calendar' : 'alarm',
-      vibration: VIBRATION_PRESETS.double,
-      ...formatReminderAlert(reminder.title, timeText),
-    });
   }
 
-  const [firstMissed] = missed;
-  if (!firstMissed) return;
-  historyEvents.emit({
-    type: 'reminderMissed',
-    id: `missed/${firstMissed.id}`,
-    title: reminder.title,
-    scheduledAt: firstMissed.dueAtMs,
-    missedCount: missed.length,
-  });
+  const [firstEvent] = missedEvents;
+  if (firstEvent) {
+    historyEvents.emit({ ...firstEvent, type: 'reminderMissed', missedCount: missedEvents.length });
+  }
+}
+
+function buildAlertRequest(
+  reminder: Reminder,
+  dueAtMs: number,
+  { formatters, t }: Localization,
+): AlertRequest {
+  const isEvent = reminder.source === 'calendar';
+  const timeText = isEvent
+    ? describeCalendarEvent(reminder, formatters, t)
+    : formatters.formatTime(dueAtMs);
+  return {
+    kind: 'reminder',
+    iconId: isEvent ? 'calendar' : 'alarm',
+    vibration: VIBRATION_PRESETS.double,
+    ...formatReminderAlert(reminder.title, timeText),
+  };
 }

@@ -66,7 +66,7 @@ export const ReminderPreviewCard = observer(function ReminderPreviewCard(
 
 const styles = StyleSheet.create({
   // As tall as three occurrences, so that the form below does not move when the rule changes.
-  content: { minHeight: 214, gap: SPACING.smallGap },
+  content: { minHeight: 214, justifyContent: 'center', gap: SPACING.smallGap },
   occurrence: { flexDirection: 'row', gap: SPACING.gap },
   marker: { width: 4, borderRadius: RADII.pill, backgroundColor: HERO_THEME.colors.primary },
   laterMarker: { opacity: 0.3 },
