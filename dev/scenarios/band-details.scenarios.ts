@@ -30,7 +30,7 @@ export const scenarios: Scenario[] = [
       await harness.pairBand();
       harness.band.authKey = new Uint8Array(16);
       harness.band.dropLink();
-      await harness.advanceClock(5_000);
+      await harness.advanceClock(300_000);
     },
   },
   {

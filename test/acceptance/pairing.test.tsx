@@ -137,7 +137,7 @@ test('a key imported from a log fills the key field', async () => {
   expect(screen.getByLabelText('Auth key')).toHaveDisplayValue(SIMULATED_AUTH_KEY_HEX);
 });
 
-test('a link that the official app holds can be swapped for relay mode', async () => {
+test('a conflict with the official app offers relay mode', async () => {
   const context = createTestContext({ modelId: 'smart-band-9' });
   context.band.setOfficialAppConnected(true);
   await renderApp(context, '/pair');
@@ -159,6 +159,17 @@ test("a shared link ends in the step that switches the official app's alerts off
   expect(screen.getByText('Switch app alerts off')).toBeOnTheScreen();
 });
 
+test("direct mode beside the official app also has the owner switch that app's alerts off", async () => {
+  const context = createTestContext();
+  context.band.setOfficialAppConnected(true);
+  await renderApp(context, '/pair');
+  await pressTexts(context, 'Mi Smart Band 5', 'Direct', 'Continue');
+
+  await submitKey(context, SIMULATED_AUTH_KEY_HEX);
+
+  expect(screen).toHavePathname('/pair/shared-link');
+});
+
 test('relay setup for an unlisted band ends on Home after a confirmed test alert', async () => {
   const context = createTestContext({ modelId: 'smart-band-9' });
   context.band.setOfficialAppConnected(true);
@@ -176,7 +187,7 @@ test("a changed key is fixed from the connection problem's banner", async () => 
   const context = await createPairedContext();
   context.band.authKey = new Uint8Array(16).fill(0xab);
   context.band.dropLink();
-  await context.advanceClock(5_000);
+  await context.advanceClock(300_000);
   await renderApp(context, '/band');
 
   await pressTexts(context, 'Enter the key');

@@ -29,6 +29,7 @@ test('a fresh install pairs the simulated band and forwards a message to it', as
   await page.getByRole('button', { name: 'Post message' }).click();
 
   await expect(band).toContainText("Maya · Lunch at one? I'll book it.");
-  await expect(band).toContainText('Icon: message');
+  // The default rule selects the source app's icon.
+  await expect(band).toContainText('Icon: app');
   await expect(band).toContainText('Last vibration: 3 pulses');
 });

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   content: { alignItems: 'flex-start', gap: 4 },
   name: { flexGrow: 1, marginVertical: 6 },
   line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
-  lineText: { flex: 1 },
+  lineText: { flex: 1, minWidth: 0 },
 });

@@ -57,4 +57,4 @@ export function SupportedBandsScreen({ onboardingStore }: { onboardingStore: Onb
   );
 }
 
-const styles = StyleSheet.create({ lineup: { height: 172, flexDirection: 'row', gap: 28 } });
+const styles = StyleSheet.create({ lineup: { height: 160, flexDirection: 'row', gap: 28 } });

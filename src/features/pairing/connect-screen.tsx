@@ -19,7 +19,7 @@ import { HeroCaption, LargeBandHero } from './band-heroes';
 import { applyConnectionFix } from './connection-fixes';
 import { describeConnectionProblem } from './connection-problems';
 import { NoSelectionScreen } from './no-selection-screen';
-import type { PairingMode } from './pairing-modes';
+import { isDirectModeExclusive, type PairingMode } from './pairing-modes';
 import { useFinishSetup } from './pairing-navigation';
 import type { PairingStore } from './pairing-store';
 import { resolveOfficialApp } from './resolve-official-app';
@@ -109,8 +109,13 @@ export const ConnectScreen = observer(function ConnectScreen(props: ConnectScree
   const openNextScreen = useEffectEvent((mode: PairingMode) => {
     platform.haptics.playFeedback('success');
     finishSetup();
-    if (mode === 'direct') showSnackbar(t('pairing.progress.paired', { model: modelName }));
-    else router.push(mode === 'relay' ? '/pair/relay' : '/pair/shared-link');
+    // With a key, the official app can still be on the link and forward its own alerts.
+    const isLinkShared =
+      mode === 'shared' ||
+      (candidate?.recommendedMode === 'shared' && !isDirectModeExclusive(candidate.model));
+    if (mode === 'relay') router.push('/pair/relay');
+    else if (isLinkShared) router.push('/pair/shared-link');
+    else showSnackbar(t('pairing.progress.paired', { model: modelName }));
   });
   useEffect(() => {
     if (pairedMode) openNextScreen(pairedMode);

@@ -139,6 +139,29 @@ test('selecting another band clears the entered key', () => {
   expect(store.authKeyText).toBe('');
 });
 
+test('an abandoned key change does not affect a later change of mode', async () => {
+  const context = await createPairedContext({ mode: 'relay', hasAuthKey: true });
+  const { address, model, name } = context.band;
+  const store = selectSimulatedBand(context, { authKeyText: WRONG_KEY_HEX });
+
+  store.selectBand({ macAddress: address, name, model });
+  await context.awaitTask(store.pairCandidate('direct'));
+
+  expect(store.attempt).toEqual({ mode: 'direct', status: 'paired' });
+});
+
+test('a confirmationRequested event puts the attempt in awaitingConfirmation', async () => {
+  const context = createTestContext();
+  context.band.faults.operationDelayMs = 1_000;
+  const store = selectSimulatedBand(context, { authKeyText: SIMULATED_AUTH_KEY_HEX });
+  void store.pairCandidate('direct');
+  await context.advanceClock(500);
+
+  context.services.bandConnection.events.emit({ type: 'confirmationRequested' });
+
+  expect(store.attempt?.status).toBe('awaitingConfirmation');
+});
+
 test('relay mode pairs with Bluetooth off and no address', async () => {
   const context = createTestContext();
   const store = context.services.pairingStore;

@@ -67,8 +67,10 @@ export class PairingStore {
     const officialApp = findInstalledOfficialApp(band.model, this.options.platform.installedApps);
     const isUsedByOfficialApp = isKnownToPhone && officialApp !== undefined;
     const recommendedMode = recommendPairingMode(band.model, isUsedByOfficialApp);
-    if (band.macAddress !== this.candidate?.macAddress) this.authKeyText = '';
+    const isOtherBand = band.macAddress !== this.candidate?.macAddress;
     this.candidate = { ...band, recommendedMode };
+    // Text from an abandoned key change must not take precedence over the stored key.
+    if (isOtherBand || this.candidateRecord?.authKeyRef) this.authKeyText = '';
   }
 
   selectPairedBand({ macAddress, name, modelId }: Band): void {

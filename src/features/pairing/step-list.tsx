@@ -5,7 +5,7 @@ import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 
-export interface InstructionStep {
+interface InstructionStep {
   title: string;
   hint?: string;
   /** An illustration or a button below the text. */
