@@ -3,40 +3,59 @@ import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AlertQueue } from '../../alerts/alert-queue';
-import type { BandConnection } from '../../band/band-connection';
+import { RowGroup } from '../../ui/row';
 import { Screen } from '../../ui/screen';
+import { AlarmNotOnBandBanner } from '../alarms/alarm-not-on-band-banner';
+import { describeAlarmSync } from '../alarms/describe-alarm-sync';
+import { RingingWakeUpBanner } from '../alarms/ringing-wake-up-banner';
 import { ConnectionProblemBanner } from '../band-details/connection-problem-banner';
 import { PauseButton, PausedBanner } from '../history/pause-controls';
 import { TodaySection } from '../history/today-section';
 import type { OnboardingStore } from '../onboarding/onboarding-store';
-import { PermissionBanner } from '../permissions/permission-banner';
-import type { PermissionsStore } from '../permissions/permissions-store';
+import { ActiveProfileRow } from '../profiles/active-profile-row';
+import { NextReminderRow } from '../reminders/next-reminder-row';
+import { PhoneRingBanner } from '../tools/phone-ring-banner';
+import { QuickTiles } from '../tools/quick-tiles';
+import { RunningTimerRows } from '../tools/running-timer-rows';
 import { BandStatusCard } from './band-status-card';
+import { MissingPermissions } from './missing-permissions';
 
-type SectionProps = ComponentProps<typeof ConnectionProblemBanner> &
+type HomeScreenProps = { onboardingStore: OnboardingStore } & ComponentProps<
+  typeof BandStatusCard
+> &
+  ComponentProps<typeof ActiveProfileRow> &
+  ComponentProps<typeof AlarmNotOnBandBanner> &
+  ComponentProps<typeof ConnectionProblemBanner> &
+  ComponentProps<typeof MissingPermissions> &
+  ComponentProps<typeof NextReminderRow> &
   ComponentProps<typeof PauseButton> &
+  ComponentProps<typeof PhoneRingBanner> &
+  ComponentProps<typeof QuickTiles> &
+  ComponentProps<typeof RingingWakeUpBanner> &
+  ComponentProps<typeof RunningTimerRows> &
   ComponentProps<typeof TodaySection>;
 
-type HomeScreenProps = SectionProps & {
-  onboardingStore: OnboardingStore;
-  bandConnection: BandConnection;
-  alertQueue: AlertQueue;
-  permissionsStore: PermissionsStore;
-};
-
 export const HomeScreen = observer(function HomeScreen(props: HomeScreenProps) {
-  const { bandConnection, alertQueue, permissionsStore } = props;
   const { t } = useTranslation();
-  if (!props.onboardingStore.isComplete && !bandConnection.band)
+  if (!props.onboardingStore.isComplete && !props.bandConnection.band) {
     return <Redirect href="/onboarding" />;
+  }
 
   return (
     <Screen title={t('navigation.home')} navigation="menu" actions={<PauseButton {...props} />}>
-      <BandStatusCard bandConnection={bandConnection} alertQueue={alertQueue} />
-      <PermissionBanner permissionsStore={permissionsStore} permissionName="notificationAccess" />
+      <PhoneRingBanner {...props} />
+      <RingingWakeUpBanner {...props} />
+      <BandStatusCard {...props} syncCaption={describeAlarmSync(props.alarmStore, t)} />
       <ConnectionProblemBanner {...props} />
+      <MissingPermissions {...props} />
+      <AlarmNotOnBandBanner {...props} />
       <PausedBanner {...props} />
+      <QuickTiles {...props} />
+      <RunningTimerRows {...props} />
+      <RowGroup>
+        <ActiveProfileRow {...props} />
+        <NextReminderRow {...props} />
+      </RowGroup>
       <TodaySection {...props} />
     </Screen>
   );

@@ -3,17 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import type { PermissionName } from '../../platform/permissions';
 import { Banner } from '../../ui/banner';
+import type { ButtonAction } from '../../ui/button';
 import type { PermissionsStore } from './permissions-store';
 
 interface PermissionBannerProps {
   permissionsStore: PermissionsStore;
   permissionName: PermissionName;
+  secondaryAction?: ButtonAction;
 }
 
 /** Says what a missing permission blocks. Renders nothing while it is granted. */
 export const PermissionBanner = observer(function PermissionBanner({
   permissionsStore,
   permissionName,
+  secondaryAction,
 }: PermissionBannerProps) {
   const { t } = useTranslation();
   if (permissionsStore.isGranted(permissionName)) return null;
@@ -28,6 +31,7 @@ export const PermissionBanner = observer(function PermissionBanner({
         label: t('permissions.openSettings'),
         onPress: () => void permissionsStore.requestPermission(permissionName),
       }}
+      secondaryAction={secondaryAction}
     />
   );
 });
