@@ -32,7 +32,7 @@ export const keyStateSchema = z.object({
 
 export type KeyState = z.infer<typeof keyStateSchema>;
 
-export interface NewContent {
+interface NewContent {
   type: 'new';
   /** Oldest first. They are due at `state.dueAtMs`. */
   notifications: ClassifiedNotification[];
@@ -42,7 +42,7 @@ export interface NewContent {
 
 export type DeduplicationResult = NewContent | { type: 'duplicate' | 'update'; state?: KeyState };
 
-export interface SeenContent {
+interface SeenContent {
   state: KeyState | undefined;
   /** The app's recent items under any key. */
   appFingerprints: readonly number[];

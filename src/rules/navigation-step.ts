@@ -24,7 +24,7 @@ const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const THOUSANDS_SEPARATOR = /[.,](?=\d{3})/;
 const SEGMENT_SEPARATOR = /[\n•·]| [-–—] /;
 
-export interface NavigationStep {
+interface NavigationStep {
   /** Stays the same while only the distance, duration or arrival time changes. */
   instructionFingerprint: number;
   /** The distance to the turn, or null if no known unit is given. */

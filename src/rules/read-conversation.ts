@@ -10,7 +10,7 @@ const MAX_MESSAGE_COUNT = 25;
 // An unread count after the chat's name, such as "(3 messages)", in any language.
 const UNREAD_COUNT_SUFFIX = /\s*[(（]\d{1,3}(?!\d)[^()（）]{1,24}[)）]$/;
 
-export interface Conversation {
+interface Conversation {
   /** The other people's messages since the owner's last one, oldest first. */
   unreadMessages: { notification: ClassifiedNotification; text: string; timestamp: number }[];
   /** Describes the newest message from another person, whether read or not. */

@@ -40,3 +40,18 @@ test('a reply that is written on the phone can be sent from the band', async ({ 
   await page.getByRole('radio', { name: 'Calls' }).click();
   await expect(page.getByText('Reply sent: See you at one')).toBeVisible();
 });
+
+test('dragging a reply changes the order of the list', async ({ page }) => {
+  const LONG_PRESS_MS = 1_000;
+  const { phone } = await openDevPage(page, 'quick-replies-filled');
+  const handles = phone.getByRole('button', { name: /^Reorder/ });
+  await handles.first().hover();
+  const { x, y, width, height } = await handles.nth(1).boundingBox();
+
+  await page.mouse.down();
+  await page.waitForTimeout(LONG_PRESS_MS);
+  await page.mouse.move(x + width / 2, y + height, { steps: 15 });
+  await page.mouse.up();
+
+  await expect(handles.first()).toHaveAccessibleName('Reorder: Yes');
+});

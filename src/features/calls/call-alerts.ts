@@ -19,7 +19,7 @@ const CALLER_TIMEOUT_MS = 500;
 // Longer than a call rings. It ends a call whose ending was never reported.
 const MAX_RINGING_MS = 2 * MINUTE_MS;
 
-export interface CallAlertsOptions {
+interface CallAlertsOptions {
   platform: Pick<PlatformAdapters, 'clock' | 'phoneInfo'>;
   database: Database;
   scheduler: Scheduler;

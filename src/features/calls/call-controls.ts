@@ -14,7 +14,7 @@ const silencedRingerSchema = z.object({
   silence: z.object({ callId: z.string(), previousMode: z.enum(['vibrate', 'normal']) }).nullable(),
 });
 
-export interface CallControlsOptions {
+interface CallControlsOptions {
   platform: PlatformAdapters;
   database: Database;
   alertQueue: AlertQueue;

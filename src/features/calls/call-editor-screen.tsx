@@ -45,6 +45,8 @@ export const CallEditorScreen = observer(function CallEditorScreen(props: CallEd
   const rule = callSettings.get()[callType];
   const title = t(`calls.types.${callType}`);
   const sampleValues = getSampleCallValues(callType, t);
+  const isRingingCall = callType !== 'missed';
+  const testRequest = buildTestRequest(rule.style, sampleValues, isRingingCall);
   const isLeftToOfficialApp =
     callType === 'incoming' && !bandConnection.hasCapability('cellularCalls');
   const updateRule = (changes: Partial<typeof rule>) =>
@@ -61,7 +63,7 @@ export const CallEditorScreen = observer(function CallEditorScreen(props: CallEd
           onChange={(isEnabled) => updateRule({ isEnabled })}
         />
       }
-      footer={<TestAlertButton {...props} request={buildTestRequest(rule.style, sampleValues)} />}
+      footer={<TestAlertButton {...props} request={testRequest} />}
     >
       {(isLeftToOfficialApp || !rule.isEnabled) && (
         <Banner message={t(isLeftToOfficialApp ? 'calls.relayHint' : 'calls.switchedOff')} />
@@ -71,7 +73,7 @@ export const CallEditorScreen = observer(function CallEditorScreen(props: CallEd
         bandTextStore={bandTextStore}
         alertStyle={rule.style}
         sampleValues={sampleValues}
-        isRingingCall={callType !== 'missed'}
+        isRingingCall={isRingingCall}
         placeholderLabels={{ title: t('calls.editor.caller'), body: t('calls.editor.details') }}
         onChange={(changes) => updateRule({ style: { ...rule.style, ...changes } })}
       />

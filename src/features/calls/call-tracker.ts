@@ -14,7 +14,7 @@ import type { CallAlerts } from './call-alerts';
 const VOIP_MERGE_WINDOW_MS = 3 * SECOND_MS;
 const SYSTEM_PHONE_PACKAGE_ID = 'com.android.phone';
 
-export interface CallTrackerOptions {
+interface CallTrackerOptions {
   platform: PlatformAdapters;
   alertDispatcher: AlertDispatcher;
   callAlerts: CallAlerts;

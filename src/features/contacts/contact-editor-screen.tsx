@@ -87,6 +87,7 @@ const ContactEditor = observer(function ContactEditor(
     title: rule.displayName,
     body: t(isCall ? 'calls.alert.incoming' : 'contacts.editor.sampleMessage'),
   };
+  const testRequest = buildTestRequest(style, sampleValues, isCall);
   const numbersText = rule.phoneNumbers.map(formatPhoneNumber).join('\n');
 
   const saveStyle = (value: AlertStyle | null) =>
@@ -106,7 +107,7 @@ const ContactEditor = observer(function ContactEditor(
           onPress={props.onRemove}
         />
       }
-      footer={<TestAlertButton {...props} request={buildTestRequest(style, sampleValues)} />}
+      footer={<TestAlertButton {...props} request={testRequest} />}
     >
       <RowGroup>
         <Row

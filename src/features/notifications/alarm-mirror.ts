@@ -25,7 +25,7 @@ const ringingAlarmSchema = z.object({
   startedAtMs: z.number(),
 });
 
-export interface AlarmMirrorOptions {
+interface AlarmMirrorOptions {
   platform: PlatformAdapters;
   database: Database;
   scheduler: Scheduler;

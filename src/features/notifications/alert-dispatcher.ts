@@ -14,6 +14,7 @@ import {
 import { buildAlertRequest } from '../../rules/build-alert-request';
 import type { CallSettings } from '../../rules/call-settings';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
+import { readText } from '../../rules/describe-notification';
 import { evaluateRules } from '../../rules/evaluate-rules';
 import type { ForwardingSettings } from '../../rules/forwarding-settings';
 import type { ActiveProfile } from '../../rules/profile-overrides';
@@ -34,7 +35,7 @@ export interface DispatchItem {
   isRepeatCall?: boolean;
 }
 
-export interface AlertDispatcherOptions {
+interface AlertDispatcherOptions {
   platform: Pick<PlatformAdapters, 'clock' | 'errorLog' | 'phoneStatus' | 'secureRandom'>;
   database: Database;
   alertQueue: AlertQueue;
@@ -91,7 +92,7 @@ export class AlertDispatcher {
     const { id } = firstResult;
     const { notification, context, decision } =
       allowedResults.find((result) => result.context.contactRule?.isVip) ?? firstResult;
-    const body = allowedResults.map((result) => result.notification.body).join('\n');
+    const body = readText(allowedResults.map((result) => result.notification.body).join('\n'));
     const mergedNotification = { ...notification, body };
     this.emitDecision({ id, notification: mergedNotification, decision, alertId: id });
     this.enqueueAlert(id, mergedNotification, context);

@@ -22,7 +22,7 @@ const pendingPostSchema = z.object({
 
 type PendingPost = z.infer<typeof pendingPostSchema>;
 
-export interface ContentForwarderOptions {
+interface ContentForwarderOptions {
   platform: Pick<PlatformAdapters, 'clock' | 'secureRandom'>;
   database: Database;
   scheduler: Scheduler;

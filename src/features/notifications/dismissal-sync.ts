@@ -8,7 +8,7 @@ import type { RecordValue } from '../../storage/record-value';
 import type { DuplicateFilter } from './duplicate-filter';
 import { runBackgroundTask } from './run-background-task';
 
-export interface DismissalSyncOptions {
+interface DismissalSyncOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'notificationListener'>;
   alertQueue: AlertQueue;
   bandConnection: BandConnection;

@@ -22,7 +22,7 @@ const lastTurnSchema = z.object({
   isNear: z.boolean(),
 });
 
-export interface NavigationForwarderOptions {
+interface NavigationForwarderOptions {
   platform: Pick<PlatformAdapters, 'secureRandom'>;
   database: Database;
   alertQueue: AlertQueue;

@@ -12,7 +12,7 @@ import type { DuplicateFilter } from './duplicate-filter';
 import type { NavigationForwarder } from './navigation-forwarder';
 import type { SummaryFilter } from './summary-filter';
 
-export interface NotificationRouterOptions {
+interface NotificationRouterOptions {
   platform: Pick<PlatformAdapters, 'buildInfo' | 'clock' | 'notificationListener' | 'telephony'>;
   alarmMirror: AlarmMirror;
   alertDispatcher: AlertDispatcher;

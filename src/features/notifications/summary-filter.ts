@@ -25,7 +25,7 @@ interface GroupChild {
   removedAtMs: number | null;
 }
 
-export interface SummaryFilterOptions {
+interface SummaryFilterOptions {
   platform: { clock: Clock };
   database: Database;
   scheduler: Scheduler;

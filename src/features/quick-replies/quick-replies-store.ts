@@ -38,7 +38,7 @@ export const QUICK_REPLIES: ValueDefinition<z.infer<typeof quickRepliesSchema>> 
   defaultValue: { replies: null },
 };
 
-export interface QuickRepliesStoreOptions {
+interface QuickRepliesStoreOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'secureRandom'>;
   database: Database;
   bandConnection: BandConnection;

@@ -7,7 +7,7 @@ import { findReplyAction } from '../../rules/describe-notification';
 import { findLiveSource } from '../../rules/find-live-source';
 import { runBackgroundTask } from '../notifications/run-background-task';
 
-export interface ReplySenderOptions {
+interface ReplySenderOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'notificationListener'>;
   alertQueue: AlertQueue;
   bandConnection: BandConnection;
