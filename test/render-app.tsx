@@ -5,7 +5,7 @@ import { AppProviders } from '../src/app-providers';
 
 /** Renders the real routes on the services of `context`. */
 export async function renderApp(context: AppHarness, initialUrl = '/') {
-  await renderRouter('src/app', {
+  renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => <AppProviders services={context.services}>{children}</AppProviders>,
   });
