@@ -14,6 +14,8 @@ export const PERMISSION_NAMES = [
   'doNotDisturbAccess',
   'camera',
   'overlay',
+  /** Declared by Tasker, so it can be granted only while Tasker is installed. */
+  'tasker',
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

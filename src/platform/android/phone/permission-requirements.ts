@@ -6,6 +6,9 @@ const ANDROID_10 = 29;
 const ANDROID_12 = 31;
 const ANDROID_13 = 33;
 
+// The type lists only Android's own permissions, but a request accepts any name.
+const TASKER_PERMISSION = 'net.dinglisch.android.tasker.PERMISSION_RUN_TASKS' as Permission;
+
 export interface RuntimePermissions {
   required: Permission[];
   /** Requested together with `required`, but the feature works without them. */
@@ -46,6 +49,8 @@ export function getRuntimePermissions(name: PermissionName, apiLevel: number): R
         : getRuntimePermissions('location', apiLevel);
     case 'camera':
       return { required: ['android.permission.CAMERA', ...getGalleryPermissions(apiLevel)] };
+    case 'tasker':
+      return { required: [TASKER_PERMISSION] };
     default:
       return { required: [] };
   }
