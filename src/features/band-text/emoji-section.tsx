@@ -29,7 +29,7 @@ export const EmojiSection = observer(function EmojiSection(props: EmojiSectionPr
   return (
     <>
       <SectionHeader title={t('bandText.emoji.title')} />
-      {!canUseFont && (
+      {!canUseFont && !hasCustomFont && (
         <Banner
           tone={emojiSupport === 'builtIn' ? 'primary' : 'blue'}
           icon="emoticon-happy-outline"
