@@ -1,9 +1,12 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import { createElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
 
 import type { IconName } from '../../src/ui/icon';
 import { SIMULATED_AUTH_KEY_HEX } from '../band-simulator/simulated-models';
 import type { FakePlatform } from '../fake-platform/create-fake-platform';
 import { SAMPLE_APP_DEFINITIONS } from './sample-apps';
+import { SAMPLE_PHOTO_URI } from './sample-photo';
 
 const ICON_SIZE = 120;
 
@@ -24,9 +27,14 @@ function drawLauncherIcon(icon: IconName, color: string): string {
   return canvas.toDataURL();
 }
 
-/** Gives the simulated phone its apps' icons, and the band's key on its clipboard. */
+/** Gives the simulated phone app icons, a camera picture, and the band's key on its clipboard. */
 export function addSampleContent(platform: FakePlatform): void {
   platform.clipboard.text = SIMULATED_AUTH_KEY_HEX;
+  platform.camera.photoUri = SAMPLE_PHOTO_URI;
+  platform.camera.previewElement = createElement(Image, {
+    source: { uri: SAMPLE_PHOTO_URI },
+    style: StyleSheet.absoluteFill,
+  });
   for (const { app, icon, color } of Object.values(SAMPLE_APP_DEFINITIONS)) {
     platform.installedApps.packageIds.add(app.packageId);
     platform.installedApps.iconUris.set(app.packageId, drawLauncherIcon(icon, color));
