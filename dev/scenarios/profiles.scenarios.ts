@@ -70,15 +70,15 @@ export const scenarios: Scenario[] = [
     getSteps: (t) => [{ press: t('profiles.apps.add') }],
   }),
   createScenario('profile-editor-place', '/profiles/gym', {
-    getSteps: (t) => [{ press: t('profiles.place.useCurrent') }],
+    getSteps: (t) => [{ press: t('profiles.geofence.useCurrent') }],
   }),
   createScenario('profile-editor-permission-needed', '/profiles/gym', { setUp: refuseLocation }),
   createScenario('profile-editor-error', '/profiles/new', {
     setUp: ({ platform }) => platform.geolocation.setPosition(null),
     getSteps: (t) => [
       { fill: t('profiles.editor.name'), text: 'Library' },
-      { press: t('profiles.place.title') },
-      { fill: t('profiles.place.coordinates'), text: 'https://maps.example.com/x7Kp2' },
+      { press: t('profiles.geofence.title') },
+      { fill: t('profiles.geofence.coordinates'), text: 'https://maps.example.com/x7Kp2' },
       { press: t('common.save') },
     ],
   }),

@@ -1,14 +1,8 @@
+import { TILE_LABEL_KEYS, type ToolId } from '../../src/features/tools/tool-appearances';
 import { SECOND_MS } from '../../src/scheduler/durations';
 import type { AppHarness } from '../app-harness';
 import { enableSampleTools, startSampleTimers } from '../samples/sample-tools';
 import type { Scenario } from './scenario';
-
-const TILE_LABEL_KEYS = {
-  find: 'tools.find',
-  timer: 'tools.timer.title',
-  countdown: 'tools.countdown.title',
-  nap: 'tools.nap',
-} as const;
 
 function createScenario(state: string, change?: Scenario['setUp']): Scenario {
   return {
@@ -22,11 +16,7 @@ function createScenario(state: string, change?: Scenario['setUp']): Scenario {
   };
 }
 
-function createSheetScenario(
-  toolId: keyof typeof TILE_LABEL_KEYS,
-  state: string,
-  change?: Scenario['setUp'],
-): Scenario {
+function createSheetScenario(toolId: ToolId, state: string, change?: Scenario['setUp']): Scenario {
   return {
     ...createScenario(`${toolId}-${state}`, change),
     getSteps: (t) => [{ press: t(TILE_LABEL_KEYS[toolId]) }],

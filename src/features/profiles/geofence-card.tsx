@@ -41,7 +41,7 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'geofence' });
   const { ref: textRef, value: geofence, onChange, onBlur } = field;
-  // Switching the place off and on again restores it.
+  // Switching the geofence off and on again restores it.
   const [inactiveGeofence, setInactiveGeofence] = useState(NEW_GEOFENCE);
   const [textAtRequest, setTextAtRequest] = useState('');
   const { coordinatesText, radiusMeters } = geofence ?? inactiveGeofence;
@@ -58,10 +58,15 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
     setTextAtRequest(coordinatesText);
     void requestPosition();
   };
+  const prepareGeofence = async () => {
+    if (!(await permissionsStore.requestPermission('location'))) return;
+    await permissionsStore.requestPermission('backgroundLocation');
+    if (coordinatesText === '') fillPosition();
+  };
   const toggleGeofence = (isOn: boolean) => {
     setInactiveGeofence({ coordinatesText, radiusMeters });
     onChange(isOn ? inactiveGeofence : null);
-    if (isOn && coordinatesText === '') fillPosition();
+    if (isOn) void prepareGeofence();
   };
   const pasteText = async () => {
     const text = (await platform.clipboard.readText()).trim();
@@ -69,7 +74,7 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
     onBlur();
   };
 
-  const title = t('profiles.place.title');
+  const title = t('profiles.geofence.title');
   const toggle = <Switch label={title} isOn={geofence !== null} onChange={toggleGeofence} />;
   if (!geofence) return <Card title={title} accessory={toggle} />;
 
@@ -77,7 +82,7 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
   const center = 'coordinates' in result ? result.coordinates : null;
   const errorText =
     'errorCode' in result && (fieldState.isTouched || fieldState.invalid)
-      ? t(`profiles.place.error.${result.errorCode}`, { example: EXAMPLE_COORDINATES })
+      ? t(`profiles.geofence.error.${result.errorCode}`, { example: EXAMPLE_COORDINATES })
       : undefined;
 
   return (
@@ -88,12 +93,15 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
         hasCenter={center !== null}
         status={center && position && <DistancePill {...{ center, position, radiusMeters }} />}
       />
+      <Text variant="caption" tone="neutral">
+        {t('profiles.geofence.delayHint')}
+      </Text>
       <RadiusSlider
         radiusMeters={radiusMeters}
         onChange={(meters) => onChange({ coordinatesText, radiusMeters: meters })}
       />
       <Button
-        label={t('profiles.place.useCurrent')}
+        label={t('profiles.geofence.useCurrent')}
         icon="crosshairs-gps"
         variant="tonal"
         isCompact
@@ -103,7 +111,7 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
       {status === 'unavailable' && (
         <Banner
           tone="amber"
-          message={t('profiles.place.positionUnavailable')}
+          message={t('profiles.geofence.positionUnavailable')}
           action={{
             label: t('permissions.openSettings'),
             onPress: () => void platform.permissions.openLocationSettings(),
@@ -112,9 +120,9 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
       )}
       <TextField
         ref={textRef}
-        label={t('profiles.place.coordinates')}
+        label={t('profiles.geofence.coordinates')}
         placeholder={EXAMPLE_COORDINATES}
-        helperText={t('profiles.place.coordinatesHint')}
+        helperText={t('profiles.geofence.coordinatesHint')}
         errorText={errorText}
         autoCapitalize="none"
         autoCorrect={false}
@@ -126,14 +134,11 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
           <IconButton
             icon="content-paste"
             tone="primary"
-            label={t('profiles.place.paste')}
+            label={t('profiles.geofence.paste')}
             onPress={() => void pasteText()}
           />
         }
       />
-      <Text variant="caption" tone="neutral" style={styles.hint}>
-        {t('profiles.place.delayHint')}
-      </Text>
     </Card>
   );
 }
@@ -144,7 +149,7 @@ function RadiusSlider(props: { radiusMeters: number; onChange: (meters: number) 
 
   return (
     <Slider
-      label={t('profiles.place.radius')}
+      label={t('profiles.geofence.radius')}
       valueText={formatDistance(radiusMeters, useFormatters(), t)}
       value={RADIUS_STOPS_METERS.findIndex((meters) => meters >= radiusMeters)}
       min={0}
@@ -159,12 +164,13 @@ function DistancePill(props: { center: Coordinates; position: Coordinates; radiu
   const distanceMeters = computeDistanceMeters(props.center, props.position);
   const distance = formatDistance(distanceMeters, useFormatters(), t);
   if (distanceMeters <= props.radiusMeters) {
-    return <StatusPill hasDot label={t('profiles.place.inside')} />;
+    return <StatusPill hasDot label={t('profiles.geofence.inside')} />;
   }
-  return <StatusPill hasDot tone="blue" label={t('profiles.place.distanceAway', { distance })} />;
+  return (
+    <StatusPill hasDot tone="blue" label={t('profiles.geofence.distanceAway', { distance })} />
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.gap },
-  hint: { paddingHorizontal: 4 },
 });

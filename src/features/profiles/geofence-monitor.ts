@@ -74,6 +74,11 @@ export class GeofenceMonitor {
     return this.entries.getAll().map((entry) => entry.geofenceId);
   }
 
+  /** Changes whenever the monitored or the entered geofences do. */
+  get stateKey(): string {
+    return `${joinIds(this.monitored.get().geofences)};${this.enteredGeofenceIds.sort().join()}`;
+  }
+
   /** Monitors the first MAX_GEOFENCE_COUNT distinct circles. */
   setGeofences(circles: readonly ProfileGeofence[]): void {
     const circlesById = new Map(circles.map((circle) => [getGeofenceId(circle), circle]));

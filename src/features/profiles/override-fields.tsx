@@ -36,7 +36,7 @@ export const OverrideFields = observer(function OverrideFields(props: OverrideFi
   const { value: overrides, onChange } = useController({ control, name: 'overrides' }).field;
   const changeOverrides = (changes: Partial<ProfileOverrides>) =>
     onChange({ ...overrides, ...changes });
-  const samplePattern = scaleVibration(VIBRATION_PRESETS.triple, overrides.vibrationStrength);
+  const samplePattern = scaleVibration(VIBRATION_PRESETS.double, overrides.vibrationStrength);
 
   return (
     <>
@@ -51,22 +51,6 @@ export const OverrideFields = observer(function OverrideFields(props: OverrideFi
           {t('profiles.mutes.hint')}
         </Text>
       </Card>
-      <Card
-        title={t('profiles.strength.title')}
-        accessory={<VibrationBars pattern={samplePattern} />}
-      >
-        <ChoiceChips
-          label={t('profiles.strength.title')}
-          options={STRENGTHS.map((value) => ({ value, label: t(`profiles.strength.${value}`) }))}
-          value={overrides.vibrationStrength}
-          isDisabled={!bandConnection.hasCapability('vibrationPattern')}
-          onChange={(vibrationStrength) => changeOverrides({ vibrationStrength })}
-        />
-        <CapabilityNotice
-          capability={bandConnection.getCapability('vibrationPattern')}
-          model={bandConnection.model}
-        />
-      </Card>
       <RowGroup>
         <ToggleRow
           icon="account-group-outline"
@@ -79,6 +63,20 @@ export const OverrideFields = observer(function OverrideFields(props: OverrideFi
           onChange={(muteGroups) => changeOverrides({ muteGroups })}
         />
       </RowGroup>
+      <Card title={t('profiles.strength.title')}>
+        <VibrationBars pattern={samplePattern} size="large" />
+        <ChoiceChips
+          label={t('profiles.strength.title')}
+          options={STRENGTHS.map((value) => ({ value, label: t(`profiles.strength.${value}`) }))}
+          value={overrides.vibrationStrength}
+          isDisabled={!bandConnection.hasCapability('vibrationPattern')}
+          onChange={(vibrationStrength) => changeOverrides({ vibrationStrength })}
+        />
+        <CapabilityNotice
+          capability={bandConnection.getCapability('vibrationPattern')}
+          model={bandConnection.model}
+        />
+      </Card>
       <AppStateRows
         installedApps={platform.installedApps}
         appRulesStore={appRulesStore}

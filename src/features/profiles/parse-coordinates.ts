@@ -81,8 +81,10 @@ function parseAngles(text: string): AnglePair {
   if (tokens.some(isHemisphere)) return parseHemisphereAngles(tokens);
 
   // Without hemisphere letters, only the degree signs show that the numbers form two angles.
-  const hasMinutes = text.split('°').length === 3 && tokens.length % 2 === 0;
-  if (tokens.length !== 2 && !hasMinutes) return INVALID_PAIR;
+  const degreeSignCount = text.split('°').length - 1;
+  const isPlainPair = degreeSignCount === 0 && tokens.length === 2;
+  const isDegreePair = degreeSignCount === 2 && tokens.length % 2 === 0;
+  if (!isPlainPair && !isDegreePair) return INVALID_PAIR;
   const firstAngle = parseAngle(tokens.slice(0, tokens.length / 2));
   const secondAngle = parseAngle(tokens.slice(tokens.length / 2));
   const isLongitudeFirst = /^\W*(?:LON|LNG)/.test(text);

@@ -72,7 +72,7 @@ function ProfileForm(props: EditorStores & { initialProfile: Profile; isNew: boo
   const saveProfile = handleSubmit(
     (profile) => {
       if (profileStore.exceedsGeofenceLimit(profile)) {
-        showSnackbar(t('profiles.place.limitReached', { max: MAX_GEOFENCE_COUNT }));
+        showSnackbar(t('profiles.geofence.limitReached', { max: MAX_GEOFENCE_COUNT }));
         return;
       }
       profileStore.saveProfile(profile);

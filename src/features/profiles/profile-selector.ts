@@ -15,7 +15,7 @@ const cachedSelectionSchema = z.object({
   profileId: z.string().nullable(),
   evaluatedAtMs: z.number(),
   endsAtMs: z.number().nullable(),
-  /** The time zone and the entered geofences at `evaluatedAtMs`. */
+  /** The time zone and the state of the geofences at `evaluatedAtMs`. */
   environmentKey: z.string(),
 });
 
@@ -102,6 +102,6 @@ export class ProfileSelector {
   }
 
   private getEnvironmentKey(): string {
-    return [this.clock.getTimeZoneId(), ...this.geofenceMonitor.enteredGeofenceIds.sort()].join();
+    return `${this.clock.getTimeZoneId()};${this.geofenceMonitor.stateKey}`;
   }
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,20 +16,11 @@ import { listWeekSegments } from './week-schedule';
 
 const DEFAULT_TIME_RANGE = { startTime: '09:00', endTime: '17:00' };
 
-/** The enabled switch, the days with a preview of the week, and the hours. */
+/** The enabled switch, the days, and the hours with a preview of the week. */
 export function ScheduleFields({ control }: { control: ProfileFormControl }) {
   const { t } = useTranslation();
   const enabledField = useController({ control, name: 'isEnabled' }).field;
   const daysField = useController({ control, name: 'weekdayMask' }).field;
-  const hoursField = useController({ control, name: 'timeRange' }).field;
-  const iconId = useWatch({ control, name: 'iconId' });
-  const weekdayMask = daysField.value;
-  const timeRange = hoursField.value;
-  const isRangeValid = profileSchema.shape.timeRange.safeParse(timeRange).success;
-  const segments = useMemo(
-    () => listWeekSegments([{ iconId, weekdayMask, timeRange }]),
-    [iconId, weekdayMask, timeRange],
-  );
 
   return (
     <>
@@ -42,50 +33,51 @@ export function ScheduleFields({ control }: { control: ProfileFormControl }) {
         />
       </RowGroup>
       <Card title={t('profiles.editor.days')}>
-        <WeekdayPicker weekdayMask={weekdayMask} onChange={daysField.onChange} />
-        {!profileSchema.shape.weekdayMask.safeParse(weekdayMask).success && (
+        <WeekdayPicker weekdayMask={daysField.value} onChange={daysField.onChange} />
+        {!profileSchema.shape.weekdayMask.safeParse(daysField.value).success && (
           <Text variant="caption" tone="red" aria-live="polite">
             {t('profiles.editor.daysError')}
           </Text>
         )}
-        <WeekChart segments={isRangeValid ? segments : []} />
       </Card>
-      <HoursCard timeRange={timeRange} isValid={isRangeValid} onChange={hoursField.onChange} />
+      <HoursCard control={control} />
     </>
   );
 }
 
-interface HoursCardProps {
-  timeRange: Profile['timeRange'];
-  isValid: boolean;
-  onChange: (timeRange: Profile['timeRange']) => void;
-}
-
-function HoursCard({ timeRange, isValid, onChange }: HoursCardProps) {
+function HoursCard({ control }: { control: ProfileFormControl }) {
   const { t } = useTranslation();
-  const label = t('profiles.editor.hours');
+  const { value: timeRange, onChange } = useController({ control, name: 'timeRange' }).field;
+  const [iconId, weekdayMask] = useWatch({ control, name: ['iconId', 'weekdayMask'] });
+  const title = t('profiles.editor.hours');
   const toggleHours = (isOn: boolean) => onChange(isOn ? DEFAULT_TIME_RANGE : null);
-  const endsNextDay = timeRange !== null && timeRange.endTime < timeRange.startTime;
+  const toggle = <Switch label={title} isOn={timeRange !== null} onChange={toggleHours} />;
+  if (!timeRange) return <Card title={title} accessory={toggle} />;
+
+  const isValid = profileSchema.shape.timeRange.safeParse(timeRange).success;
+  const endsNextDay = timeRange.endTime < timeRange.startTime;
 
   return (
-    <Card
-      title={label}
-      accessory={<Switch label={label} isOn={timeRange !== null} onChange={toggleHours} />}
-    >
-      {timeRange && (
-        <PickerFieldGroup errorText={isValid ? undefined : t('profiles.editor.hoursError')}>
-          <TimeField
-            label={t('profiles.editor.from')}
-            value={parseTimeOfDay(timeRange.startTime)}
-            onChange={(time) => onChange({ ...timeRange, startTime: serializeTimeOfDay(time) })}
-          />
-          <TimeField
-            label={t(endsNextDay ? 'profiles.editor.untilNextDay' : 'profiles.editor.until')}
-            value={parseTimeOfDay(timeRange.endTime)}
-            onChange={(time) => onChange({ ...timeRange, endTime: serializeTimeOfDay(time) })}
-          />
-        </PickerFieldGroup>
-      )}
+    <Card title={title} accessory={toggle}>
+      <PickerFieldGroup errorText={isValid ? undefined : t('profiles.editor.hoursError')}>
+        <TimeField
+          label={t('profiles.editor.from')}
+          value={parseTimeOfDay(timeRange.startTime)}
+          onChange={(time) => onChange({ ...timeRange, startTime: serializeTimeOfDay(time) })}
+        />
+        <TimeField
+          label={t(endsNextDay ? 'profiles.editor.untilNextDay' : 'profiles.editor.until')}
+          value={parseTimeOfDay(timeRange.endTime)}
+          onChange={(time) => onChange({ ...timeRange, endTime: serializeTimeOfDay(time) })}
+        />
+      </PickerFieldGroup>
+      {isValid && <WeekPreview iconId={iconId} weekdayMask={weekdayMask} timeRange={timeRange} />}
     </Card>
   );
 }
+
+const WeekPreview = memo(function WeekPreview(
+  profile: Pick<Profile, 'iconId' | 'weekdayMask' | 'timeRange'>,
+) {
+  return <WeekChart segments={listWeekSegments([profile])} />;
+});

@@ -10,7 +10,7 @@ interface CurrentPositionOptions {
   onPosition: (position: Coordinates) => void;
 }
 
-/** Asks for location, then for background location, and then reads the position. */
+/** `requestPosition` asks for the location permission if it is missing. */
 export function useCurrentPosition(options: CurrentPositionOptions) {
   const { geolocation, permissionsStore } = options;
   const [position, setPosition] = useState<Coordinates | null>(null);
@@ -23,7 +23,6 @@ export function useCurrentPosition(options: CurrentPositionOptions) {
 
   const requestPosition = async () => {
     if (!(await permissionsStore.requestPermission('location'))) return;
-    await permissionsStore.requestPermission('backgroundLocation');
     setStatus('locating');
     const currentPosition = await geolocation.getCurrentPosition();
     setPosition(currentPosition && { ...currentPosition });

@@ -46,7 +46,7 @@ export const WeekCard = observer(function WeekCard(props: { profileStore: Profil
         <View aria-hidden style={styles.legend}>
           <View style={[styles.swatch, outlineStyle]} />
           <Text variant="caption" tone="neutral" style={styles.legendText}>
-            {t('profiles.week.placeLegend')}
+            {t('profiles.week.geofenceLegend')}
           </Text>
         </View>
       )}

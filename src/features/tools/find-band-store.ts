@@ -26,8 +26,8 @@ interface FindBandStoreOptions {
 
 /** Makes the band signal for at most FIND_BAND_DURATION_MS. */
 export class FindBandStore {
-  /** `failed` means that the band did not accept the last request. */
-  state: 'idle' | 'active' | 'failed' = 'idle';
+  /** `waiting` holds a request until the connection that is being opened is ready. */
+  state: 'idle' | 'waiting' | 'signalling' | 'failed' = 'idle';
   /** Some bands keep signalling without a link, so a stop that was missed is sent on connecting. */
   private readonly stored: RecordValue<{ isStopPending: boolean }>;
   private cancelTimeout: CancelTimer | null = null;
@@ -46,11 +46,14 @@ export class FindBandStore {
       this.setState('idle');
       this.stored.reset();
     });
-    bandSync.addSyncStep(OPERATION_NAME, (adapter) => this.sendPendingStop(adapter));
+    bandSync.addSyncStep(OPERATION_NAME, async (adapter) => {
+      if (this.state === 'waiting') await this.sendStart();
+      else await this.sendPendingStop(adapter);
+    });
   }
 
   get isActive(): boolean {
-    return this.state === 'active';
+    return this.state === 'waiting' || this.state === 'signalling';
   }
 
   /** One sentence on why the band cannot signal now, or null if it can. */
@@ -65,7 +68,7 @@ export class FindBandStore {
       });
     }
     if (bandSync.isLinkReserved) return t('tools.findBand.busy');
-    return bandSync.availableAdapter ? null : t('tools.findBand.offline');
+    return bandConnection.state === 'disconnected' ? t('tools.findBand.offline') : null;
   }
 
   /** Returns false, and does nothing, while there is an `unavailableMessage`. */
@@ -73,17 +76,9 @@ export class FindBandStore {
     const { platform, bandSync } = this.options;
     if (this.unavailableMessage !== null) return false;
     if (this.isActive) return true;
-    this.stored.update({ isStopPending: true });
-    this.setState('active');
-    this.cancelTimeout = platform.clock.startTimer(FIND_BAND_DURATION_MS, () =>
-      this.stopFindBand(),
-    );
-    runBackgroundTask(platform, OPERATION_NAME, async () => {
-      const isStarted = await bandSync.runIfAvailable(OPERATION_NAME, (adapter) =>
-        adapter.startFindBand(),
-      );
-      if (!isStarted && this.isActive) this.setState('failed');
-    });
+    if (bandSync.availableAdapter)
+      runBackgroundTask(platform, OPERATION_NAME, () => this.sendStart());
+    else this.setState('waiting', () => this.setState('failed'));
     return true;
   }
 
@@ -95,15 +90,26 @@ export class FindBandStore {
     );
   }
 
+  private async sendStart(): Promise<void> {
+    this.stored.update({ isStopPending: true });
+    this.setState('signalling', () => this.stopFindBand());
+    const isStarted = await this.options.bandSync.runIfAvailable(OPERATION_NAME, (adapter) =>
+      adapter.startFindBand(),
+    );
+    if (!isStarted && this.isActive) this.setState('failed');
+  }
+
   private async sendPendingStop(adapter: BandAdapter): Promise<void> {
     if (this.isActive || !this.stored.get().isStopPending) return;
     if (this.options.bandConnection.hasCapability('findBand')) await adapter.stopFindBand();
-    if (this.state !== 'active') this.stored.reset();
+    if (this.state !== 'signalling') this.stored.reset();
   }
 
-  private setState(state: FindBandStore['state']): void {
+  /** `onTimeout` runs if the state lasts for FIND_BAND_DURATION_MS. */
+  private setState(state: FindBandStore['state'], onTimeout?: () => void): void {
+    const { clock } = this.options.platform;
     this.state = state;
     this.cancelTimeout?.();
-    this.cancelTimeout = null;
+    this.cancelTimeout = onTimeout ? clock.startTimer(FIND_BAND_DURATION_MS, onTimeout) : null;
   }
 }

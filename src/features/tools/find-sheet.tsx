@@ -97,7 +97,7 @@ const FindBandRow = observer(function FindBandRow({ findBandStore }: FindSheetPr
           {...signalAction}
           variant={isActive ? 'tonal' : 'filled'}
           isCompact
-          isDisabled={unavailableMessage !== null}
+          isDisabled={unavailableMessage !== null && !isActive}
         />
       }
     />

@@ -1,4 +1,3 @@
-import { observer } from 'mobx-react-lite';
 import { type ComponentProps, type ComponentType, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { CountdownSheet } from './countdown-sheet';
 import { FindSheet } from './find-sheet';
 import { NapSheet } from './nap-sheet';
 import { TimerSheet } from './timer-sheet';
-import { TOOL_APPEARANCES, type ToolId } from './tool-appearances';
+import { TILE_LABEL_KEYS, TOOL_APPEARANCES, type ToolId } from './tool-appearances';
 
 type SheetProps = ComponentProps<typeof FindSheet> &
   ComponentProps<typeof TimerSheet> &
@@ -27,52 +26,42 @@ const SHEETS: Record<ToolId, ComponentType<SheetProps>> = {
   nap: NapSheet,
 };
 
-interface Tile {
-  id: ToolId;
-  label: string;
-  isRunning: boolean;
-}
-
-/** Find, Timer, Countdown and Nap. Each opens its sheet, and is filled while it is running. */
-export const QuickTiles = observer(function QuickTiles(props: QuickTilesProps) {
-  const { findBandStore, timerStore, countdownStore, napStore } = props;
-  const { t } = useTranslation();
+/** Find, Timer, Countdown and Nap. Each tile opens its sheet. */
+export function QuickTiles(props: QuickTilesProps) {
   const [openToolId, setOpenToolId] = useState<ToolId | null>(null);
   const OpenSheet = openToolId && SHEETS[openToolId];
-  const tiles: Tile[] = [
-    { id: 'find', label: t('tools.find'), isRunning: findBandStore.isActive },
-    { id: 'timer', label: t('tools.timer.title'), isRunning: timerStore.startedAtMs !== null },
-    {
-      id: 'countdown',
-      label: t('tools.countdown.title'),
-      isRunning: countdownStore.endsAtMs !== null,
-    },
-    { id: 'nap', label: t('tools.nap'), isRunning: napStore.endsAtMs !== null },
-  ];
-  const renderTile = (tile: Tile) => (
-    <QuickTile key={tile.id} {...tile} onPress={() => setOpenToolId(tile.id)} />
-  );
 
   return (
     <>
       <View style={styles.tiles}>
-        <View style={styles.pair}>{tiles.slice(0, 2).map(renderTile)}</View>
-        <View style={styles.pair}>{tiles.slice(2).map(renderTile)}</View>
+        <View style={styles.pair}>
+          <QuickTile toolId="find" onPress={setOpenToolId} />
+          <QuickTile toolId="timer" onPress={setOpenToolId} />
+        </View>
+        <View style={styles.pair}>
+          <QuickTile toolId="countdown" onPress={setOpenToolId} />
+          <QuickTile toolId="nap" onPress={setOpenToolId} />
+        </View>
       </View>
       {OpenSheet && <OpenSheet {...props} onClose={() => setOpenToolId(null)} />}
     </>
   );
-});
+}
 
-function QuickTile({ id, label, isRunning, onPress }: Tile & { onPress: () => void }) {
-  const { icon, tone } = TOOL_APPEARANCES[id];
+function QuickTile({ toolId, onPress }: { toolId: ToolId; onPress: (toolId: ToolId) => void }) {
+  const { t } = useTranslation();
+  const { icon, tone } = TOOL_APPEARANCES[toolId];
   const { foreground, container } = useTheme().tones[tone];
-  const [color, backgroundColor] = isRunning ? [container, foreground] : [foreground, container];
+  const label = t(TILE_LABEL_KEYS[toolId]);
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor }]}>
-      <Icon name={icon} size={26} color={color} />
-      <Text variant="label" isCentered style={[styles.label, { color }]}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress(toolId)}
+      style={[styles.tile, { backgroundColor: container }]}
+    >
+      <Icon name={icon} size={26} color={foreground} />
+      <Text variant="label" tone={tone} isCentered style={styles.label}>
         {label}
       </Text>
     </Touchable>

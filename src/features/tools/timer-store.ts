@@ -43,6 +43,13 @@ export class TimerStore {
       () => options.toolSettings.get().timerIntervalMinutes,
       () => this.scheduleInterval(),
     );
+    // An alert that waited for a later connection attempt would show a wrong time.
+    reaction(
+      () => options.bandConnection.state,
+      (state) => {
+        if (state === 'disconnected') options.alertQueue.dropWaitingAlerts(SOURCE_KEY);
+      },
+    );
   }
 
   /** Observable. Null unless the timer is running. */
@@ -85,7 +92,6 @@ export class TimerStore {
 
   private sendElapsedTime(dueAtMs: number): void {
     const { platform, alertQueue, bandConnection, localization } = this.options;
-    // An alert that waited for a reconnection would show a wrong time.
     if (this.startedAtMs === null || bandConnection.state === 'disconnected') return;
     const elapsedMinutes = Math.floor((platform.clock.getNowMs() - this.startedAtMs) / MINUTE_MS);
     alertQueue.dropWaitingAlerts(SOURCE_KEY);

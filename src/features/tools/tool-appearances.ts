@@ -9,3 +9,10 @@ export const TOOL_APPEARANCES = {
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 export type ToolId = keyof typeof TOOL_APPEARANCES;
+
+export const TILE_LABEL_KEYS = {
+  find: 'tools.find',
+  timer: 'tools.timer.title',
+  countdown: 'tools.countdown.title',
+  nap: 'tools.nap',
+} as const;

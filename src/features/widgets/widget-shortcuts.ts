@@ -1,3 +1,5 @@
+import { when } from 'mobx';
+
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { WidgetShortcutId } from '../../platform/widgets';
@@ -30,18 +32,36 @@ export function listShortcuts(services: ShortcutServices): Shortcut[] {
 }
 
 function getFindBandShortcut(services: ShortcutServices): Shortcut {
-  const { platform, findBandStore } = services;
+  const { findBandStore } = services;
   const { t } = services.localization;
-  const { isActive } = findBandStore;
-  const title = t('tools.findBand.title');
-  const handlePress = () => {
-    const body = findBandStore.unavailableMessage;
-    if (isActive) findBandStore.stopFindBand();
-    else if (body === null) findBandStore.startFindBand();
-    else
-      showStatusNotification(platform, t, { id: 'find-band', title, body, timeoutMs: MINUTE_MS });
-  };
-  return { id: 'findBand', label: isActive ? t('common.stop') : title, isActive, handlePress };
+  if (findBandStore.isActive) {
+    const handlePress = () => findBandStore.stopFindBand();
+    return { id: 'findBand', label: t('common.stop'), isActive: true, handlePress };
+  }
+  const label = t('tools.findBand.title');
+  return { id: 'findBand', label, isActive: false, handlePress: () => startFindBand(services) };
+}
+
+/** A widget has no space for an error, so a phone notification reports it. */
+function startFindBand({ platform, findBandStore, localization }: ShortcutServices): void {
+  const { t } = localization;
+  const reportFailure = () =>
+    showStatusNotification(platform, t, {
+      id: 'find-band',
+      title: t('tools.findBand.title'),
+      body: findBandStore.unavailableMessage ?? t('tools.findBand.failed'),
+      timeoutMs: MINUTE_MS,
+    });
+  if (!findBandStore.startFindBand()) {
+    reportFailure();
+    return;
+  }
+  when(
+    () => !findBandStore.isActive,
+    () => {
+      if (findBandStore.state === 'failed') reportFailure();
+    },
+  );
 }
 
 function getTimerShortcut({ timerStore, localization }: ShortcutServices): Shortcut {
