@@ -4,7 +4,7 @@ import { isValidBandAlarm } from './alarm';
 /** `undefined` is an empty slot. */
 export type SlotContent = BandAlarm | undefined;
 
-export type MergeAction =
+type MergeAction =
   /** The phone and the band agree. */
   | 'none'
   /** The phone's version replaces the band's. */

@@ -23,7 +23,7 @@ const alarmSchema = z.object({
 });
 
 export type Alarm = z.infer<typeof alarmSchema>;
-export type AlarmTime = Pick<Alarm, 'time' | 'weekdayMask'>;
+type AlarmTime = Pick<Alarm, 'time' | 'weekdayMask'>;
 
 export const ALARMS: CollectionDefinition<Alarm> = {
   name: 'alarms',

@@ -1,6 +1,6 @@
 import type { BandConnection } from '../../band/band-connection';
 
-export type WakeStopMethod = 'phone' | 'dismiss' | 'button' | 'music' | 'findPhone';
+type WakeStopMethod = 'phone' | 'dismiss' | 'button' | 'music' | 'findPhone';
 
 /** The simplest input that the paired band reports, for stopping a wake-up. */
 export function getWakeStopMethod(bandConnection: BandConnection): WakeStopMethod {
