@@ -45,7 +45,7 @@ export function buildTruncatedFile(modelId: BandModelId, kind: UploadKind): Read
 
 /** A file of zeros that takes no memory. */
 export function buildZeroFile(name: string, sizeBytes: number): ReadableFile {
-  const readBytes = async (offset: number, length: number) =>
-    new Uint8Array(Math.max(0, Math.min(length, sizeBytes - offset)));
+  const readBytes = (offset: number, length: number) =>
+    Promise.resolve(new Uint8Array(Math.max(0, Math.min(length, sizeBytes - offset))));
   return { uri: `memory:///${name}`, name, sizeBytes, readBytes };
 }

@@ -7,7 +7,7 @@ import type { AppHarness } from '../app-harness';
 import { buildSampleFile } from './sample-upload-files';
 
 /** A kind stands for the simulated model's sample of that kind. */
-export type FileChoice = UploadKind | ReadableFile;
+type FileChoice = UploadKind | ReadableFile;
 
 export async function chooseFile(harness: AppHarness, choice: FileChoice): Promise<void> {
   harness.platform.files.nextPickedFile =

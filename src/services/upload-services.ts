@@ -27,7 +27,9 @@ export function createUploadServices(services: CoreServices) {
     const title = localization.t(`uploads.kind.${job.kind}.sending`);
     return { title, body: status, progressPercent: percent };
   };
-  reaction(buildNotice, (notice) => services.foregroundNoticeStore.setTaskNotice(notice));
+  reaction(buildNotice, (notice) => services.foregroundNoticeStore.setTaskNotice(notice), {
+    fireImmediately: true,
+  });
 
   return { uploadStore, firmwareUpdateStore };
 }

@@ -18,6 +18,7 @@ const LONG_CONTENT = joinBytes(
 );
 
 const DIRECTORY_FIELD_OFFSETS = { flags: 8, compressionMethod: 10, crc32: 16, sizeBytes: 24 };
+const LOCAL_FIELD_OFFSETS = { flags: 6, compressionMethod: 8, crc32: 14, sizeBytes: 22 };
 
 function openBytes(bytes) {
   return openZipArchive(createMemoryFile('archive.zip', bytes));
@@ -27,10 +28,11 @@ async function verifyBytes(bytes) {
   await (await openBytes(bytes)).verifyEntries();
 }
 
-/** Builds an archive with one stored entry, and overwrites a field of its directory record. */
+/** Builds an archive with one stored entry, and overwrites a field in both of its records. */
 function buildPatchedZip(content, fieldName, value) {
   const bytes = Buffer.from(zipSync({ 'a.bin': content }, { level: 0 }));
   bytes.writeUInt32LE(value, bytes.lastIndexOf('PK\x01\x02') + DIRECTORY_FIELD_OFFSETS[fieldName]);
+  bytes.writeUInt32LE(value, LOCAL_FIELD_OFFSETS[fieldName]);
   return new Uint8Array(bytes);
 }
 

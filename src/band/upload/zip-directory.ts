@@ -12,6 +12,10 @@ const END_RECORD_BYTES = 22;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = 8 * 1024 * 1024;
 
+/** The CRC and sizes follow the data, and the local header lacks them. */
+const FLAG_DATA_DESCRIPTOR = 0x08;
+const SIZE_IN_EXTRA_FIELD = 0xffffffff;
+
 export interface ZipEntry {
   readonly name: string;
   /** The expanded size that the archive declares. */
@@ -45,11 +49,33 @@ export async function openEntryData(file: ReadableFile, entry: ZipEntry): Promis
   const { headerOffset, compressedSizeBytes } = entry;
   const reader = new ByteReader(await readExactBytes(file, headerOffset, LOCAL_HEADER_BYTES));
   assertSignature(reader, LOCAL_HEADER_SIGNATURE);
-  reader.skipBytes(22); // Fields that the directory repeats.
+  reader.skipBytes(2); // Format version.
+  const hasDataDescriptor = (reader.readUint16() & FLAG_DATA_DESCRIPTOR) !== 0;
+  const compressionMethod = reader.readUint16();
+  reader.skipBytes(4); // Modification time.
+  const crcAndSizes = reader.readBytes(12);
   const nameLength = reader.readUint16();
   const extraLength = reader.readUint16();
-  const dataOffset = headerOffset + LOCAL_HEADER_BYTES + nameLength + extraLength;
-  return sliceFile(file, dataOffset, compressedSizeBytes);
+  const nameOffset = headerOffset + LOCAL_HEADER_BYTES;
+  const name = decodeUtf8(await readExactBytes(file, nameOffset, nameLength));
+  // No CRC covers a local header, and a band may unpack by it and not by the directory.
+  const isConsistent =
+    name === entry.name &&
+    compressionMethod === entry.compressionMethod &&
+    (hasDataDescriptor || matchCrcAndSizes(crcAndSizes, entry));
+  if (!isConsistent) {
+    throw new FileFormatError('checksum-failed', `ZIP header is damaged: offset=${headerOffset}`);
+  }
+  return sliceFile(file, nameOffset + nameLength + extraLength, compressedSizeBytes);
+}
+
+function matchCrcAndSizes(fields: Uint8Array, entry: ZipEntry): boolean {
+  const reader = new ByteReader(fields);
+  return (
+    reader.readUint32() === entry.crc32 &&
+    [entry.compressedSizeBytes, SIZE_IN_EXTRA_FIELD].includes(reader.readUint32()) &&
+    [entry.sizeBytes, SIZE_IN_EXTRA_FIELD].includes(reader.readUint32())
+  );
 }
 
 /** The end record is followed by a comment of unknown length, so it is searched for backwards. */

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { strToU8 } from 'fflate';
 
 import {
   buildXiaomiArchive,
@@ -80,6 +81,17 @@ test('a file name cannot override the model in the manifest', async () => {
     modelCheck: 'mismatch',
     targetModelId: 'smart-band-10',
   });
+});
+
+test('a file name cannot override an unknown product in the manifest', async () => {
+  const bytes = buildXiaomiArchive({
+    'ota.json': strToU8('{"magic_string":"speaker"}'),
+    'vela_ap.bin': new Uint8Array(1_000_000),
+  });
+
+  const inspection = await inspectBytes(bytes, { fileName: 'miwear.watch.o66.bin' });
+
+  expect(inspection.modelCheck).toBe('mismatch');
 });
 
 test.each([

@@ -1,6 +1,11 @@
 import type { ReadableFile } from '../../platform/files';
 import { catchFormatError, FileFormatError } from '../upload/file-format-error';
-import type { FileInspector, InspectionContext, RecognizedFile } from '../upload/upload-types';
+import {
+  type FileInspector,
+  type InspectionContext,
+  MAX_FILE_BYTES,
+  type RecognizedFile,
+} from '../upload/upload-types';
 import { isZipFile, openZipArchive } from '../upload/zip-archive';
 import { readFileHeader } from './files/file-header';
 import {
@@ -9,8 +14,6 @@ import {
   SYSTEM_IMAGE_NAME,
 } from './files/firmware-file';
 import { describeWatchface } from './files/watchface-file';
-
-const MAX_FILE_BYTES = 128 * 1024 * 1024;
 
 const REFUSED_ENTRY_NAMES = [
   // An app package.

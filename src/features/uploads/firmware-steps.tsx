@@ -42,7 +42,6 @@ export function FirmwareSteps({ job, hasResourceStep }: FirmwareStepsProps) {
               <Text
                 variant={isCurrent ? 'label' : 'caption'}
                 tone={isCurrent ? undefined : 'neutral'}
-                maxFontSizeMultiplier={1.3}
               >
                 {stepName}
               </Text>
@@ -55,8 +54,8 @@ export function FirmwareSteps({ job, hasResourceStep }: FirmwareStepsProps) {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 6 },
-  step: { flex: 1, gap: SPACING.smallGap },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  step: { flexGrow: 1, minWidth: '30%', gap: SPACING.smallGap },
   bar: { height: 8, borderRadius: RADII.pill },
   currentBar: { opacity: 0.45 },
 });

@@ -6,8 +6,15 @@ import type { BandConnection } from '../../band/band-connection';
 import { Button } from '../../ui/button';
 import { ChooseFileButton } from './choose-file-button';
 import type { FirmwareUpdateStore } from './firmware-update-store';
-import type { UploadJob } from './upload-job';
+import type { FailureCode, UploadJob } from './upload-job';
 import type { UploadStore } from './upload-store';
+
+/** The band would give the same answer to a retry. */
+const PERMANENT_FAILURE_CODES: readonly (FailureCode | null)[] = [
+  'already-installed',
+  'version-not-newer',
+  'unsupported-file',
+];
 
 interface UploadActionProps {
   uploadStore: UploadStore;
@@ -91,7 +98,7 @@ export const UploadAction = observer(function UploadAction(props: UploadActionPr
     return <Button label={t('uploads.action.reconnect')} onPress={reconnectBand} />;
   }
   if (job.state === 'idle') return <InstallButton {...props} />;
-  if (!uploadStore.hasUsableFile) {
+  if (!uploadStore.hasUsableFile || PERMANENT_FAILURE_CODES.includes(job.errorCode)) {
     return <ChooseFileButton uploadStore={uploadStore} label={t('uploads.action.choose')} />;
   }
   const isLinkLost = job.errorCode === 'disconnected' || job.errorCode === 'not-connected';

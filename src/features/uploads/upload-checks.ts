@@ -40,7 +40,7 @@ export type UploadCheck = CheckOutcome & {
   subject: 'file' | 'model' | 'installedFirmware' | 'band' | 'battery';
 };
 
-export interface BandStatus extends BandSetup {
+interface BandStatus extends BandSetup {
   isConnected: boolean;
   batteryPercent: number | null;
 }

@@ -27,6 +27,8 @@ const ERROR_ICONS: Partial<Record<FailureCode, IconName>> = {
   'version-unconfirmed': 'help-circle-outline',
 };
 
+const WAITING_STYLE = { tone: 'primary', isWaiting: true } as const;
+
 interface UploadHeroProps {
   uploadStore: UploadStore;
   job: UploadJob;
@@ -37,8 +39,8 @@ interface JobStatus {
   title: string;
   message: string;
   icon: IconName;
-  /** `blue` is a wait of unknown length. */
-  tone: Extract<Tone, 'primary' | 'blue' | 'neutral' | 'red'>;
+  tone: Tone;
+  isWaiting?: boolean;
 }
 
 function describeError(title: string, code: FailureCode, band: Band, context: TextContext) {
@@ -65,11 +67,11 @@ function describeStatus(props: UploadHeroProps, context: TextContext): JobStatus
   }
   if (kind === null) {
     const message = t('uploads.status.validatingMessage');
-    return { title: t('uploads.status.validating'), message, icon: 'magnify', tone: 'blue' };
+    return { title: t('uploads.status.validating'), message, icon: 'magnify', ...WAITING_STYLE };
   }
   if (state === 'uploading') {
     const message = t('uploads.progress.restartHint');
-    return { title: t('uploads.progress.restarting'), message, icon: 'restart', tone: 'blue' };
+    return { title: t('uploads.progress.restarting'), message, icon: 'restart', ...WAITING_STYLE };
   }
   if (state === 'cancelled') {
     const message = t('uploads.status.cancelledMessage');
@@ -93,10 +95,12 @@ export const UploadHero = observer(function UploadHero(props: UploadHeroProps) {
   if (job.kind !== null && percent !== null) {
     return (
       <HeroCard contentStyle={styles.progressContent}>
-        <ProgressRing label={t(`uploads.kind.${job.kind}.sending`)} progress={percent / 100}>
-          <Text variant="figure" maxFontSizeMultiplier={1}>
-            {t('common.percent', { value: percent })}
-          </Text>
+        <ProgressRing
+          label={t(`uploads.kind.${job.kind}.sending`)}
+          progress={percent / 100}
+          size={208}
+        >
+          <Text variant="figure">{t('common.percent', { value: percent })}</Text>
           <Text variant="caption" tone="neutral" maxFontSizeMultiplier={1.3} style={styles.status}>
             {status}
           </Text>
@@ -108,24 +112,20 @@ export const UploadHero = observer(function UploadHero(props: UploadHeroProps) {
     );
   }
 
-  const { title, message, icon, tone } = describeStatus(props, context);
+  const { title, message, icon, tone, isWaiting } = describeStatus(props, context);
   const color = HERO_THEME.tones[tone].foreground;
   const displayName = uploadStore.recognizedFile?.displayName;
   const illustration = (
     <BandIllustration model={BAND_MODELS[band.modelId]} width={84}>
       <BandIconFace icon={icon} color={color} />
-      {tone === 'blue' && <ActivityIndicator color={color} style={styles.spinner} />}
+      {isWaiting && <ActivityIndicator color={color} style={styles.spinner} />}
     </BandIllustration>
   );
   return (
-    <HeroCard
-      illustration={illustration}
-      isInactive={tone === 'red' || tone === 'neutral'}
-      style={styles.statusCard}
-    >
+    <HeroCard illustration={illustration} isInactive={tone !== 'primary'} style={styles.statusCard}>
       <View aria-live="polite" style={styles.statusTexts}>
         {displayName ? (
-          <Text variant="label" tone={tone} numberOfLines={2}>
+          <Text variant="label" tone="neutral" numberOfLines={2}>
             {displayName}
           </Text>
         ) : null}
@@ -140,7 +140,7 @@ export const UploadHero = observer(function UploadHero(props: UploadHeroProps) {
 
 const styles = StyleSheet.create({
   progressContent: { alignItems: 'center', gap: SPACING.gap, paddingVertical: 24 },
-  status: { maxWidth: 128, textAlign: 'center' },
+  status: { maxWidth: 144, textAlign: 'center' },
   statusCard: { minHeight: 216 },
   statusTexts: { flexGrow: 1, justifyContent: 'center', gap: 6 },
   spinner: { marginTop: SPACING.gap },

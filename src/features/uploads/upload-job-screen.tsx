@@ -10,17 +10,20 @@ import { UPLOAD_CAPABILITIES } from '../../band/upload/upload-types';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/icon-button';
+import { Row, RowGroup } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { SectionHeader } from '../../ui/section-header';
 import { CheckList } from './check-list';
 import { ConfirmUploadSheet } from './confirm-upload-sheet';
 import { describeSize } from './describe-upload';
 import { FirmwareSteps } from './firmware-steps';
 import type { FirmwareUpdateStore } from './firmware-update-store';
+import { KIND_STYLES } from './kind-styles';
 import { UploadAction } from './upload-action';
 import { UploadHero } from './upload-hero';
 import type { UploadJob } from './upload-job';
 import type { UploadStore } from './upload-store';
+
+const UNKNOWN_KIND_STYLE = { icon: 'file-outline', tone: 'neutral' } as const;
 
 interface UploadJobScreenProps {
   uploadStore: UploadStore;
@@ -30,25 +33,32 @@ interface UploadJobScreenProps {
   band: Band;
 }
 
-const JobBanner = observer(function JobBanner(props: UploadJobScreenProps) {
-  const { uploadStore, firmwareUpdateStore, bandConnection } = props;
+/** What the owner still has to do after a job has ended. */
+const FollowUpBanner = observer(function FollowUpBanner(props: UploadJobScreenProps) {
   const { kind, state, progress, errorCode } = props.job;
   const { t } = useTranslation();
-  const router = useRouter();
-  if (kind === null) return null;
 
-  if (state === 'done' && kind === 'firmware' && firmwareUpdateStore.isResourcePending) {
+  if (state === 'done' && kind === 'firmware' && props.firmwareUpdateStore.isResourcePending) {
     const title = t('uploads.steps.resourceTitle');
     return <Banner title={title} message={t('uploads.steps.resourceMessage')} />;
   }
-  // The band overwrites its font and resources in place.
+  // An interrupted upload may leave the band's font or resources unusable.
   const isStopped = state === 'failed' || state === 'cancelled';
   const hasSentData = progress > 0 || errorCode === 'interrupted';
   if (isStopped && hasSentData && (kind === 'font' || kind === 'resource')) {
     return <Banner tone="amber" message={t('uploads.status.incomplete')} />;
   }
-  const { level } = bandConnection.getCapability(UPLOAD_CAPABILITIES[kind]);
-  if (state !== 'idle' || uploadStore.refusalCode || level !== 'experimental') return null;
+  return null;
+});
+
+const ExperimentalBanner = observer(function ExperimentalBanner(props: UploadJobScreenProps) {
+  const { uploadStore, bandConnection, job } = props;
+  const { t } = useTranslation();
+  const router = useRouter();
+  if (job.state !== 'idle' || job.kind === null || uploadStore.refusalCode) return null;
+  const { level } = bandConnection.getCapability(UPLOAD_CAPABILITIES[job.kind]);
+  if (level !== 'experimental') return null;
+
   return (
     <Banner
       tone="violet"
@@ -77,7 +87,10 @@ export const UploadJobScreen = observer(function UploadJobScreen(props: UploadJo
     <IconButton icon="close" label={t('common.close')} onPress={() => uploadStore.dismissJob()} />
   );
   const isFileRefused = job.state === 'idle' && !uploadStore.hasUsableFile;
-  const { checks } = uploadStore;
+  // A warning asks for a decision, and a finished job needs none.
+  const checks = uploadStore.checks.filter(
+    ({ result }) => job.state !== 'done' || result === 'passed',
+  );
 
   return (
     <Screen
@@ -90,14 +103,17 @@ export const UploadJobScreen = observer(function UploadJobScreen(props: UploadJo
       {job.kind === 'firmware' && !isFileRefused && (
         <FirmwareSteps job={job} hasResourceStep={firmwareUpdateStore.hasResourceStep} />
       )}
-      <JobBanner {...props} />
-      <SectionHeader
-        title={job.fileName}
-        status={{ label: describeSize(job.sizeBytes, { t, formatters }), tone: 'neutral' }}
-      />
-      {checks.length > 0 && (
-        <CheckList checks={checks} file={uploadStore.recognizedFile} band={band} />
-      )}
+      <FollowUpBanner {...props} />
+      <RowGroup>
+        <Row
+          {...(job.kind ? KIND_STYLES[job.kind] : UNKNOWN_KIND_STYLE)}
+          title={job.fileName}
+          subtitle={describeSize(job.sizeBytes, { t, formatters })}
+          maxLineCount={2}
+        />
+      </RowGroup>
+      <CheckList checks={checks} file={uploadStore.recognizedFile} band={band} />
+      <ExperimentalBanner {...props} />
       {job.kind && (
         <ConfirmUploadSheet
           kind={job.kind}

@@ -140,9 +140,10 @@ export class UploadStore {
     if (this.attempt !== attempt) return;
     runInAction(() => {
       this.attempt = null;
-      if (result === 'sent') return this.finishTransfer(job);
-      jobStore.updateJob(job.id, { progress: attempt.progress.fraction });
-      if (result === 'cancelled') jobStore.updateJob(job.id, { state: 'cancelled' });
+      if (!this.job?.isCommitted)
+        jobStore.updateJob(job.id, { progress: attempt.progress.fraction });
+      if (result === 'sent') this.finishTransfer(job);
+      else if (result === 'cancelled') jobStore.updateJob(job.id, { state: 'cancelled' });
       else jobStore.failJob(job.id, result);
     });
   }
@@ -174,7 +175,10 @@ export class UploadStore {
     const { platform, bandConnection, jobStore } = this.options;
     const { backgroundRuntime, errorLog, files } = platform;
     const { band } = bandConnection;
-    if (!band) return files.deleteTemporaryFile(file.uri);
+    if (!band) {
+      files.deleteTemporaryFile(file.uri);
+      return;
+    }
     const selection = new SelectedFile(files, file);
     const job = runInAction(() => {
       this.discardJob();
@@ -188,7 +192,8 @@ export class UploadStore {
     } catch (error) {
       // Discarding a job deletes its file, which makes the inspection fail.
       if (this.selection === selection) errorLog.logError('inspect-file', error);
-      return jobStore.failJob(job.id, 'unreadable');
+      jobStore.failJob(job.id, 'unreadable');
+      return;
     }
     const { kind = null, version = null } = this.recognizedFile?.payload ?? {};
     jobStore.updateJob(job.id, { state: 'idle', kind, version });

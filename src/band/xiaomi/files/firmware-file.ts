@@ -98,9 +98,10 @@ function describeFirmware(
   const version =
     (VERSION_PATTERN.exec(versionText) ?? VERSION_PATTERN.exec(file.name))?.[0] ?? null;
   const productCodes = [
-    MANIFEST_CODE_PATTERN.exec(productText.toLowerCase())?.[1],
-    FILE_NAME_CODE_PATTERN.exec(file.name.toLowerCase())?.[1],
-  ].filter((productCode) => productCode !== undefined);
+    // A manifest that names its product in another form is for an unknown device.
+    MANIFEST_CODE_PATTERN.exec(productText.toLowerCase())?.[1] ?? productText,
+    FILE_NAME_CODE_PATTERN.exec(file.name.toLowerCase())?.[1] ?? '',
+  ].filter((productCode) => productCode !== '');
   const typeCode = UPLOAD_TYPES.firmware;
   return {
     isRecognized: true,

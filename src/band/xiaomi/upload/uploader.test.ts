@@ -1,7 +1,9 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
 import fc from 'fast-check';
+import { strToU8 } from 'fflate';
 
 import {
+  buildXiaomiArchive,
   buildXiaomiFirmware,
   buildXiaomiWatchface,
 } from '../../../../dev/band-simulator/xiaomi/sample-files';
@@ -130,6 +132,46 @@ describe.each(['SPP v1', 'SPP v2'])('firmware on %s', (transportName) => {
 
     await expect(upload.uploadFile()).rejects.toMatchObject({ code: 'cancelled' });
     expect(state).toMatchObject({ rebootCount: 0, installedFiles: [] });
+  });
+});
+
+describe.each(['SPP v1', 'SPP v2'])('interrupted firmware on %s', (transportName) => {
+  // The inspector would refuse so small a package, but it keeps the number of steps low.
+  const bytes = buildXiaomiArchive({
+    'ota.json': strToU8('{"sw_version":"5.0.1"}'),
+    'vela_ap.bin': new Uint8Array(13_000),
+  });
+  const file = createMemoryFile('firmware.zip', bytes);
+  const payload = { kind: 'firmware', typeCode: 32, version: '5.0.1', file };
+
+  async function countOperationsBeforeCommit() {
+    const { session, control } = await createUpload(transportName);
+    let operationCount = 0;
+    control.onCommitStart.mockImplementation(() => (operationCount = session.operations.length));
+    await session.awaitTask(session.adapter.uploadFile(payload, control));
+    return operationCount;
+  }
+
+  test.each([
+    {
+      expected: 'cancelled',
+      interrupt: ({ control }) => control.isCancelled.mockReturnValue(true),
+    },
+    { expected: 'disconnected', interrupt: ({ session }) => session.band.dropLink() },
+  ])('is not installed if $expected at any step before the commit', async (row) => {
+    const operationCount = await countOperationsBeforeCommit();
+    expect(operationCount).toBeGreaterThan(3);
+
+    for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
+      const upload = await createUpload(transportName);
+      const { session, control, state } = upload;
+      session.runAtOperation(operationIndex, () => row.interrupt(upload));
+
+      const task = session.awaitTask(session.adapter.uploadFile(payload, control));
+
+      await expect(task).rejects.toMatchObject({ code: row.expected });
+      expect(state).toMatchObject({ installedFiles: [], rebootCount: 0 });
+    }
   });
 });
 
