@@ -20,6 +20,7 @@ export class FakeClock implements Clock {
   readonly timeChanges: Emitter;
   wakeAlarmAtMs: number | null = null;
   firedWakeAlarmCount = 0;
+  bootedAtMs: number;
   private timeZone: TimeZone;
   private readonly timers = new Set<PendingTimer>();
 
@@ -28,6 +29,7 @@ export class FakeClock implements Clock {
     private nowMs: number,
     private timeZoneId: string,
   ) {
+    this.bootedAtMs = nowMs;
     this.wakeAlarms = process.createEmitter();
     this.timeChanges = process.createEmitter();
     this.timeZone = createFakeTimeZone(timeZoneId);
@@ -43,6 +45,10 @@ export class FakeClock implements Clock {
 
   getNowMs(): number {
     return this.nowMs;
+  }
+
+  getUptimeMs(): number {
+    return this.nowMs - this.bootedAtMs;
   }
 
   getTimeZoneId(): string {
@@ -103,6 +109,7 @@ export class FakeClock implements Clock {
   /** Sets the system time as the owner would. Timers measure elapsed time, so they move with it. */
   setSystemTime(epochMs: number): void {
     for (const timer of this.timers) timer.dueAtMs += epochMs - this.nowMs;
+    this.bootedAtMs += epochMs - this.nowMs;
     this.nowMs = epochMs;
     this.timeChanges.emit();
   }

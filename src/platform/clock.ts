@@ -14,6 +14,8 @@ export interface Clock extends TimeZone {
   /** Emits when the system time or the time zone is set, but not at a daylight-saving change. */
   readonly timeChanges: Subscribable<void>;
   getNowMs(): number;
+  /** The time since boot, deep sleep included. Setting the system time does not change it. */
+  getUptimeMs(): number;
   /** The part of the UTC offset at `epochMs` that is daylight saving. */
   getDaylightOffsetMs(epochMs: number): number;
   /** An IANA name such as `Europe/Berlin`. */

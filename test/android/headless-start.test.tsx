@@ -12,7 +12,12 @@ import { findCaptures, KOTLIN_MODULES } from './source-files';
 function installNativeModules() {
   const nativeModules = {
     BackgroundRuntime: { drainEventsAsJson: jest.fn(() => '[]'), yieldToEventLoop: async () => {} },
-    Clock: { getTimeZoneId: () => 'UTC', getUtcOffsetMs: () => 0, getDaylightOffsetMs: () => 0 },
+    Clock: {
+      getUptimeMs: () => 0,
+      getTimeZoneId: () => 'UTC',
+      getUtcOffsetMs: () => 0,
+      getDaylightOffsetMs: () => 0,
+    },
     MediaControl: { listSessions: () => [] },
     NotificationListener: { getActiveNotificationsAsJson: async () => '[]' },
     PhoneStatus: { getBattery: () => ({ level: 50, scale: 100, plugType: 0 }) },

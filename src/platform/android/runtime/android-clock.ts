@@ -27,6 +27,10 @@ export class AndroidClock implements Clock {
     return Date.now();
   }
 
+  getUptimeMs(): number {
+    return this.nativeModule.getUptimeMs();
+  }
+
   getUtcOffsetMs(epochMs: number): number {
     return this.nativeModule.getUtcOffsetMs(epochMs);
   }
