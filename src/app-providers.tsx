@@ -16,7 +16,7 @@ interface AppProvidersProps {
 }
 
 export const AppProviders = observer(function AppProviders(props: AppProvidersProps) {
-  const { localization, platform } = props.services;
+  const { appearanceSettings, localization, platform } = props.services;
 
   return (
     <GestureHandlerRootView>
@@ -24,7 +24,7 @@ export const AppProviders = observer(function AppProviders(props: AppProvidersPr
         <I18nextProvider i18n={localization.i18n}>
           <FormattersContext value={localization.formatters}>
             <HapticsContext value={platform.haptics}>
-              <ThemeProvider preference="system">
+              <ThemeProvider preference={appearanceSettings.get().theme}>
                 <SnackbarProvider>{props.children}</SnackbarProvider>
               </ThemeProvider>
             </HapticsContext>

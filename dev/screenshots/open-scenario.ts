@@ -25,13 +25,17 @@ export async function openScenario(page: Page, baseUrl: string, name: string | n
 const LIBRARY_WARNING =
   /pointerEvents is deprecated|"shadow\*" style|useNativeDriver|Reduced motion/;
 
+// The `route-render-error` scenario throws this on purpose.
+const SIMULATED_ERROR = /Simulated render error/;
+
 /** Returns a list that fills with the page's errors and warnings. */
 export function collectConsoleProblems(page: Page): string[] {
   const problems: string[] = [];
   page.on('pageerror', (error) => problems.push(error.message));
   page.on('console', (message) => {
     const isProblem = message.type() === 'error' || message.type() === 'warning';
-    if (isProblem && !LIBRARY_WARNING.test(message.text())) problems.push(message.text());
+    const isExpected = LIBRARY_WARNING.test(message.text()) || SIMULATED_ERROR.test(message.text());
+    if (isProblem && !isExpected) problems.push(message.text());
   });
   return problems;
 }

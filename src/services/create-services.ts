@@ -25,7 +25,7 @@ export function createServices(platform: PlatformAdapters) {
   const tool = createToolServices({ ...core, ...schedule, ...upload });
   const remote = createRemoteServices({ ...core, ...profile, ...notification, ...tool });
   const widget = createWidgetServices({ ...core, ...schedule, ...tool });
-  const settings = createSettingsServices({ ...core, ...notification, ...history });
+  const settings = createSettingsServices({ ...core, ...notification });
 
   core.reconciler.start();
   platform.backgroundRuntime.startEventDelivery();

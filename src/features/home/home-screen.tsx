@@ -9,6 +9,7 @@ import { AlarmNotOnBandBanner } from '../alarms/alarm-not-on-band-banner';
 import { describeAlarmSync } from '../alarms/describe-alarm-sync';
 import { RingingWakeUpBanner } from '../alarms/ringing-wake-up-banner';
 import { ConnectionProblemBanner } from '../band-details/connection-problem-banner';
+import { HealthBanner } from '../health/health-banner';
 import { PauseButton, PausedBanner } from '../history/pause-controls';
 import { TodaySection } from '../history/today-section';
 import type { OnboardingStore } from '../onboarding/onboarding-store';
@@ -26,6 +27,7 @@ type HomeScreenProps = { onboardingStore: OnboardingStore } & ComponentProps<
   ComponentProps<typeof ActiveProfileRow> &
   ComponentProps<typeof AlarmNotOnBandBanner> &
   ComponentProps<typeof ConnectionProblemBanner> &
+  ComponentProps<typeof HealthBanner> &
   ComponentProps<typeof MissingPermissions> &
   ComponentProps<typeof NextReminderRow> &
   ComponentProps<typeof PauseButton> &
@@ -48,6 +50,7 @@ export const HomeScreen = observer(function HomeScreen(props: HomeScreenProps) {
       <BandStatusCard {...props} syncCaption={describeAlarmSync(props.alarmStore, t)} />
       <ConnectionProblemBanner {...props} />
       <MissingPermissions {...props} />
+      <HealthBanner {...props} />
       <AlarmNotOnBandBanner {...props} />
       <PausedBanner {...props} />
       <QuickTiles {...props} />

@@ -1,0 +1,14 @@
+import type { IconName } from '../../ui/icon';
+import type { Tone } from '../../ui/theme';
+import type { BackupCategory } from './backup-registry';
+
+/** A category's title is `navigation.<category>`. */
+export const CATEGORY_APPEARANCES: Record<BackupCategory, { icon: IconName; tone: Tone }> = {
+  apps: { icon: 'apps', tone: 'blue' },
+  contacts: { icon: 'account-heart-outline', tone: 'red' },
+  reminders: { icon: 'bell-ring-outline', tone: 'amber' },
+  alarms: { icon: 'alarm', tone: 'violet' },
+  profiles: { icon: 'briefcase-outline', tone: 'primary' },
+  buttonActions: { icon: 'gesture-tap', tone: 'blue' },
+  settings: { icon: 'cog-outline', tone: 'neutral' },
+};
