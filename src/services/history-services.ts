@@ -3,8 +3,6 @@ import type { Subscribable } from '../platform/emitter';
 import type { CoreServices } from './core-services';
 import type { NotificationServices } from './notification-services';
 
-export type HistoryServices = ReturnType<typeof createHistoryServices>;
-
 export function createHistoryServices(services: CoreServices & NotificationServices) {
   const { platform, database, reconciler, alertQueue, decisions, historyEvents } = services;
   const historyStore = new HistoryStore(database, platform, alertQueue);
