@@ -4,7 +4,7 @@ import { coordinatesSchema } from './profile';
 const MAX_TEXT_LENGTH = 2_000;
 
 /** `link` is a link without coordinates in it, such as a shortened one. */
-export type CoordinatesErrorCode = 'empty' | 'format' | 'range' | 'link';
+type CoordinatesErrorCode = 'empty' | 'format' | 'range' | 'link';
 
 type ParseResult = { coordinates: Coordinates } | { errorCode: CoordinatesErrorCode };
 type AnglePair = [latitude: number, longitude: number];

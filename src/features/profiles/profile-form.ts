@@ -2,16 +2,19 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { formatCoordinates, parseCoordinates } from './parse-coordinates';
-import { type Profile, profileSchema, radiusMetersSchema } from './profile';
+import { type Profile, profileSchema } from './profile';
+
+/** The record's schema rejects these. The field derives its message from `parseCoordinates`. */
+const INVALID_COORDINATES = { latitude: NaN, longitude: NaN };
 
 const geofenceFieldsSchema = z
-  .object({ coordinatesText: z.string(), radiusMeters: radiusMetersSchema })
-  .transform(({ coordinatesText, radiusMeters }, context) => {
+  .object({ coordinatesText: z.string(), radiusMeters: z.number() })
+  .transform(({ coordinatesText, radiusMeters }) => {
     const result = parseCoordinates(coordinatesText);
-    if ('coordinates' in result) return { ...result.coordinates, radiusMeters };
-    context.addIssue(`coordinatesText is invalid: errorCode=${result.errorCode}`);
-    return z.NEVER;
-  });
+    const coordinates = 'coordinates' in result ? result.coordinates : INVALID_COORDINATES;
+    return { ...coordinates, radiusMeters };
+  })
+  .pipe(profileSchema.shape.geofence.unwrap());
 
 /** The record's schema, with a unique name and with the coordinates as typed text. */
 export function createProfileFormSchema(isNameAvailable: (name: string) => boolean) {

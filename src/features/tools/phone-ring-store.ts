@@ -8,9 +8,9 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 
 const NOTIFICATION_ID = 'phone-ring';
 
-export type RingReason = 'findPhone' | 'antiLoss' | 'countdown' | 'wakeUp' | 'nap';
+type RingReason = 'findPhone' | 'antiLoss' | 'countdown' | 'wakeUp' | 'nap';
 
-export interface RingRequest {
+interface RingRequest {
   reason: RingReason;
   title: string;
   body: string;

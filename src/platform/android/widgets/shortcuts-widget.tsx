@@ -14,7 +14,7 @@ const TILE_STYLES = {
     accent: 'primary',
     container: 'primaryContainer',
   },
-  timer: { codePoint: codePoints['timer-outline'], accent: 'amber', container: 'amberContainer' },
+  timer: { codePoint: codePoints['timer-outline'], accent: 'blue', container: 'blueContainer' },
   nap: { codePoint: codePoints['power-sleep'], accent: 'violet', container: 'violetContainer' },
 } as const;
 
