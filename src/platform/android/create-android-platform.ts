@@ -151,7 +151,12 @@ export function createAndroidPlatform(): PlatformAdapters {
       runtimeModule: backgroundRuntimeModule,
       secureRandom,
     }),
-    foregroundService: new AndroidForegroundService(NotifyKit, errorLog),
+    foregroundService: new AndroidForegroundService({
+      notifyKit: NotifyKit,
+      clock,
+      runtime,
+      errorLog,
+    }),
     geolocation: new AndroidGeolocation({
       location: Location,
       taskManager: TaskManager,

@@ -1,4 +1,9 @@
+import { setImmediate as flushTasks } from 'node:timers/promises';
+
+import { FakeClock } from '../../../../dev/fake-platform/fake-clock';
 import { FakeErrorLog } from '../../../../dev/fake-platform/fake-error-log';
+import { FakeProcess } from '../../../../dev/fake-platform/fake-process';
+import { FakeNativeRuntime } from '../../../../test/android/fake-native-runtime';
 import { loadNotifyKit, notifyKitModule } from '../../../../test/android/load-notify-kit';
 import { AndroidForegroundService } from './android-foreground-service';
 
@@ -11,11 +16,20 @@ const NOTICE = {
 
 const notifyKit = loadNotifyKit();
 const registerTask = jest.spyOn(notifyKit.default, 'registerForegroundService');
+let clock;
+let runtime;
 let service;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  service = new AndroidForegroundService(notifyKit, new FakeErrorLog());
+  clock = new FakeClock(new FakeProcess(flushTasks), Date.UTC(2027, 0, 12), 'UTC');
+  runtime = new FakeNativeRuntime();
+  service = new AndroidForegroundService({
+    notifyKit,
+    clock,
+    runtime,
+    errorLog: new FakeErrorLog(),
+  });
 });
 
 test('showNotice starts a foreground service', async () => {
@@ -64,6 +78,52 @@ test("stopService ends the service's headless task", async () => {
   runTask().then(onTaskEnded);
 
   await service.stopService();
+  await flushTasks();
 
   expect(onTaskEnded).toHaveBeenCalled();
+});
+
+test('a headless task that begins after the stop ends at once', async () => {
+  await service.showNotice(NOTICE);
+  await service.stopService();
+  const [runTask] = registerTask.mock.lastCall;
+  const onTaskEnded = jest.fn();
+
+  runTask().then(onTaskEnded);
+  await flushTasks();
+
+  expect(onTaskEnded).toHaveBeenCalled();
+});
+
+test('a headless task that begins before showNotice resolves keeps running', async () => {
+  const [runTask] = registerTask.mock.lastCall;
+  const onTaskEnded = jest.fn();
+
+  service.showNotice(NOTICE);
+  runTask().then(onTaskEnded);
+  await flushTasks();
+
+  expect(onTaskEnded).not.toHaveBeenCalled();
+});
+
+test('of the updates within 500 ms of a notice, only the last is displayed', async () => {
+  await service.showNotice({ ...NOTICE, body: '97%' });
+
+  for (const body of ['98%', '99%', 'Connected']) {
+    service.showNotice({ ...NOTICE, body });
+    await flushTasks();
+  }
+  await clock.advanceTime(500);
+
+  const bodies = notifyKitModule.displayNotification.mock.calls.map(([{ body }]) => body);
+  expect(bodies).toEqual(['97%', 'Connected']);
+});
+
+test('showNotice holds a wake lock until the service has started', async () => {
+  const start = service.showNotice(NOTICE);
+  const pendingLockCount = runtime.heldWakeLockCount;
+
+  await start;
+
+  expect([pendingLockCount, runtime.heldWakeLockCount]).toEqual([1, 0]);
 });
