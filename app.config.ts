@@ -3,6 +3,7 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { z } from 'zod';
 
 import { version } from './package.json';
+import { launcher } from './src/i18n/locales/en/widgets.json';
 
 const FONT_DIRECTORY = './node_modules/@expo-google-fonts/manrope';
 
@@ -22,8 +23,8 @@ const widgetOptions: WithAndroidWidgetsParams = {
   widgets: [
     {
       name: 'BandStatus',
-      label: 'Band status',
-      description: 'Battery level and connection',
+      label: '@string/widget_bandstatus_label',
+      description: launcher.bandStatusDescription,
       previewImage: './assets/widget-band-status.png',
       minWidth: '130dp',
       minHeight: '48dp',
@@ -33,8 +34,8 @@ const widgetOptions: WithAndroidWidgetsParams = {
     },
     {
       name: 'Shortcuts',
-      label: 'Band shortcuts',
-      description: 'Find band, timer and nap',
+      label: '@string/widget_shortcuts_label',
+      description: launcher.shortcutsDescription,
       previewImage: './assets/widget-shortcuts.png',
       minWidth: '180dp',
       minHeight: '48dp',
@@ -81,7 +82,9 @@ export default function createAppConfig(): ExpoConfig {
       './plugins/with-permissions.ts',
       './plugins/with-components.ts',
       './plugins/with-resources.ts',
-      'expo-router',
+      './plugins/with-widget-strings.ts',
+      // Any app could open the router's developer page, /_sitemap, with a deep link.
+      ['expo-router', { sitemap: false }],
       ['expo-build-properties', { android: { minSdkVersion: 26 } }],
       ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
       [

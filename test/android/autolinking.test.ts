@@ -1,16 +1,5 @@
-import { runTool } from './run-tool';
+import { runAutolinking } from './run-tool';
 import { findCaptures, KOTLIN_CLASS_NAMES } from './source-files';
-
-function runAutolinking(subcommand) {
-  const commandArguments = [
-    'expo-modules-autolinking',
-    subcommand,
-    '--platform',
-    'android',
-    '--json',
-  ];
-  return JSON.parse(runTool('npx', commandArguments));
-}
 
 const { modules } = runAutolinking('resolve');
 const { dependencies } = runAutolinking('react-native-config');

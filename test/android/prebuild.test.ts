@@ -3,8 +3,8 @@ import { existsSync, readFileSync } from 'node:fs';
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { COMMAND_ACTION_SUFFIX } from '../../src/platform/broadcasts';
-import { runTool } from './run-tool';
-import { findCaptures, KOTLIN_CLASS_NAMES } from './source-files';
+import { runAutolinking, runTool } from './run-tool';
+import { findCaptures, KOTLIN_CLASS_NAMES, listFiles } from './source-files';
 
 const MAIN_DIRECTORY = 'android/app/src/main';
 
@@ -103,6 +103,32 @@ test('the manifest declares every permission that the app requests at run time',
   const requestedNames = findCaptures(source, /android\.permission\.(\w+)/g);
 
   expect(listPermissionNames()).toEqual(expect.arrayContaining(requestedNames));
+});
+
+test('the manifest declares or removes every permission of a linked library', () => {
+  const sourceDirectories = findCaptures(
+    JSON.stringify([runAutolinking('resolve'), runAutolinking('react-native-config').dependencies]),
+    /"sourceDir":"(.*?)"/g,
+  );
+  const libraryManifests = sourceDirectories
+    .map((directory) => `${directory}/src/main/AndroidManifest.xml`)
+    .filter((filePath) => existsSync(filePath))
+    .map((filePath) => readFileSync(filePath, 'utf8'));
+  const libraryNames = findCaptures(libraryManifests.join(), /<uses-permission[^>]*name="(.*?)"/g);
+
+  expect(libraryNames).not.toEqual([]);
+  expect(manifest['uses-permission'].map(getName)).toEqual(expect.arrayContaining(libraryNames));
+});
+
+test('each string that a widget refers to is defined exactly once', () => {
+  const readResources = (pattern) =>
+    listFiles(`${MAIN_DIRECTORY}/res`, pattern).map((filePath) => readFileSync(filePath, 'utf8'));
+  const declarations = [JSON.stringify(application), ...readResources(/widgetprovider_/)].join();
+  const referencedNames = findCaptures(declarations, /@string\/(widget_\w+)/g);
+  const definedNames = findCaptures(readResources(/\/values\//).join(), /name="(widget_\w+)"/g);
+
+  expect(referencedNames).toHaveLength(4);
+  expect(definedNames.sort()).toEqual(referencedNames.sort());
 });
 
 test.each([

@@ -6,3 +6,8 @@ export function runTool(command, commandArguments) {
   const env = { ...process.env, NODE_ENV: 'production', JEST_WORKER_ID: undefined, CI: '1' };
   return execFileSync(command, commandArguments, { env, encoding: 'utf8', stdio: 'pipe' });
 }
+
+export function runAutolinking(subcommand) {
+  const options = ['--platform', 'android', '--json'];
+  return JSON.parse(runTool('npx', ['expo-modules-autolinking', subcommand, ...options]));
+}
