@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DatePickerModal, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
 
 import { useFormatters } from '../i18n/formatters-context';
@@ -47,21 +48,24 @@ export function TimePicker(props: PickerProps<LocalTime>) {
   if (!isVisible) return null;
 
   return (
-    <TimePickerModal
-      visible
-      locale={locale}
-      label={title}
-      cancelLabel={t('common.cancel')}
-      confirmLabel={t('common.done')}
-      use24HourClock={uses24HourClock}
-      hours={value.hour}
-      minutes={value.minute}
-      onDismiss={onClose}
-      onConfirm={({ hours, minutes }) => {
-        onConfirm({ hour: hours % 24, minute: minutes });
-        onClose();
-      }}
-    />
+    // The hour is left of the minute, and the dial runs clockwise, in every language.
+    <View style={{ position: 'absolute', direction: 'ltr' }}>
+      <TimePickerModal
+        visible
+        locale={locale}
+        label={title}
+        cancelLabel={t('common.cancel')}
+        confirmLabel={t('common.done')}
+        use24HourClock={uses24HourClock}
+        hours={value.hour}
+        minutes={value.minute}
+        onDismiss={onClose}
+        onConfirm={({ hours, minutes }) => {
+          onConfirm({ hour: hours % 24, minute: minutes });
+          onClose();
+        }}
+      />
+    </View>
   );
 }
 

@@ -25,20 +25,23 @@ export function HeroCard(props: HeroCardProps) {
   return (
     <ThemeContext value={HERO_THEME}>
       <View style={[styles.card, { backgroundColor: gradient.edge }, style]}>
-        <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-          <Defs>
-            <RadialGradient
-              id={gradientId}
-              cx={illustration && children ? illustrationCenter : '50%'}
-              cy="50%"
-              r="68%"
-            >
-              <Stop offset={0} stopColor={gradient.center} />
-              <Stop offset={1} stopColor={gradient.edge} />
-            </RadialGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        </Svg>
+        {/* On Android, an absolute child's percentage size would exclude the card's padding. */}
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width="100%" height="100%">
+            <Defs>
+              <RadialGradient
+                id={gradientId}
+                cx={illustration && children ? illustrationCenter : '50%'}
+                cy="50%"
+                r="68%"
+              >
+                <Stop offset={0} stopColor={gradient.center} />
+                <Stop offset={1} stopColor={gradient.edge} />
+              </RadialGradient>
+            </Defs>
+            <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          </Svg>
+        </View>
         {children ? <View style={[styles.content, contentStyle]}>{children}</View> : null}
         {illustration ? (
           <View style={children ? styles.illustration : undefined}>{illustration}</View>

@@ -17,9 +17,12 @@ export function Text({ variant = 'body', tone, isCentered, style, ...textProps }
   const { colors, tones } = useTheme();
   const textStyle = TEXT_STYLES[variant];
   const color = tone ? tones[tone].foreground : colors.text;
+  const ariaLive = textProps['aria-live'];
 
   return (
     <NativeText
+      // On Android, only View and Pressable convert aria-live.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
       maxFontSizeMultiplier={textStyle.fontSize > LARGE_TEXT_SIZE ? LARGE_TEXT_MAX_SCALE : 2}
       style={[textStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
