@@ -10,9 +10,72 @@ const TIMER_GLOBALS = ['setTimeout', 'setInterval'].map((name) => ({
   message: 'JavaScript timers do not fire without an Activity. Use Clock.startTimer or Scheduler.',
 }));
 
-const BROWSER_GLOBALS = ['window', 'document', 'localStorage', 'navigator', 'Buffer'].map(
-  (name) => ({ name, message: 'This global is not available on Hermes.' }),
-);
+const HERMES_MESSAGE = 'Node and Chromium have this, but Hermes on Android is not known to.';
+
+const BROWSER_GLOBALS = [
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'DecompressionStream',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'WebAssembly',
+  'window',
+  'Worker',
+].map((name) => ({ name, message: HERMES_MESSAGE }));
+
+const BROWSER_STATIC_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+
+const BROWSER_METHODS = {
+  AbortSignal: ['throwIfAborted'],
+  Array: ['toSorted'],
+  DateTimeFormat: ['formatRange'],
+  Set: ['isDisjointFrom', 'isSubsetOf', 'isSupersetOf', 'symmetricDifference'],
+  String: ['isWellFormed', 'toWellFormed'],
+  Uint8Array: ['toBase64', 'toHex'],
+};
+
+const BROWSER_PROPERTIES = [
+  ...Object.entries(BROWSER_STATIC_MEMBERS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+  ...Object.values(BROWSER_METHODS).flatMap((methods) => methods.map((property) => ({ property }))),
+  ...['difference', 'intersection', 'union'].map((property) => ({ property, allowObjects: ['z'] })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const BROWSER_SYNTAX = [
+  {
+    selector:
+      'MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!="next"], MemberExpression[object.callee.property.name="matchAll"]',
+    message: 'Hermes has no iterator helpers. Spread the iterator into an array.',
+  },
+  { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
+  {
+    selector:
+      'Property[key.name=/^(animation(Name|Duration)|backdropFilter|backgroundImage|grid(Auto|Column|Row|Template)\\w+|overflow[XY]|textOverflow|transition(Property|Duration)|whiteSpace|word(Break|Wrap))$/], Property[key.name="position"][value.value=/^(fixed|sticky)$/]',
+    message: "Expo's types accept this style, but it works only in a browser.",
+  },
+];
 
 const LOCAL_TIME_MESSAGE = 'Hermes caches the time zone. Use Clock and scheduler/local-time.';
 
@@ -40,8 +103,10 @@ export default defineConfig(
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS, ...TIMER_GLOBALS],
+      'no-restricted-properties': ['error', ...BROWSER_PROPERTIES],
       'no-restricted-syntax': [
         'error',
+        ...BROWSER_SYNTAX,
         {
           selector: 'MemberExpression[object.name="Date"][property.name="now"]',
           message: 'Use Clock.getNowMs.',
@@ -67,7 +132,7 @@ export default defineConfig(
     files: ['src/ui/**/*.{ts,tsx}'],
     rules: {
       'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
-      'no-restricted-syntax': 'off',
+      'no-restricted-syntax': ['error', ...BROWSER_SYNTAX],
     },
   },
   {
