@@ -5,5 +5,5 @@ import { useServices } from '../../services/services-context';
 
 export default function ArticleRoute() {
   const { articleId } = useLocalSearchParams<{ articleId: string }>();
-  return <ArticleScreen articleId={articleId} platform={useServices().platform} />;
+  return <ArticleScreen {...useServices()} articleId={articleId} />;
 }

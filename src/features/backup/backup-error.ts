@@ -1,5 +1,11 @@
 export type BackupErrorCode =
-  'empty' | 'too-large' | 'not-utf8' | 'not-a-backup' | 'newer-version' | 'damaged';
+  | 'empty'
+  | 'too-large'
+  | 'not-utf8'
+  | 'not-a-backup'
+  | 'newer-version'
+  | 'damaged'
+  | 'invalid-value';
 
 /** The message is for logs: it never contains any of the file's content. */
 export class BackupError extends Error {

@@ -54,9 +54,9 @@ test.each([
   ['a later format version', 'newer-version', (file) => (file.version = 2)],
   ['a later record version', 'newer-version', (file) => (file.stores.alarms[0].version = 99)],
   ['an unknown store', 'newer-version', (file) => (file.stores.workouts = [])],
-  ['no stores', 'damaged', (file) => delete file.stores],
-  ['an invalid record', 'damaged', (file) => (file.stores.alarms[0].data.time = '25:00')],
-  ['a duplicate id', 'damaged', (file) => file.stores.alarms.push(file.stores.alarms[0])],
+  ['no stores', 'invalid-value', (file) => delete file.stores],
+  ['an invalid record', 'invalid-value', (file) => (file.stores.alarms[0].data.time = '25:00')],
+  ['a duplicate id', 'invalid-value', (file) => file.stores.alarms.push(file.stores.alarms[0])],
 ])('a backup with %s is refused as %s', async (_, errorCode, applyEdit) => {
   const context = createTestContext();
 

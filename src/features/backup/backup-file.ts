@@ -90,14 +90,14 @@ function parseFile(text: string): z.infer<typeof fileSchema> {
     throw new BackupError('newer-version', message);
   }
   const result = fileSchema.safeParse(json);
-  if (!result.success) throw new BackupError('damaged', 'File does not match fileSchema');
+  if (!result.success) throw new BackupError('invalid-value', 'File does not match fileSchema');
   return result.data;
 }
 
 function parseRecords(definition: CollectionDefinition<unknown>, envelopes: RecordEnvelope[]) {
   const records = envelopes.map((envelope) => parseRecord(definition, envelope));
   if (new Set(records.map((record) => definition.getId(record))).size < records.length) {
-    throw new BackupError('damaged', `Record ids are not unique: name=${definition.name}`);
+    throw new BackupError('invalid-value', `Record ids are not unique: name=${definition.name}`);
   }
   return records;
 }
@@ -109,6 +109,6 @@ function parseRecord(definition: CollectionDefinition<unknown>, envelope: Record
   try {
     return unwrapRecord(definition, envelope);
   } catch {
-    throw new BackupError('damaged', `Record is invalid: name=${definition.name}`);
+    throw new BackupError('invalid-value', `Record is invalid: name=${definition.name}`);
   }
 }

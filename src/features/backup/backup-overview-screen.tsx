@@ -7,7 +7,7 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { HeroCard } from '../../ui/hero-card';
 import { Icon } from '../../ui/icon';
-import { Row, RowGroup, ToggleRow } from '../../ui/row';
+import { RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { useSnackbar } from '../../ui/snackbar';
 import { Text } from '../../ui/text';
@@ -53,12 +53,20 @@ export const BackupOverviewScreen = observer(function BackupOverviewScreen(props
     showSnackbar(t(`backup.shareError.${result}`, { maxMegabytes: MAX_BACKUP_MEGABYTES }));
   };
   const footer = (
-    <Button
-      label={t('backup.create')}
-      icon="share-variant-outline"
-      isLoading={isSharing}
-      onPress={() => void shareBackup()}
-    />
+    <>
+      <Button
+        label={t('backup.create')}
+        icon="share-variant-outline"
+        isLoading={isSharing}
+        onPress={() => void shareBackup()}
+      />
+      <Button
+        label={t('backup.pick')}
+        icon="backup-restore"
+        variant="tonal"
+        onPress={() => void backupStore.pickBackup()}
+      />
+    </>
   );
 
   return (
@@ -78,14 +86,6 @@ export const BackupOverviewScreen = observer(function BackupOverviewScreen(props
           ))}
         </View>
       </HeroCard>
-      <RowGroup>
-        <Row
-          icon="backup-restore"
-          title={t('backup.pick')}
-          subtitle={t('backup.pickHint')}
-          onPress={() => void backupStore.pickBackup()}
-        />
-      </RowGroup>
       {backupStore.hasWebActions && (
         <RowGroup>
           <ToggleRow
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   },
   tile: {
     flexGrow: 1,
-    minWidth: '46%',
+    minWidth: '48.5%',
     maxWidth: '100%',
     paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.smallGap,

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { runDetached } from '../../platform/error-log';
@@ -20,9 +20,11 @@ import { describeResult } from './describe-result';
 import { type FixTargets, listFixActions } from './health-fixes';
 import { HealthHero } from './health-hero';
 import {
-  BACKGROUND_CHECK_IDS,
-  FORWARDING_CHECK_IDS,
+  CHECK_IDS_BY_SECTION,
   type HealthCheckId,
+  type HealthResultCode,
+  type HealthSection,
+  isProblem,
   RESULT_STATUSES,
 } from './health-result';
 
@@ -40,6 +42,14 @@ const CHECK_ICONS: Record<HealthCheckId, IconName> = {
   storage: 'database-check-outline',
 };
 
+/** Puts the background checks first if only they have a problem. */
+function orderSections(results: Record<HealthCheckId, HealthResultCode>): HealthSection[] {
+  const hasProblem = (section: HealthSection) =>
+    CHECK_IDS_BY_SECTION[section].some((checkId) => isProblem(results[checkId]));
+  const isBackgroundFirst = hasProblem('background') && !hasProblem('forwarding');
+  return isBackgroundFirst ? ['background', 'forwarding'] : ['forwarding', 'background'];
+}
+
 interface HealthCheckScreenProps extends FixTargets, ConnectionProblemBannerProps {
   deliveryTestStore: DeliveryTestStore;
 }
@@ -52,6 +62,8 @@ export const HealthCheckScreen = observer(function HealthCheckScreen(
   const { t } = useTranslation();
   const router = useRouter();
   const [isTestVisible, setIsTestVisible] = useState(false);
+  // Computed once, so that a fix does not move the sections.
+  const [sections] = useState(() => orderSections(results));
 
   useEffect(() => {
     runDetached(platform.errorLog, 'power-settings', healthStore.detectVendorPowerSettings());
@@ -84,10 +96,12 @@ export const HealthCheckScreen = observer(function HealthCheckScreen(
           {t(`health.summary.${healthStore.overallStatus}`)}
         </Text>
       </HealthHero>
-      <SectionHeader title={t('health.sections.forwarding')} />
-      <CheckChain items={FORWARDING_CHECK_IDS.map(buildItem)} />
-      <SectionHeader title={t('health.sections.background')} />
-      <CheckChain items={BACKGROUND_CHECK_IDS.map(buildItem)} />
+      {sections.map((section) => (
+        <Fragment key={section}>
+          <SectionHeader title={t(`health.sections.${section}`)} />
+          <CheckChain items={CHECK_IDS_BY_SECTION[section].map(buildItem)} />
+        </Fragment>
+      ))}
       {isTestVisible && (
         <DeliveryTestSheet
           deliveryTestStore={deliveryTestStore}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BandConnection } from '../../band/band-connection';
-import { BandIconFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { HeroCard } from '../../ui/hero-card';
+import { Icon } from '../../ui/icon';
 import { StatusPill } from '../../ui/status-pill';
 import { HERO_THEME, SPACING } from '../../ui/theme';
 import type { HealthStore } from './health-store';
@@ -25,8 +25,9 @@ export const HealthHero = observer(function HealthHero(
   const tone = count > 0 ? 'amber' : 'primary';
   const illustration = (
     <BandIllustration model={props.bandConnection.model} width={64}>
-      <BandIconFace
-        icon={count > 0 ? 'alert-circle' : 'check-circle'}
+      <Icon
+        size={32}
+        name={count > 0 ? 'alert-circle' : 'check-circle'}
         color={HERO_THEME.tones[tone].foreground}
       />
     </BandIllustration>

@@ -1,22 +1,17 @@
-export const FORWARDING_CHECK_IDS = [
-  'notificationAccess',
-  'listener',
-  'pause',
-  'bluetooth',
-  'band',
-] as const;
+export const CHECK_IDS_BY_SECTION = {
+  forwarding: ['notificationAccess', 'listener', 'pause', 'bluetooth', 'band'],
+  background: [
+    'batteryExemption',
+    'exactAlarms',
+    'watchdog',
+    'autostart',
+    'postNotifications',
+    'storage',
+  ],
+} as const;
 
-export const BACKGROUND_CHECK_IDS = [
-  'batteryExemption',
-  'exactAlarms',
-  'autostart',
-  'watchdog',
-  'postNotifications',
-  'storage',
-] as const;
-
-export type HealthCheckId =
-  (typeof FORWARDING_CHECK_IDS)[number] | (typeof BACKGROUND_CHECK_IDS)[number];
+export type HealthSection = keyof typeof CHECK_IDS_BY_SECTION;
+export type HealthCheckId = (typeof CHECK_IDS_BY_SECTION)[HealthSection][number];
 
 /** `failed` stops alerts now, `warning` can stop or delay them, and `unknown` cannot be measured. */
 export type HealthStatus = 'passed' | 'failed' | 'warning' | 'unknown' | 'running';
@@ -51,3 +46,8 @@ export const RESULT_STATUSES = {
 } as const satisfies Record<string, HealthStatus>;
 
 export type HealthResultCode = keyof typeof RESULT_STATUSES;
+
+export function isProblem(resultCode: HealthResultCode): boolean {
+  const status = RESULT_STATUSES[resultCode];
+  return status === 'failed' || status === 'warning';
+}

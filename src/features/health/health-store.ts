@@ -12,7 +12,12 @@ import { type ConnectionStatus, getConnectionStatus } from '../home/connection-s
 import type { PauseStore } from '../notifications/pause-store';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import type { GapMonitor } from './gap-monitor';
-import { type HealthCheckId, type HealthResultCode, RESULT_STATUSES } from './health-result';
+import {
+  type HealthCheckId,
+  type HealthResultCode,
+  isProblem,
+  RESULT_STATUSES,
+} from './health-result';
 import type { OutageMonitor } from './outage-monitor';
 
 const LISTENER_RESTART_TIMEOUT_MS = 5 * SECOND_MS;
@@ -84,11 +89,12 @@ export class HealthStore {
   }
 
   get problemCount(): number {
-    return this.statuses.filter((status) => status === 'failed' || status === 'warning').length;
+    return Object.values(this.results).filter(isProblem).length;
   }
 
   get overallStatus() {
-    return STATUSES_BY_SEVERITY.find((status) => this.statuses.includes(status)) ?? 'passed';
+    const statuses = Object.values(this.results).map((resultCode) => RESULT_STATUSES[resultCode]);
+    return STATUSES_BY_SEVERITY.find((status) => statuses.includes(status)) ?? 'passed';
   }
 
   /** The quarantined records that the owner has not acknowledged. */
@@ -134,10 +140,6 @@ export class HealthStore {
   acknowledgeDamagedRecords(): void {
     const quarantinedRecordCount = this.options.database.quarantine.recordCount;
     this.acknowledgements.update({ quarantinedRecordCount });
-  }
-
-  private get statuses() {
-    return Object.values(this.results).map((resultCode) => RESULT_STATUSES[resultCode]);
   }
 
   private setListenerResult(resultCode: HealthResultCode): void {

@@ -1,7 +1,9 @@
 import { useRouter } from 'expo-router';
+import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { BandConnection } from '../../band/band-connection';
 import { BAND_MODELS } from '../../band/band-models';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { Button } from '../../ui/button';
@@ -13,7 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { StepList } from '../pairing/step-list';
-import { ARTICLE_IDS, type HelpArticle, loadArticle } from './help-articles';
+import { ARTICLE_IDS, getArticleLink, type HelpArticle, loadArticle } from './help-articles';
 import { PowerSettingsButton } from './power-settings-button';
 
 const MODEL_NAMES = Object.values(BAND_MODELS).map((model) => model.displayName);
@@ -44,10 +46,12 @@ function ArticleHeader({ article }: { article: HelpArticle }) {
 
 interface ArticleScreenProps {
   articleId: string;
+  bandConnection: BandConnection;
   platform: PlatformAdapters;
 }
 
-export function ArticleScreen({ articleId, platform }: ArticleScreenProps) {
+export const ArticleScreen = observer(function ArticleScreen(props: ArticleScreenProps) {
+  const { articleId, bandConnection, platform } = props;
   const { t } = useTranslation();
   const router = useRouter();
   const id = ARTICLE_IDS.find((candidate) => candidate === articleId);
@@ -64,13 +68,14 @@ export function ArticleScreen({ articleId, platform }: ArticleScreenProps) {
   }
 
   const article = loadArticle(id, t);
-  const { link, sections, steps } = article;
+  const { sections, steps } = article;
+  const link = getArticleLink(id, bandConnection.band !== null);
   const openLink = () => router.navigate(link.routePath);
 
   return (
     <Screen
       title={t('navigation.help')}
-      footer={<Button label={link.label} icon="arrow-right" onPress={openLink} />}
+      footer={<Button label={t(link.labelKey)} icon="arrow-right" onPress={openLink} />}
     >
       <ArticleHeader article={article} />
       {id === 'models' && (
@@ -89,7 +94,7 @@ export function ArticleScreen({ articleId, platform }: ArticleScreenProps) {
       ))}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { borderRadius: RADII.hero, padding: 20, gap: SPACING.smallGap, overflow: 'hidden' },

@@ -20,7 +20,7 @@ const APPEARANCES: Record<ArticleId, { icon: IconName; tone: Tone }> = {
   'battery-settings': { icon: 'battery-lock-open', tone: 'amber' },
   'one-time-codes': { icon: 'form-textbox-password', tone: 'blue' },
   models: { icon: 'watch', tone: 'primary' },
-  'official-app': { icon: 'cellphone-link', tone: 'blue' },
+  'official-app': { icon: 'cellphone-wireless', tone: 'blue' },
   'auth-key': { icon: 'key-outline', tone: 'amber' },
   'relay-mode': { icon: 'swap-horizontal', tone: 'violet' },
   'smart-wake': { icon: 'weather-sunset-up', tone: 'amber' },
@@ -30,15 +30,18 @@ const APPEARANCES: Record<ArticleId, { icon: IconName; tone: Tone }> = {
   privacy: { icon: 'shield-lock-outline', tone: 'primary' },
 };
 
+const BAND_LINK = { routePath: '/band', labelKey: 'bandDetails.title' } as const;
+const PAIRING_LINK = { routePath: '/pair', labelKey: 'home.pair' } as const;
+
 /** The screen that each article's button opens. */
 const LINKS = {
   'missing-alerts': { routePath: '/health-check', labelKey: 'health.open' },
   'battery-settings': { routePath: '/health-check', labelKey: 'health.open' },
-  'one-time-codes': { routePath: '/band', labelKey: 'bandDetails.title' },
-  models: { routePath: '/band', labelKey: 'bandDetails.title' },
-  'official-app': { routePath: '/band', labelKey: 'bandDetails.title' },
-  'auth-key': { routePath: '/band', labelKey: 'bandDetails.title' },
-  'relay-mode': { routePath: '/band', labelKey: 'bandDetails.title' },
+  'one-time-codes': BAND_LINK,
+  models: BAND_LINK,
+  'official-app': BAND_LINK,
+  'auth-key': BAND_LINK,
+  'relay-mode': BAND_LINK,
   'smart-wake': { routePath: '/alarms', labelKey: 'navigation.alarms' },
   automation: { routePath: '/automation', labelKey: 'automation.title' },
   webhooks: { routePath: '/button-actions', labelKey: 'navigation.buttonActions' },
@@ -65,6 +68,9 @@ export function loadArticle(id: ArticleId, t: Translate) {
     id,
     steps: Object.values(messages.steps ?? {}),
     sections: Object.values(messages.sections),
-    link: { routePath: LINKS[id].routePath, label: t(LINKS[id].labelKey) },
   };
+}
+
+export function getArticleLink(id: ArticleId, isBandPaired: boolean) {
+  return LINKS[id] === BAND_LINK && !isBandPaired ? PAIRING_LINK : LINKS[id];
 }

@@ -21,10 +21,10 @@ test('a match in the title comes first', () => {
   expect(findArticleIds('relay')[0]).toBe('relay-mode');
 });
 
-test('the excerpt is the passage that matched', () => {
-  const [result] = searchArticles(ARTICLES, 'wearablelog');
+test('the excerpt is the sentence that matched', () => {
+  const [result] = searchArticles(ARTICLES, 'emoji');
 
-  expect(result.excerpt).toContain('Download/wearablelog');
+  expect(result.excerpt).toBe('Mi Band 4 and 5 need a font for emoji.');
 });
 
 test.each([

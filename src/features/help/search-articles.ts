@@ -3,10 +3,11 @@ import type { HelpArticle } from './help-articles';
 
 // Combining accents, and Arabic vowel marks.
 const DIACRITICS = /[\u0300-\u036F]|[\u064B-\u0655]/g;
+const SENTENCE_BOUNDARY = /(?<=[.!?]) |(?<=。)/;
 
 interface SearchResult {
   article: HelpArticle;
-  /** The first passage that contains a search term, or else the summary. */
+  /** The first sentence with a search term, or the summary if the title has one. */
   excerpt: string;
 }
 
@@ -30,7 +31,9 @@ export function searchArticles(articles: HelpArticle[], query: string): SearchRe
       const passages = [summary, introduction, ...steps, ...sections.map(({ body }) => body)];
       const headings = [title, ...sections.map((section) => section.title)];
       if (countTerms([...headings, ...passages].join(' ')) < terms.length) return [];
-      return { article, excerpt: passages.find((text) => countTerms(text) > 0) ?? summary };
+      if (countTerms(title) > 0) return { article, excerpt: summary };
+      const sentences = passages.flatMap((passage) => passage.split(SENTENCE_BOUNDARY));
+      return { article, excerpt: sentences.find((text) => countTerms(text) > 0) ?? summary };
     })
     .sort((left, right) => countTerms(right.article.title) - countTerms(left.article.title));
 }

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  isRightToLeftLanguage,
   LANGUAGE_CODES,
   LANGUAGE_NAMES,
   type LanguageCode,
@@ -13,23 +12,17 @@ import type { Localization } from '../../i18n/localization';
 import { Banner } from '../../ui/banner';
 import { Row, RowGroup, ToggleRow } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
-import { useSnackbar } from '../../ui/snackbar';
 
 export const LanguageRow = observer(function LanguageRow(props: { localization: Localization }) {
   const { localization } = props;
   const { languageCode, preferredLanguageCode, localeSettings } = localization;
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const language = LANGUAGE_NAMES[languageCode];
 
   const applyLanguage = (code: LanguageCode | null) => {
     setIsSheetVisible(false);
     localization.setPreferredLanguage(code);
-    // Android applies a new layout direction only when it creates the Activity.
-    if (isRightToLeftLanguage(languageCode) !== isRightToLeftLanguage(localization.languageCode)) {
-      showSnackbar(localization.t('settings.language.reopen'));
-    }
   };
 
   return (
