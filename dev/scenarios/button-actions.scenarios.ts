@@ -10,8 +10,6 @@ import {
 import { addSampleProfiles } from '../samples/sample-profiles';
 import type { Scenario } from './scenario';
 
-const SELFIE_ACTION = { type: 'selfie', facing: 'front', delaySeconds: 3 } as const;
-
 const WEBHOOK_ACTION = {
   type: 'webhook',
   name: '',
@@ -22,6 +20,7 @@ const WEBHOOK_ACTION = {
 async function setUpBindings(harness: AppHarness, options?: PairBandOptions): Promise<void> {
   await harness.pairBand(options);
   addSampleBindings(harness);
+  harness.platform.phoneStatus.setInUse(true);
 }
 
 async function setUpRelaySession(harness: AppHarness): Promise<void> {
@@ -38,7 +37,6 @@ async function setUpWithoutPermissions(harness: AppHarness): Promise<void> {
 const list = { route: '/button-actions', modelId: 'smart-band-7', setUp: setUpBindings } as const;
 const editor = { ...list, route: '/button-actions/musicNext' };
 const selfieEditor = { ...list, route: '/button-actions/triplePress' };
-const selfie = { ...list, route: '/selfie' };
 
 function createEditorScenario(name: string, action: ButtonAction): Scenario {
   return {
@@ -160,37 +158,4 @@ const editorScenarios: Scenario[] = [
   { name: 'action-editor-not-found', route: '/button-actions/unknown' },
 ];
 
-const selfieScenarios: Scenario[] = [
-  { name: 'selfie-ready', ...selfie },
-  {
-    name: 'selfie-countdown',
-    ...selfie,
-    getSteps: (_, { services }) => [
-      { run: () => services.selfieStore.requestPhoto(SELFIE_ACTION) },
-      { advanceMs: 1_000 },
-    ],
-  },
-  {
-    name: 'selfie-saved',
-    ...selfie,
-    getSteps: (t) => [{ press: t('buttonActions.selfie.shutter') }, { advanceMs: 3_000 }],
-  },
-  {
-    name: 'selfie-not-saved',
-    ...selfie,
-    setUp: ({ platform }) => {
-      platform.camera.isStorageFull = true;
-    },
-    getSteps: (t) => [{ press: t('buttonActions.selfie.shutter') }, { advanceMs: 3_000 }],
-  },
-  {
-    name: 'selfie-error',
-    ...selfie,
-    setUp: ({ platform }) => {
-      platform.camera.isAvailable = false;
-    },
-  },
-  { name: 'selfie-permission', ...selfie, setUp: setUpWithoutPermissions },
-];
-
-export const scenarios: Scenario[] = [...listScenarios, ...editorScenarios, ...selfieScenarios];
+export const scenarios: Scenario[] = [...listScenarios, ...editorScenarios];

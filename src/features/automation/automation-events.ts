@@ -23,6 +23,8 @@ export function startAutomationEvents(sources: EventSources): void {
 
   function sendEvent(event: (typeof EVENT_NAMES)[number], extras?: Record<string, string>): void {
     if (!automationStore.settings.get().areEventsEnabled) return;
+    // Relay mode cannot observe the link, and its keys may come from earbuds or a car.
+    if (bandConnection.band?.mode === 'relay') return;
     platform.broadcasts.sendBroadcast({
       action: `${platform.buildInfo.packageId}${EVENT_ACTION_SUFFIX}`,
       packageId: null,
@@ -36,8 +38,5 @@ export function startAutomationEvents(sources: EventSources): void {
   sources.lowBandBatteryEvents.subscribe(({ batteryPercent }) =>
     sendEvent('batteryLow', { percent: String(batteryPercent) }),
   );
-  sources.gestures.subscribe((gesture) => {
-    // In relay mode the key may come from earbuds or a car, which must not trigger an intent.
-    if (bandConnection.band?.mode === 'direct') sendEvent('gesture', { gesture });
-  });
+  sources.gestures.subscribe((gesture) => sendEvent('gesture', { gesture }));
 }

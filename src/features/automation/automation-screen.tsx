@@ -33,7 +33,7 @@ export const AutomationScreen = observer(function AutomationScreen(props: Automa
   return (
     <Screen title={t('automation.title')}>
       <HeroCard
-        contentStyle={{ gap: SPACING.smallGap }}
+        contentStyle={{ gap: SPACING.smallGap, justifyContent: 'center' }}
         illustration={
           <BandIllustration model={props.bandConnection.model} width={76}>
             <BandAlertFace iconId="star" title={t('automation.exampleText')} body="" />
@@ -118,10 +118,11 @@ const EventsSection = observer(function EventsSection(props: AutomationScreenPro
           title={t('automation.events.title')}
           subtitle={t('automation.events.caption')}
           isOn={areEventsEnabled}
+          isDisabled={isRelayMode}
           onChange={(isOn) => settings.update({ areEventsEnabled: isOn })}
         />
       </RowGroup>
-      {isRelayMode && <Banner message={t('automation.events.relay')} />}
+      {isRelayMode && <Banner message={t('band.unsupported.relay')} />}
       {areEventsEnabled && (
         <EventExamplesCard clipboard={clipboard} packageId={buildInfo.packageId} />
       )}

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     gap: SPACING.smallGap,
   },
   texts: { flex: 1 },
-  value: { fontFamily: 'monospace', fontSize: 13 },
+  value: { fontFamily: 'monospace', fontSize: 12.5 },
 });

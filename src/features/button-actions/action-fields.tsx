@@ -7,8 +7,11 @@ import type { Clipboard } from '../../platform/clipboard';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { RowGroup, ToggleRow } from '../../ui/row';
+import { SectionHeader } from '../../ui/section-header';
 import { Slider } from '../../ui/slider';
 import { SPACING } from '../../ui/theme';
+import { getProfileAppearance } from '../profiles/profile-appearance';
 import type { ProfileStore } from '../profiles/profile-store';
 import type { ActionDraft } from './action-draft';
 import {
@@ -114,15 +117,24 @@ function SelfieFields() {
 
 const ProfileFields = observer(function ProfileFields(props: { profileStore: ProfileStore }) {
   const { t } = useTranslation();
-  const options = [
-    ...props.profileStore.profiles.map(({ id, name }) => ({ value: id, label: name })),
-    { value: null, label: t('buttonActions.defaultProfile') },
-  ];
+  const { value, onChange } = useController<ActionDraft, 'profileId'>({ name: 'profileId' }).field;
 
   return (
-    <Card>
-      <DraftChoice name="profileId" label={t('buttonActions.editor.profile')} options={options} />
-    </Card>
+    <>
+      <SectionHeader title={t('buttonActions.editor.profile')} />
+      <RowGroup>
+        {[...props.profileStore.profiles, null].map((profile) => (
+          <ToggleRow
+            key={profile?.id ?? ''}
+            role="radio"
+            {...getProfileAppearance(profile)}
+            title={profile?.name ?? t('buttonActions.defaultProfile')}
+            isOn={value === (profile?.id ?? null)}
+            onChange={() => onChange(profile?.id ?? null)}
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 });
 

@@ -4,12 +4,7 @@ import type { ActivityLauncher } from '../../platform/activity-launcher';
 import type { PermissionName } from '../../platform/permissions';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import type { BindingStore } from './binding-store';
-import { type ActionType, startsActivity } from './button-action';
-
-export const ACTION_PERMISSIONS: Partial<Record<ActionType, PermissionName>> = {
-  selfie: 'camera',
-  taskerTask: 'tasker',
-};
+import { ACTION_PERMISSIONS, type ActionType, startsActivity } from './button-action';
 
 /** What the bound actions need from Android in order to work with the app in the background. */
 export class ActionPermissionsStore {

@@ -7,6 +7,8 @@ export interface ActionResult {
   httpStatus: number | null;
   /** Translated text on what changed or what is missing. Never a URL. */
   detail?: string;
+  /** True for a broadcast, whose delivery Android does not report. */
+  isUnconfirmed?: boolean;
   /** Sent to the band instead of a result alert. */
   alert?: AlertRequest;
 }
@@ -27,5 +29,6 @@ export function summarizeResult({ failureCause, httpStatus }: ActionResult, t: T
 
 export function explainResult(result: ActionResult, t: Translate): string {
   const { failureCause, httpStatus, detail } = result;
+  if (result.isUnconfirmed) return t('buttonActions.result.unconfirmed');
   return detail ?? t(`history.action.${failureCause ?? 'succeeded'}`, { httpStatus });
 }

@@ -1,4 +1,5 @@
 import { runWithWakeLock } from '../../platform/background-runtime';
+import type { OutgoingBroadcast } from '../../platform/broadcasts';
 import type { MediaKey } from '../../platform/media-control';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { SECOND_MS } from '../../scheduler/durations';
@@ -62,13 +63,11 @@ export class ActionRunner {
       case 'speakerRoutine':
         return sendWebRequest(action, platform);
       case 'broadcast':
-        platform.broadcasts.sendBroadcast(buildCustomBroadcast(action));
-        return createSuccess();
+        return this.sendBroadcast(buildCustomBroadcast(action));
       case 'taskerTask':
-        platform.broadcasts.sendBroadcast(
+        return this.sendBroadcast(
           buildTaskerBroadcast(action.taskName, platform.secureRandom.createUuid()),
         );
-        return createSuccess();
       case 'selfie':
         return takeSelfie(action, platform, options.selfieStore);
       case 'voiceAssistant':
@@ -84,6 +83,11 @@ export class ActionRunner {
       case 'resendAlert':
         return options.actionAlerts.createResendResult();
     }
+  }
+
+  private sendBroadcast(broadcast: OutgoingBroadcast): ActionResult {
+    this.options.platform.broadcasts.sendBroadcast(broadcast);
+    return { ...createSuccess(), isUnconfirmed: true };
   }
 
   private sendMediaKey(key: MediaKey): ActionResult {

@@ -23,7 +23,7 @@ test.each([
   [{ url: '  ' }, 'url: required'],
   [{ url: 'garage.example/open' }, 'url: urlScheme'],
   [{ url: 'file:///notes.txt' }, 'url: urlScheme'],
-  [{ url: 'https://https://garage.example' }, 'url: urlScheme'],
+  [{ url: 'https://https://garage.example' }, 'url: urlSyntax'],
   [{ url: 'http://garage door.example' }, 'url: urlSyntax'],
   [{ url: 'http://garage.example:99999' }, 'url: urlSyntax'],
   [{ url: 'http://admin:100%@garage.example' }, 'url: urlSyntax'],

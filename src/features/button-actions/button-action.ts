@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { PermissionName } from '../../platform/permissions';
 import {
   EXTRA_LINE_PATTERN,
   HEADER_LINE_PATTERN,
@@ -18,6 +19,7 @@ export const MAX_ACTION_NAME_LENGTH = 32;
 
 const MAX_IDENTIFIER_LENGTH = 255;
 const MAX_TEXT_LENGTH = 8_192;
+const REPEATED_SCHEME_PATTERN = /^(https?:\/\/){2}/i;
 const PRINTABLE_ASCII_PATTERN = /^[\t -~]*$/;
 const OPTIONAL_PACKAGE_ID_PATTERN = /^([a-z]\w*(\.[a-z]\w*)+)?$/i;
 
@@ -71,7 +73,8 @@ const urlSchema = textSchema
   .overwrite(removeInvisibleCharacters)
   .trim()
   .min(1, createIssueOptions('required'))
-  .regex(/^https?:\/\/(?!https?:\/\/)/i, createIssueOptions('urlScheme'))
+  .regex(/^https?:\/\//i, createIssueOptions('urlScheme'))
+  .refine((url) => !REPEATED_SCHEME_PATTERN.test(url), createIssueOptions('urlSyntax'))
   .refine(isValidRequestTarget, createIssueOptions('urlSyntax'));
 
 export const buttonActionSchema = z.discriminatedUnion('type', [
@@ -133,6 +136,11 @@ export type ButtonAction = z.infer<typeof buttonActionSchema>;
 export type ActionType = ButtonAction['type'];
 export type ActionOfType<Type extends ActionType> = Extract<ButtonAction, { type: Type }>;
 export type WebAction = Extract<ButtonAction, { url: string }>;
+
+export const ACTION_PERMISSIONS: Partial<Record<ActionType, PermissionName>> = {
+  selfie: 'camera',
+  taskerTask: 'tasker',
+};
 
 /** Earbuds and cars also reach the relay media session, and these actions can unlock a door. */
 const DIRECT_ONLY_TYPES: readonly ActionType[] = [

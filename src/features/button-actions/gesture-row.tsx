@@ -1,19 +1,24 @@
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters-context';
 import type { Translate } from '../../i18n/localization';
 import { Row } from '../../ui/row';
 import { StatusPill } from '../../ui/status-pill';
+import { Text } from '../../ui/text';
 import { type Theme, ThemeContext, type Tone, useTheme } from '../../ui/theme';
 import type { ProfileStore } from '../profiles/profile-store';
 import { GESTURE_APPEARANCES } from './action-appearances';
-import { summarizeResult } from './action-result';
+import { explainResult, summarizeResult } from './action-result';
 import type { BindingStore } from './binding-store';
 import { describeAction } from './describe-action';
 import type { Gesture } from './gesture';
 import type { GestureStore } from './gesture-store';
+
+/** With larger text, a pill beside the title would leave too little width for one word. */
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 export interface GestureRowStores {
   bindingStore: BindingStore;
@@ -79,6 +84,22 @@ export const GestureRow = observer(function GestureRow(props: GestureRowProps) {
   const description = binding
     ? describeAction(binding.action, { t, formatters, profileStore })
     : describeUnboundGesture(props, t);
+  const lastResult = props.gestureStore.getLastRun(gesture)?.result;
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const statusPill = status && <StatusPill {...status} />;
+  const subtitle = (
+    <>
+      <Text variant="caption" tone="neutral" numberOfLines={3}>
+        {describeRestriction(props, t) ?? description}
+      </Text>
+      {lastResult?.failureCause && (
+        <Text variant="caption" tone="red">
+          {explainResult(lastResult, t)}
+        </Text>
+      )}
+      {isStacked && <View style={{ alignItems: 'flex-start' }}>{statusPill}</View>}
+    </>
+  );
 
   return (
     <ThemeContext value={props.isHighlighted ? createHighlightTheme(theme) : theme}>
@@ -86,9 +107,8 @@ export const GestureRow = observer(function GestureRow(props: GestureRowProps) {
         icon={icon}
         tone={isAvailable ? tone : 'neutral'}
         title={t(`buttonActions.gestures.${gesture}`)}
-        subtitle={describeRestriction(props, t) ?? description}
-        maxLineCount={3}
-        trailing={status && <StatusPill {...status} />}
+        subtitle={subtitle}
+        trailing={isStacked ? null : statusPill}
         isDisabled={!isAvailable}
         onPress={() => router.push(`/button-actions/${gesture}`)}
       />

@@ -1,8 +1,12 @@
 import type { Translate } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { ACTION_PERMISSIONS } from './action-permissions-store';
 import { type ActionResult, createFailure, createSuccess } from './action-result';
-import { type ActionOfType, type ActionType, startsActivity } from './button-action';
+import {
+  ACTION_PERMISSIONS,
+  type ActionOfType,
+  type ActionType,
+  startsActivity,
+} from './button-action';
 import type { SelfieStore } from './selfie-store';
 
 /** Android reports neither a blocked Activity start nor a blocked broadcast, so this runs first. */

@@ -45,7 +45,7 @@ export const RemoteHero = observer(function RemoteHero(props: RemoteHeroProps) {
   return (
     <HeroCard
       isInactive={!isReady}
-      contentStyle={{ gap: SPACING.smallGap }}
+      contentStyle={{ gap: SPACING.smallGap, justifyContent: 'center' }}
       illustration={
         <BandIllustration model={model} width={76}>
           {face}
