@@ -59,7 +59,7 @@ export function buildXiaomiFirmware(
   });
 }
 
-/** A raw image. Only its file name can identify the model. */
+/** A raw image, which does not identify its model. */
 export function buildXiaomiFirmwareImage(modelId: FirmwareModelId): Uint8Array {
   const header = new Uint8Array(36);
   header.set([0x60, 0x5a, 0x5a, 0x7e, ...strToU8(FIRMWARE_TARGETS[modelId].version)]);

@@ -95,7 +95,7 @@ test('a file name cannot override an unknown product in the manifest', async () 
 });
 
 test.each([
-  { fileName: 'upd_MiWear.Watch.O66nfc.bin', expected: 'match' },
+  { fileName: 'upd_MiWear.Watch.O66nfc.bin', expected: 'uncertain' },
   { fileName: 'upd_miwear.watch.n66cn.bin', expected: 'mismatch' },
   { fileName: 'upd_miwear.watch.p67.bin', expected: 'mismatch' },
   { fileName: 'firmware.bin', expected: 'uncertain' },

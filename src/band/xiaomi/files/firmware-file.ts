@@ -107,20 +107,26 @@ function describeFirmware(
     isRecognized: true,
     payload: { kind: 'firmware', file, typeCode, version, watchfaceId: null, versionCode: 0 },
     displayName: null,
-    ...checkProductCodes(productCodes, model),
+    ...checkProductCodes(productCodes, productText !== '', model),
     integrityCheck: 'unverifiable',
     requiredFirmwareVersion: null,
   };
 }
 
-/** Every code must name the connected model, so renaming a file cannot override its manifest. */
+/** A file can be renamed, so its name may rule a model out but only its manifest establishes one. */
 function checkProductCodes(
   productCodes: readonly string[],
+  hasManifestProduct: boolean,
   model: BandModel,
 ): Pick<RecognizedFile, 'modelCheck' | 'targetModelId'> {
-  if (productCodes.length === 0) return { modelCheck: 'uncertain', targetModelId: null };
   const otherCode = productCodes.find((code) => MODEL_IDS_BY_PRODUCT_CODE.get(code) !== model.id);
-  return otherCode === undefined
+  if (otherCode !== undefined) {
+    return {
+      modelCheck: 'mismatch',
+      targetModelId: MODEL_IDS_BY_PRODUCT_CODE.get(otherCode) ?? null,
+    };
+  }
+  return hasManifestProduct
     ? { modelCheck: 'match', targetModelId: model.id }
-    : { modelCheck: 'mismatch', targetModelId: MODEL_IDS_BY_PRODUCT_CODE.get(otherCode) ?? null };
+    : { modelCheck: 'uncertain', targetModelId: null };
 }
