@@ -3,8 +3,9 @@ import { parseArgs } from 'node:util';
 import { type Browser, chromium, type Page } from '@playwright/test';
 
 import type { LanguageCode } from '../../src/i18n/languages';
+import { auditPage } from './audit-page';
 import { getLaunchOptions, startDevServer } from './browser';
-import { collectConsoleProblems, openScenario } from './open-scenario';
+import { collectConsoleProblems, listScenarioNames, openScenario } from './open-scenario';
 
 const LAYOUT_DELAY_MS = 350;
 
@@ -32,6 +33,7 @@ const { values: options, positionals: namePrefixes } = parseArgs({
     variants: { type: 'string', default: Object.keys(VARIANTS).join() },
     output: { type: 'string', default: 'screenshots' },
     port: { type: 'string', default: '8081' },
+    audit: { type: 'boolean', default: false },
     scale: { type: 'string', default: '1' },
   },
 });
@@ -80,6 +82,8 @@ async function captureScenario(browser: Browser, name: string): Promise<string[]
       if (!options.variants.split(',').includes(variantName)) continue;
       await applyVariant(page, variant);
       await page.screenshot({ path: `${options.output}/${name}.${variantName}.png` });
+      const isAudited = options.audit && (variantName === 'light' || variantName === 'dark');
+      if (isAudited) problems.push(...(await auditPage(page)));
     }
   } catch (error) {
     problems.push(String(error));
@@ -88,20 +92,15 @@ async function captureScenario(browser: Browser, name: string): Promise<string[]
   return problems;
 }
 
-async function listScenarioNames(browser: Browser): Promise<string[]> {
-  const page = await browser.newPage();
-  await openScenario(page, baseUrl, null);
-  const names = await page.evaluate(() => window.scenarioNames ?? []);
-  await page.close();
-  if (namePrefixes.length === 0) return names;
-  return names.filter((name) => namePrefixes.some((prefix) => name.startsWith(prefix)));
+function isSelected(name: string): boolean {
+  return namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix));
 }
 
 async function main(): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   const server = await startDevServer(Number(options.port));
   try {
-    for (const name of await listScenarioNames(browser)) {
+    for (const name of (await listScenarioNames(browser, baseUrl)).filter(isSelected)) {
       const problems = new Set(await captureScenario(browser, name));
       console.log([name, ...problems].join('\n  '));
       if (problems.size > 0) process.exitCode = 1;

@@ -1,6 +1,6 @@
 import '../dev-window';
 
-import type { Page } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 const LOAD_TIMEOUT_MS = 240_000;
 
@@ -19,6 +19,14 @@ export async function openScenario(page: Page, baseUrl: string, name: string | n
   });
   const startupError = await page.evaluate(() => window.startupError);
   if (startupError) throw new Error(startupError);
+}
+
+export async function listScenarioNames(browser: Browser, baseUrl: string): Promise<string[]> {
+  const page = await browser.newPage();
+  await openScenario(page, baseUrl, null);
+  const names = await page.evaluate(() => window.scenarioNames ?? []);
+  await page.close();
+  return names;
 }
 
 // React Native for Web prints these for props that third-party libraries pass.
