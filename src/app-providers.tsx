@@ -7,6 +7,7 @@ import { FormattersContext } from './i18n/formatters-context';
 import type { Services } from './services/create-services';
 import { ServicesContext } from './services/services-context';
 import { HapticsContext } from './ui/haptics-context';
+import { RootView } from './ui/root-view';
 import { SnackbarProvider } from './ui/snackbar';
 import { ThemeProvider } from './ui/theme-provider';
 
@@ -25,7 +26,9 @@ export const AppProviders = observer(function AppProviders(props: AppProvidersPr
           <FormattersContext value={localization.formatters}>
             <HapticsContext value={platform.haptics}>
               <ThemeProvider preference={appearanceSettings.get().theme}>
-                <SnackbarProvider>{props.children}</SnackbarProvider>
+                <RootView>
+                  <SnackbarProvider>{props.children}</SnackbarProvider>
+                </RootView>
               </ThemeProvider>
             </HapticsContext>
           </FormattersContext>

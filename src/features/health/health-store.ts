@@ -41,6 +41,14 @@ const acknowledgementsSchema = z.object({
   quarantinedRecordCount: z.int().min(0),
 });
 
+interface PhoneState {
+  isBluetoothEnabled: boolean;
+  isListenerConnected: boolean;
+  hasVendorPowerSettings: boolean;
+  /** The listener's result while it is not connected. */
+  listenerResultCode: HealthResultCode;
+}
+
 interface HealthStoreOptions {
   platform: Pick<PlatformAdapters, 'bluetooth' | 'clock' | 'notificationListener' | 'permissions'>;
   database: Database;
@@ -53,12 +61,11 @@ interface HealthStoreOptions {
 
 /** The result of each check between a notification and the band. Every getter is observable. */
 export class HealthStore {
-  private readonly phoneState = observable({
+  private readonly phoneState = observable<PhoneState>({
     isBluetoothEnabled: true,
     isListenerConnected: true,
     hasVendorPowerSettings: true,
-    /** The listener's result while it is not connected. */
-    listenerResultCode: 'listenerStopped' as HealthResultCode,
+    listenerResultCode: 'listenerStopped',
   });
   private readonly acknowledgements: RecordValue<z.infer<typeof acknowledgementsSchema>>;
 

@@ -30,24 +30,47 @@ function HomeThumbnail({ theme }: { theme: Theme }) {
   return (
     <G>
       <Rect width={PREVIEW_WIDTH} height={PREVIEW_HEIGHT} fill={colors.background} />
-      <Rect x={8} y={10} width={64} height={32} rx={8} fill={HERO_GRADIENTS.active.center} />
-      <Rect x={14} y={18} width={24} height={4} rx={2} fill={LIGHT_THEME.colors.surface} />
-      <Rect x={14} y={26} width={14} height={3} rx={1.5} fill={DARK_THEME.colors.primary} />
-      <Rect x={53} y={15} width={12} height={22} rx={6} fill={DARK_THEME.colors.background} />
+      <Rect
+        transform="translate(8 10)"
+        width={64}
+        height={32}
+        rx={8}
+        fill={HERO_GRADIENTS.active.center}
+      />
+      <Rect
+        transform="translate(14 18)"
+        width={24}
+        height={4}
+        rx={2}
+        fill={LIGHT_THEME.colors.surface}
+      />
+      <Rect
+        transform="translate(14 26)"
+        width={14}
+        height={3}
+        rx={1.5}
+        fill={DARK_THEME.colors.primary}
+      />
+      <Rect
+        transform="translate(53 15)"
+        width={12}
+        height={22}
+        rx={6}
+        fill={DARK_THEME.colors.background}
+      />
       {TILE_TONES.map((tone, index) => (
         <Rect
           key={tone}
-          x={8 + index * 17}
-          y={47}
+          transform={`translate(${8 + index * 17} 47)`}
           width={13}
           height={13}
           rx={4}
           fill={tones[tone].container}
         />
       ))}
-      <Rect x={8} y={65} width={64} height={18} rx={6} fill={colors.surface} />
+      <Rect transform="translate(8 65)" width={64} height={18} rx={6} fill={colors.surface} />
       <Circle cx={17} cy={74} r={4} fill={colors.primary} />
-      <Rect x={26} y={72} width={36} height={4} rx={2} fill={colors.mutedText} />
+      <Rect transform="translate(26 72)" width={36} height={4} rx={2} fill={colors.mutedText} />
     </G>
   );
 }
