@@ -7,6 +7,8 @@ test.each([
   { template: '{app}\r\n{title}: {body}', expected: { title: 'Messages', body: 'Maya: Lunch?' } },
   { template: '{body}', expected: { title: 'Messages', body: 'Lunch?' } },
   { template: ' { Title }: {BODY} ', expected: { title: 'Maya', body: 'Lunch?' } },
+  { template: '{title}:{body}', expected: { title: 'Maya', body: 'Lunch?' } },
+  { template: '{title}：{body}', expected: { title: 'Maya', body: 'Lunch?' } },
   { template: '', expected: { title: 'Maya', body: 'Lunch?' } },
 ])('formatAlert fills the template $template', ({ template, expected }) => {
   expect(formatAlert(template, VALUES)).toEqual(expected);

@@ -10,7 +10,8 @@ export const MAX_TEMPLATE_LENGTH = 120;
 export const textTemplateSchema = z.string().max(MAX_TEMPLATE_LENGTH);
 
 const PLACEHOLDER = /\{\s*(app|title|body)\s*\}/gi;
-const TITLE_SEPARATOR = /:\s|\r?\n/;
+// The colon in a time such as 12:30 does not separate. U+FF1A is the full-width colon.
+const TITLE_SEPARATOR = /:(?=[\s{])|\uFF1A|\n/;
 
 export interface AlertText {
   title: string;
