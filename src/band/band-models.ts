@@ -55,7 +55,7 @@ export type OfficialAppId = 'zepp-life' | 'zepp' | 'mi-fitness';
 /** A capability that is not listed is unsupported. */
 type ModelCapabilities = Partial<Record<CapabilityName, 'supported' | 'experimental'>>;
 
-export interface BandScreen {
+interface BandScreen {
   shape: 'capsule' | 'rectangle';
   widthPixels: number;
   heightPixels: number;

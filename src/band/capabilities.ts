@@ -2,7 +2,7 @@ import { BAND_MODELS, type CapabilityName } from './band-models';
 import { type Band, isSharedLink } from './band-record';
 import { compareFirmwareVersions } from './firmware-version';
 
-export type UnsupportedReason = 'model' | 'relay' | 'keyRequired';
+type UnsupportedReason = 'model' | 'relay' | 'keyRequired';
 
 export type Capability =
   { level: 'supported' | 'experimental' } | { level: 'unsupported'; reason: UnsupportedReason };

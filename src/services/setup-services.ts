@@ -4,8 +4,6 @@ import { KeyImportStore } from '../features/pairing/key-import-store';
 import { PairingStore } from '../features/pairing/pairing-store';
 import type { CoreServices } from './core-services';
 
-export type SetupServices = ReturnType<typeof createSetupServices>;
-
 /** Onboarding and pairing. */
 export function createSetupServices(services: CoreServices) {
   const { bandConnection, database, pairedBandStore, platform, reconciler } = services;

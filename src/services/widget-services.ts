@@ -3,8 +3,6 @@ import type { CoreServices } from './core-services';
 import type { ScheduleServices } from './schedule-services';
 import type { ToolServices } from './tool-services';
 
-export type WidgetServices = ReturnType<typeof createWidgetServices>;
-
 export function createWidgetServices(services: CoreServices & ScheduleServices & ToolServices) {
   const widgetController = new WidgetController(services);
   services.reconciler.addStep('widgets', () => widgetController.reconcileWidgets());
