@@ -43,13 +43,14 @@ async function runClockInRealTime(harness: AppHarness): Promise<never> {
 
 async function renderApp({ platform, services }: AppHarness): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', `<style>${RIGHT_TO_LEFT_CSS}</style>`);
-  const initialUrl = new URL(location.href);
+  // Rendering ExpoRoot again remounts every screen, so a change of direction reuses this element.
+  const app = <App services={services} initialUrl={new URL(location.href)} />;
   registerRootComponent(
     observer(function Phone() {
       const directionProps = { dir: platform.layoutDirection.isRightToLeft ? 'rtl' : 'ltr' };
       return (
         <View style={{ flex: 1 }} {...directionProps}>
-          <App services={services} initialUrl={initialUrl} />
+          {app}
         </View>
       );
     }),
