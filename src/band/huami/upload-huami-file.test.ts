@@ -13,6 +13,7 @@ import { inspectHuamiFile } from './inspect-huami-file';
 
 const CLASSIC_FIRMWARE = { firmwareVersion: '1.0.1.36' };
 const SHORT_FILE = Uint8Array.from({ length: 300 }, (_, offset) => offset);
+const UNCHANGED_STATE = { installedFiles: [], rebootCount: 0, protocolViolations: [] };
 
 function buildFirmwarePayload(bytes) {
   return { kind: 'firmware', typeCode: 0x00, file: createMemoryFile('firmware.fw', bytes) };
@@ -32,11 +33,20 @@ function listInstalledHex(context) {
   return context.band.state.installedFiles.map(({ bytes }) => hex.encode(bytes));
 }
 
-async function countOperationsBeforeCommit(modelId) {
-  const context = await createPairedHuamiContext(modelId);
+/** The payload of a sample file of `kind`, with SHORT_FILE as its content. */
+async function buildShortPayload(modelId, kind) {
+  const context = await createPairedHuamiContext(modelId, CLASSIC_FIRMWARE);
+  const { band, model } = context.services.bandConnection;
+  const sampleFile = createMemoryFile('sample.bin', buildHuamiSampleFile(modelId, kind));
+  const { payload } = await inspectHuamiFile(sampleFile, { ...band, model });
+  return { ...payload, file: createMemoryFile('short.bin', SHORT_FILE) };
+}
+
+async function countOperationsBeforeCommit(modelId, payload) {
+  const context = await createPairedHuamiContext(modelId, CLASSIC_FIRMWARE);
   let operationCount;
   const onCommitStart = () => (operationCount = context.operations.length);
-  await uploadPayload(context, buildFirmwarePayload(SHORT_FILE), { onCommitStart });
+  expect(await uploadPayload(context, payload, { onCommitStart })).toBe('done');
   return operationCount;
 }
 
@@ -105,8 +115,6 @@ test.each([
 });
 
 describe.each(['mi-band-2', 'mi-band-5', 'mi-band-6'])('firmware upload to %s', (modelId) => {
-  const UNCHANGED_STATE = { installedFiles: [], rebootCount: 0, protocolViolations: [] };
-
   test('the band reports the new version after its reboot', async () => {
     const context = await createPairedHuamiContext(modelId, CLASSIC_FIRMWARE);
     const file = createMemoryFile('sample.fw', buildHuamiSampleFile(modelId, 'firmware'));
@@ -168,16 +176,26 @@ describe.each(['mi-band-2', 'mi-band-5', 'mi-band-6'])('firmware upload to %s', 
     expect(await uploadPayload(context, buildFirmwarePayload(bytes))).toBe('refused');
     expect(context.band.state).toMatchObject(UNCHANGED_STATE);
   });
+});
 
+describe.each([
+  { modelId: 'mi-band-2', kind: 'firmware' },
+  { modelId: 'mi-band-2', kind: 'font' },
+  { modelId: 'mi-band-3', kind: 'resource' },
+  { modelId: 'mi-band-4', kind: 'watchface' },
+  { modelId: 'mi-band-5', kind: 'firmware' },
+  { modelId: 'mi-band-5', kind: 'watchface' },
+  { modelId: 'mi-band-6', kind: 'firmware' },
+  { modelId: 'mi-band-6', kind: 'watchface' },
+])('interrupted $kind upload to $modelId', ({ modelId, kind }) => {
   test('a cancellation at any step before the commit installs nothing', async () => {
-    const stepCount = await countOperationsBeforeCommit(modelId);
+    const payload = await buildShortPayload(modelId, kind);
+    const stepCount = await countOperationsBeforeCommit(modelId, payload);
     for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
       const context = await createPairedHuamiContext(modelId, CLASSIC_FIRMWARE);
       const isCancelled = () => context.operations.length >= stepIndex;
 
-      const result = await uploadPayload(context, buildFirmwarePayload(SHORT_FILE), {
-        isCancelled,
-      });
+      const result = await uploadPayload(context, payload, { isCancelled });
 
       expect(result).toBe('cancelled');
       expect(context.band.state).toMatchObject(UNCHANGED_STATE);
@@ -185,14 +203,15 @@ describe.each(['mi-band-2', 'mi-band-5', 'mi-band-6'])('firmware upload to %s', 
   });
 
   test('a disconnection at any step up to the commit installs nothing', async () => {
-    const stepCount = await countOperationsBeforeCommit(modelId);
+    const payload = await buildShortPayload(modelId, kind);
+    const stepCount = await countOperationsBeforeCommit(modelId, payload);
     for (let stepIndex = 0; stepIndex <= stepCount; stepIndex += 1) {
       const context = await createPairedHuamiContext(modelId, CLASSIC_FIRMWARE);
       context.band.operations.subscribe(() => {
         if (context.operations.length > stepIndex) context.band.dropLink();
       });
 
-      const result = await uploadPayload(context, buildFirmwarePayload(SHORT_FILE));
+      const result = await uploadPayload(context, payload);
 
       expect(result).toBe('disconnected');
       expect(context.band.state).toMatchObject(UNCHANGED_STATE);

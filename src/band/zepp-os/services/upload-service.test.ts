@@ -14,7 +14,6 @@ const FIRMWARE_FORMATS = [
   { format: 'UIHH container', buildFile: buildZeppOsFirmwareContainer },
 ];
 const FORMATS = [...FIRMWARE_FORMATS, { format: 'watchface', buildFile: buildZeppOsWatchface }];
-const TWO_BLOCK_FIRMWARE = buildZeppOsFirmware('smart-band-7', { fillerByteCount: 8_200 });
 const WATCHFACE = buildZeppOsWatchface('smart-band-7');
 
 /** Uploads `bytes` to a new band. `onStep` runs before each link operation of the upload. */
@@ -61,33 +60,37 @@ test.each(FIRMWARE_FORMATS)('a $format reboots into its version', async ({ build
   expect(events).toContainEqual(expect.objectContaining({ firmwareVersion: '3.4' }));
 });
 
-test.each([
-  { expected: 'cancelled', interrupt: (upload) => (upload.isCancelled = true) },
-  { expected: 'disconnected', interrupt: (upload) => upload.band.dropLink() },
-])('nothing is installed if $expected at any step before the commit', async (row) => {
-  const { commitStepIndex } = await runUpload(TWO_BLOCK_FIRMWARE);
-  expect(commitStepIndex).toBeGreaterThan(35);
+describe.each(FORMATS)('a $format of two blocks', ({ buildFile }) => {
+  const bytes = buildFile('smart-band-7', { fillerByteCount: 8_200 });
 
-  for (let stepIndex = 0; stepIndex < commitStepIndex; stepIndex += 1) {
-    const { band, result } = await runUpload(TWO_BLOCK_FIRMWARE, (upload) => {
-      if (upload.stepCount === stepIndex) row.interrupt(upload);
-    });
+  test.each([
+    { expected: 'cancelled', interrupt: (upload) => (upload.isCancelled = true) },
+    { expected: 'disconnected', interrupt: (upload) => upload.band.dropLink() },
+  ])('is not installed if $expected at any step before the commit', async (row) => {
+    const { commitStepIndex } = await runUpload(bytes);
+    expect(commitStepIndex).toBeGreaterThan(35);
 
-    expect(result).toBe(row.expected);
-    expect(band.state).toMatchObject({
-      installedFiles: [],
-      protocolViolations: [],
-      rebootCount: 0,
-    });
-  }
-});
+    for (let stepIndex = 0; stepIndex < commitStepIndex; stepIndex += 1) {
+      const { band, result } = await runUpload(bytes, (upload) => {
+        if (upload.stepCount === stepIndex) row.interrupt(upload);
+      });
 
-test('a cancellation after the start of the commit has no effect', async () => {
-  const { result } = await runUpload(TWO_BLOCK_FIRMWARE, (upload) => {
-    upload.isCancelled = upload.commitStepIndex !== null;
+      expect(result).toBe(row.expected);
+      expect(band.state).toMatchObject({
+        installedFiles: [],
+        protocolViolations: [],
+        rebootCount: 0,
+      });
+    }
   });
 
-  expect(result).toBe('done');
+  test('is installed despite a cancellation after the start of the commit', async () => {
+    const { result } = await runUpload(bytes, (upload) => {
+      upload.isCancelled = upload.commitStepIndex !== null;
+    });
+
+    expect(result).toBe('done');
+  });
 });
 
 test('a cancellation closes the link, which is the only way to abort', async () => {
