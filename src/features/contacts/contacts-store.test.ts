@@ -12,6 +12,10 @@ const MESSAGE = describeNotification(buildChatNotification({ postTime: 0, sender
 let context;
 let contactsStore;
 
+function findRuleByName(senderName) {
+  return context.services.contactsStore.findRule({ ...MESSAGE, senderName });
+}
+
 beforeEach(async () => {
   context = await createPairedContext();
   contactsStore = context.services.contactsStore;
@@ -57,6 +61,47 @@ test('findRule follows a replacement of the whole collection', () => {
 
   expect(contactsStore.findRule(notification)).toBeNull();
 });
+
+test('findRule prefers the VIP among contacts with the same name', () => {
+  contactsStore.updateRule('2', { displayName: 'Alex' });
+  contactsStore.updateRule('4', { displayName: 'Alex', isVip: true });
+
+  expect(findRuleByName('Alex').contactId).toBe('4');
+});
+
+test('findRule reads one bucket and one rule in a new process', async () => {
+  findRuleByName('Mum');
+  await context.restartProcess();
+  context.platform.keyValueStorage.readCount = 0;
+
+  findRuleByName('Mum');
+
+  expect(context.platform.keyValueStorage.readCount).toBe(2);
+});
+
+test('findRule rebuilds a damaged index', async () => {
+  findRuleByName('Mum');
+  const buckets = context.platform.keyValueStorage.stores.get('contact-index');
+  for (const bucketId of buckets.keys()) buckets.set(bucketId, '{');
+  await context.restartProcess();
+
+  expect(findRuleByName('Mum').contactId).toBe('1');
+});
+
+test.each([0, 16, 32, 33])(
+  'findRule matches the stored name after a kill at write %i of a rename',
+  async (writeIndex) => {
+    findRuleByName('Mum');
+    context.platform.keyValueStorage.remainingWritesBeforeKill = writeIndex;
+    contactsStore.updateRule('1', { displayName: 'Mother' });
+    context.platform.keyValueStorage.remainingWritesBeforeKill = null;
+    await context.restartProcess();
+
+    const { displayName } = context.services.contactsStore.getRule('1');
+
+    expect(findRuleByName(displayName).contactId).toBe('1');
+  },
+);
 
 test("a contact's message style replaces the app's", async () => {
   postSampleMessage(context, { senderName: 'Maya' });

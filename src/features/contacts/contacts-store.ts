@@ -3,10 +3,10 @@ import type { PhoneInfo } from '../../platform/phone-info';
 import { getCallType } from '../../rules/call-settings';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
 import { type ContactRule, contactRuleSchema } from '../../rules/contact-rule';
-import { normalizeText } from '../../rules/text-matching';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { CollectionDefinition } from '../../storage/record-definition';
+import { ContactIndex } from './contact-index';
 import { normalizePhoneNumber } from './phone-numbers';
 
 export const CONTACT_RULES: CollectionDefinition<ContactRule> = {
@@ -17,22 +17,16 @@ export const CONTACT_RULES: CollectionDefinition<ContactRule> = {
 
 const PHONE_NUMBER_TEXT = /^\+?[\d\s()./-]{3,30}$/;
 
-interface ContactIndex {
-  byNumber: Map<string, ContactRule>;
-  byName: Map<string, ContactRule>;
-}
-
 export class ContactsStore {
   private readonly rules: RecordCollection<ContactRule>;
-  /** Built at the first lookup after a change, so that later lookups take constant time. */
-  private index: ContactIndex | null = null;
+  private readonly index: ContactIndex;
 
   constructor(
     database: Database,
     private readonly phoneInfo: Pick<PhoneInfo, 'getRegionCode'>,
   ) {
     this.rules = database.openCollection(CONTACT_RULES);
-    this.rules.changes.subscribe(() => (this.index = null));
+    this.index = new ContactIndex(database, this.rules);
   }
 
   getRule(contactId: string): ContactRule | undefined {
@@ -45,6 +39,7 @@ export class ContactsStore {
   }
 
   saveRule(rule: ContactRule): void {
+    this.index.invalidateIndex();
     this.rules.put(rule);
   }
 
@@ -55,6 +50,7 @@ export class ContactsStore {
   }
 
   removeRule(contactId: string): void {
+    this.index.invalidateIndex();
     this.rules.remove(contactId);
   }
 
@@ -82,27 +78,13 @@ export class ContactsStore {
     // Apps differ in whether a call's title or its text names the caller.
     const callerText = getCallType(notification) ? notification.body : null;
     const names = [notification.senderName, callerText].flatMap((name) => name || []);
-    if (names.length === 0 && notification.phoneNumber === null) return null;
-
-    this.index ??= buildIndex(this.rules.getAll());
-    const { byNumber, byName } = this.index;
     const numberText =
       notification.phoneNumber ?? names.find((name) => PHONE_NUMBER_TEXT.test(name));
-    if (numberText && byNumber.size > 0) {
+    if (numberText) {
       const phoneNumber = normalizePhoneNumber(numberText, this.phoneInfo.getRegionCode());
-      const rule = byNumber.get(phoneNumber ?? '');
+      const rule = phoneNumber && this.index.findRuleByNumber(phoneNumber);
       if (rule) return rule;
     }
-    return names.flatMap((name) => byName.get(normalizeText(name)) ?? [])[0] ?? null;
+    return names.flatMap((name) => this.index.findRuleByName(name) ?? [])[0] ?? null;
   }
-}
-
-function buildIndex(rules: ContactRule[]): ContactIndex {
-  const index: ContactIndex = { byNumber: new Map(), byName: new Map() };
-  // VIP contacts come last, so that they take precedence for a shared number or name.
-  for (const rule of rules.sort((left, right) => Number(left.isVip) - Number(right.isVip))) {
-    for (const phoneNumber of rule.phoneNumbers) index.byNumber.set(phoneNumber, rule);
-    index.byName.set(normalizeText(rule.displayName), rule);
-  }
-  return index;
 }
