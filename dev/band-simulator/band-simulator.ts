@@ -27,6 +27,7 @@ export class BandSimulator implements BandHardware {
   readonly state: BandState;
   readonly faults: LinkFaults = {
     operationDelayMs: 0,
+    linkRate: null,
     isUnresponsive: false,
     transformFrame: null,
   };
@@ -115,6 +116,15 @@ export class BandSimulator implements BandHardware {
     this.isInRange = isInRange;
     if (!isInRange) this.dropLink();
     if (this.isReachable) this.appearances.emit();
+  }
+
+  /** Leaves range as on a real link, which the phone closes only after its supervision timeout. */
+  loseSignal(supervisionTimeoutMs: number): void {
+    const { link } = this;
+    this.isInRange = false;
+    if (!link) return;
+    link.isSignalLost = true;
+    this.startTimer(supervisionTimeoutMs, () => link.close());
   }
 
   setBattery(batteryPercent: number, isCharging = false): void {

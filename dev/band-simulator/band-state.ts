@@ -37,6 +37,8 @@ export class BandState {
   readonly protocolViolations: string[] = [];
   /** A file is added only by its protocol's commit step. */
   readonly installedFiles: InstalledFile[] = [];
+  /** How many commands have stored or deleted each kind of record, changed or not. */
+  readonly writeCounts = { alarm: 0, reminder: 0, reply: 0, pattern: 0, setting: 0 };
   /** The band's notification list, oldest first. */
   listedAlerts: ReceivedAlert[] = [];
   ringingCall: ReceivedAlert | null = null;

@@ -1,5 +1,6 @@
 import { BluetoothError, type BluetoothLink, type WriteType } from '../../src/platform/bluetooth';
 import { Emitter } from '../../src/platform/emitter';
+import { SECOND_MS } from '../../src/scheduler/durations';
 import type { FakeClock } from '../fake-platform/fake-clock';
 import type { FakeProcess } from '../fake-platform/fake-process';
 import type { FirmwareSession } from './band-firmware';
@@ -11,9 +12,17 @@ export interface LinkOperation {
   writeType?: WriteType;
 }
 
+export interface LinkRate {
+  bytesPerSecond: number;
+  /** Delays each frame from the band, and each operation that waits for the band's response. */
+  roundTripMs: number;
+}
+
 export interface LinkFaults {
   /** Each operation takes this long. */
   operationDelayMs: number;
+  /** Null transfers everything at once. */
+  linkRate: LinkRate | null;
   /** Operations never complete. */
   isUnresponsive: boolean;
   /** Replaces each frame from the band with any number of frames, to drop, repeat or corrupt it. */
@@ -34,6 +43,8 @@ export abstract class SimulatedLink implements BluetoothLink {
   readonly closures = new Emitter();
   abstract readonly session: FirmwareSession;
   isOpen = true;
+  /** No packet arrives in either direction, but the phone still reports the link as open. */
+  isSignalLost = false;
   private readonly pendingRejections = new Set<(error: BluetoothError) => void>();
 
   constructor(protected readonly environment: LinkEnvironment) {}
@@ -58,7 +69,10 @@ export abstract class SimulatedLink implements BluetoothLink {
     this.assertOpen();
     if (faults.isUnresponsive) await this.waitForCompletion(null);
     if (faults.operationDelayMs > 0) await this.waitForCompletion(faults.operationDelayMs);
-    return execute();
+    if (faults.linkRate) await this.waitForCompletion(getDurationMs(operation, faults.linkRate));
+    if (!this.isSignalLost) return execute();
+    if (!isBufferedWrite(operation)) await this.waitForCompletion(null);
+    return undefined as Result;
   }
 
   protected handleWrittenBytes(handleBytes: () => void): void {
@@ -70,11 +84,14 @@ export abstract class SimulatedLink implements BluetoothLink {
   }
 
   protected deliverFrame(bytes: Uint8Array, deliver: (frame: Uint8Array) => void): void {
-    const { faults, process } = this.environment;
+    const { clock, faults, process } = this.environment;
+    if (this.isSignalLost) return;
     for (const frame of faults.transformFrame?.(bytes) ?? [bytes]) {
-      void Promise.resolve().then(() => {
+      const deliverIfOpen = () => {
         if (this.isOpen && process.isAlive) deliver(frame);
-      });
+      };
+      if (faults.linkRate) clock.startExternalTimer(faults.linkRate.roundTripMs, deliverIfOpen);
+      else void Promise.resolve().then(deliverIfOpen);
     }
   }
 
@@ -93,6 +110,16 @@ export abstract class SimulatedLink implements BluetoothLink {
   private assertOpen(): void {
     if (!this.isOpen) throw createDisconnectedError();
   }
+}
+
+/** Android completes an unacknowledged write as soon as it has buffered the bytes. */
+function isBufferedWrite(operation: LinkOperation): boolean {
+  return operation.type === 'write' && operation.writeType !== 'with-response';
+}
+
+function getDurationMs(operation: LinkOperation, linkRate: LinkRate): number {
+  const transferMs = ((operation.bytes?.length ?? 0) / linkRate.bytesPerSecond) * SECOND_MS;
+  return isBufferedWrite(operation) ? transferMs : transferMs + linkRate.roundTripMs;
 }
 
 function createDisconnectedError(): BluetoothError {

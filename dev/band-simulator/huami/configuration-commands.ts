@@ -58,6 +58,7 @@ function applyAlarm(state: BandState, parser: PayloadParser): void {
   parser.expectEnd();
   const slotIndex = slotByte & 0x3f;
   if (slotIndex > MAX_SLOT_INDEX) throw new Error(`Unknown alarm slot: slotIndex=${slotIndex}`);
+  state.writeCounts.alarm += 1;
   if (repeatMask === 0) {
     state.alarms.delete(slotIndex);
     return;
@@ -72,6 +73,7 @@ function applySetting(state: BandState, parser: PayloadParser): void {
   parser.expectBytes(0x00);
   if (setting === SETTINGS.callerNames) {
     parser.expectBytes(0x00, 0x01);
+    state.writeCounts.setting += 1;
   } else if (setting === SETTINGS.findPhone) {
     const isPhoneFound = parser.readBoolean();
     if (isPhoneFound) state.isFindPhoneActive = false;

@@ -26,8 +26,12 @@ export class SimulatedVibration {
     if ((flags & ~FLAG_PREVIEW) !== FLAG_PATTERN + pulses.length) {
       throw new Error(`Wrong pattern flags: flags=${flags}, pulseCount=${pulses.length}`);
     }
-    if (flags & FLAG_PREVIEW) this.hardware.state.playPulses(pulses);
-    else this.storedPatterns.set(category, pulses);
+    if (flags & FLAG_PREVIEW) {
+      this.hardware.state.playPulses(pulses);
+    } else {
+      this.storedPatterns.set(category, pulses);
+      this.hardware.state.writeCounts.pattern += 1;
+    }
   }
 
   playStoredPattern(category: keyof typeof PATTERN_CATEGORIES): void {

@@ -63,6 +63,7 @@ function createAlarm(payload: WireMessage, { hardware, sendMessage }: CommandCon
   }
   let index = 0;
   while (alarms.has(index)) index += 1;
+  hardware.state.writeCounts.alarm += 1;
   alarms.set(index, parseAlarm(index, payload.readMessage(2)));
   sendMessage('17/1', [4, index + 1]);
 }
@@ -72,10 +73,12 @@ function editAlarm(payload: WireMessage, { hardware }: CommandContext): void {
   const entry = payload.readMessage(3);
   const index = entry.readNumber(1) - 1;
   if (!alarms.has(index)) throw new Error(`Unknown alarmId: ${index + 1}`);
+  hardware.state.writeCounts.alarm += 1;
   alarms.set(index, parseAlarm(index, entry.readMessage(2)));
 }
 
 function deleteAlarms(payload: WireMessage, { hardware }: CommandContext): void {
+  hardware.state.writeCounts.alarm += 1;
   for (const alarmId of payload.readMessage(5).readNumbers(1)) {
     hardware.state.alarms.delete(alarmId - 1);
   }

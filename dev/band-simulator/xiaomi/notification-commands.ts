@@ -60,6 +60,7 @@ function setReplies(payload: WireMessage, { hardware, memory }: CommandContext):
   if (replies.length === 0 || replies.length > MAX_REPLY_COUNT) {
     throw new RangeError(`Reply count must be 1 to ${MAX_REPLY_COUNT}, received ${replies.length}`);
   }
+  hardware.state.writeCounts.reply += 1;
   hardware.state.quickReplies = replies.map(renderBandText);
   memory.encodedReplies = new Map(replies.map((reply) => [renderBandText(reply), reply]));
 }

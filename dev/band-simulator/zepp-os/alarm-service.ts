@@ -7,7 +7,7 @@ const FLAG_SMART = 0x01;
 const FLAG_ENABLED = 0x04;
 
 export function createAlarmService({ hardware, send }: ServiceContext): SimulatedService {
-  const { alarms } = hardware.state;
+  const { alarms, writeCounts } = hardware.state;
 
   function setAlarm(parser: PayloadParser) {
     parser.expectBytes(0x01);
@@ -22,12 +22,14 @@ export function createAlarmService({ hardware, send }: ServiceContext): Simulate
     };
     parser.expectZeros(5);
     alarms.set(alarm.slotIndex, alarm);
+    writeCounts.alarm += 1;
     send(0x04, STATUS_SUCCESS);
   }
 
   function deleteAlarm(parser: PayloadParser) {
     parser.expectBytes(0x01);
     alarms.delete(parser.readUint8(MAX_SLOT_INDEX));
+    writeCounts.alarm += 1;
     send(0x06, STATUS_SUCCESS);
   }
 

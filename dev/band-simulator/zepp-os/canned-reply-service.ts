@@ -27,12 +27,14 @@ export function createCannedReplyService({ hardware, send }: ServiceContext): Si
     }
     textsById.set(id, parser.readText(byteCount));
     state.quickReplies = [...textsById.values()];
+    state.writeCounts.reply += 1;
     send(0x06, STATUS_SUCCESS);
   }
 
   function deleteReply(parser: PayloadParser) {
     textsById.delete(parser.readUint32());
     state.quickReplies = [...textsById.values()];
+    state.writeCounts.reply += 1;
     send(0x08, STATUS_SUCCESS);
   }
 

@@ -18,7 +18,7 @@ export function createReminderService({
   memory,
   send,
 }: ServiceContext): SimulatedService {
-  const { reminders } = hardware.state;
+  const { reminders, writeCounts } = hardware.state;
   const { reminderSchedule } = memory;
 
   function sendCapabilities() {
@@ -38,6 +38,7 @@ export function createReminderService({
       throw new Error(`Reminder slot is created twice: slotIndex=${reminder.slotIndex}`);
     }
     reminderSchedule.storeReminder(reminder);
+    writeCounts.reminder += 1;
     send(0x06, STATUS_SUCCESS);
   }
 
@@ -45,11 +46,13 @@ export function createReminderService({
     const reminder = readReminder(parser);
     const isOccupied = reminders.has(reminder.slotIndex);
     if (isOccupied) reminderSchedule.storeReminder(reminder);
+    writeCounts.reminder += 1;
     send(0x08, isOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
   }
 
   function deleteReminder(parser: PayloadParser) {
     const wasOccupied = reminderSchedule.deleteReminder(parser.readUint8());
+    writeCounts.reminder += 1;
     send(0x0a, wasOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
   }
 

@@ -13,6 +13,7 @@ export function createVibrationService(context: ServiceContext): SimulatedServic
     const isCustom = parser.readBoolean();
     const shouldPlay = parser.readBoolean();
     const pulses = parsePulsePairs(parser.readBytes(parser.readUint8() * BYTES_PER_PULSE));
+    hardware.state.writeCounts.pattern += 1;
     if (isCustom) memory.patternsByCategory.set(category, pulses);
     else memory.patternsByCategory.delete(category);
     if (shouldPlay) hardware.state.playPulses(pulses);
