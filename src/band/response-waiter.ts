@@ -11,6 +11,7 @@ interface PendingRequest<Message> {
 export interface ResponseOptions<Message, Response> {
   /** Names the request in the timeout error. */
   requestName: string;
+  /** Counts from the end of `sendRequest`, which may queue or retransmit and has its own timeout. */
   timeoutMs: number;
   /** Returns undefined for a message that is not the response. */
   matchResponse: (message: Message) => Response | undefined;
@@ -37,9 +38,9 @@ export class ResponseWaiter<Message> {
       };
       request = { offerMessage, reject };
       this.pendingRequests.add(request);
-      sendRequest?.().catch(reject);
     });
     try {
+      if (sendRequest) await Promise.race([response, sendRequest()]);
       return await awaitWithTimeout(
         this.clock,
         response,
