@@ -84,6 +84,15 @@ describe.each(['mi-band-2', 'mi-band-3', 'mi-band-5', 'mi-band-6'])('%s with no 
     });
   });
 
+  test('pairing waits for a handshake that the official app finishes 3 s later', async () => {
+    const context = createHuamiContext(modelId);
+    context.band.startTimer(3_000, () => context.band.setOfficialAppConnected(true));
+
+    await pairWithKey(context, null);
+
+    expect(context.services.bandConnection.state).toBe('connected');
+  });
+
   test('pairing fails while the official app is disconnected', async () => {
     await expect(pairWithKey(createHuamiContext(modelId), null)).rejects.toMatchObject({
       code: 'official-app-disconnected',

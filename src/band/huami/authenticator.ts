@@ -9,6 +9,10 @@ import type { HuamiSession } from './huami-session';
 
 type HandshakeKind = 'classic' | '2021';
 
+// Both apps connect at the same moment, so the official app's handshake may still be running.
+const SHARED_LINK_PROBE_COUNT = 6;
+const SHARED_LINK_PROBE_INTERVAL_MS = 1_000;
+
 /** After one of these, the band may still accept the other handshake. */
 const FALLBACK_ERROR_CODES: readonly BandErrorCode[] = [
   'authentication-failed',
@@ -57,17 +61,27 @@ export class Authenticator {
     this.transport.dispose();
   }
 
-  /** The step count is readable only on a link that some app has authenticated. */
   private async joinSharedLink(): Promise<void> {
-    const { link } = this.session;
-    try {
-      await link.read('step-count');
-    } catch (error) {
-      if (toBandError(error).code !== 'rejected') throw error;
-      throw new BandError('official-app-disconnected', 'Shared link is not authenticated');
+    const { link, timers } = this.session;
+    for (let probeCount = 1; !(await this.isLinkAuthenticated()); probeCount += 1) {
+      if (probeCount === SHARED_LINK_PROBE_COUNT) {
+        throw new BandError('official-app-disconnected', 'Shared link is not authenticated');
+      }
+      await timers.waitForDelay(SHARED_LINK_PROBE_INTERVAL_MS);
     }
     const handshakeKind = selectHandshake(this.context, await this.refreshFirmwareVersion());
     link.route = { type: handshakeKind === 'classic' ? 'classic' : 'unavailable' };
+  }
+
+  /** The step count is readable only on a link that some app has authenticated. */
+  private async isLinkAuthenticated(): Promise<boolean> {
+    try {
+      await this.session.link.read('step-count');
+      return true;
+    } catch (error) {
+      if (toBandError(error).code === 'rejected') return false;
+      throw error;
+    }
   }
 
   private async tryBothHandshakes(authKey: Uint8Array): Promise<void> {
