@@ -100,8 +100,17 @@ test('a notification is handled under a wake lock', () => {
   expect(dependencies.runtime.callbackNames).toContain('ble-notification');
 });
 
-test('unsubscribing keeps the monitor, on which the official app also depends', () => {
+test('unsubscribing removes the monitor', () => {
   const unsubscribe = link.subscribe(CHARACTERISTIC_UUID, jest.fn());
+
+  unsubscribe();
+
+  expect(dependencies.nativeEvents.listenerCount('monitor')).toBe(0);
+});
+
+test('unsubscribing after close keeps the monitor, on which the official app depends', () => {
+  const unsubscribe = link.subscribe(CHARACTERISTIC_UUID, jest.fn());
+  link.close();
 
   unsubscribe();
 

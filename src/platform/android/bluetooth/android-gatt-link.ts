@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import type { BleManager, Characteristic, ConnectionPriority } from 'react-native-ble-plx';
 
 import { BluetoothError, type GattLink, type WriteType } from '../../bluetooth';
-import { Emitter, type Subscribable, type Unsubscribe } from '../../emitter';
+import type { Subscribable, Unsubscribe } from '../../emitter';
 import { type ErrorLog, runDetached } from '../../error-log';
 import type { CallbackRunner } from '../runtime/android-background-runtime';
 import { convertBleError } from './ble-errors';
@@ -20,7 +20,6 @@ export interface GattDependencies {
 
 export class AndroidGattLink implements GattLink {
   readonly closures: Subscribable<void>;
-  private readonly notificationsByUuid = new Map<string, Emitter<Uint8Array>>();
   private readonly pendingTransactionIds = new Set<string>();
 
   constructor(
@@ -85,23 +84,20 @@ export class AndroidGattLink implements GattLink {
   }
 
   subscribe(uuid: string, listener: (bytes: Uint8Array) => void): Unsubscribe {
-    const notifications = this.notificationsByUuid.get(uuid) ?? this.startMonitoring(uuid);
-    return notifications.subscribe(listener);
-  }
-
-  // Removing a monitor disables the characteristic's notifications for the official app too, so
-  // it stays until the disconnection ends it, which also frees its JavaScript listener.
-  private startMonitoring(uuid: string): Emitter<Uint8Array> {
-    const notifications = new Emitter<Uint8Array>();
-    this.getCharacteristic(uuid).monitor((error, characteristic) =>
+    let isSubscribed = true;
+    const monitor = this.getCharacteristic(uuid).monitor((error, characteristic) => {
+      // The library reports the removal of a monitor as an error.
+      if (!isSubscribed || !this.lifetime.isOpen) return;
       this.dependencies.runtime.runCallback('ble-notification', () => {
         if (error) this.handleMonitorError(convertBleError(error, 'operation'));
-        else notifications.emit(base64.decode(characteristic?.value ?? ''));
-      }),
-    );
-    this.notificationsByUuid.set(uuid, notifications);
-    this.lifetime.addCleanup(() => notifications.removeAllListeners());
-    return notifications;
+        else listener(base64.decode(characteristic?.value ?? ''));
+      });
+    });
+    return () => {
+      isSubscribed = false;
+      // A closing link ends its monitors without disabling the official app's notifications.
+      if (this.lifetime.isOpen) monitor.remove();
+    };
   }
 
   // A refused subscription leaves the link open: a request that depends on it times out.
