@@ -42,6 +42,11 @@ export const scenarios: Scenario[] = [
     platform.permissions.setGranted('calendar', false);
     platform.permissions.setGranted('exactAlarms', false);
   }),
+  {
+    ...createListScenario('band-offline'),
+    getSteps: (_, { band }) => [{ run: () => band.setInRange(false) }],
+  },
+  { name: 'reminders-unpaired', route: '/reminders', setUp: addSampleReminders },
   createListScenario('calendar-error', ({ platform }) => {
     platform.calendars.providerState = 'failing';
   }),

@@ -5,6 +5,11 @@ import { RADII, type Tone, useTheme } from './theme';
 
 export const BADGE_SIZE = 40;
 
+export interface BadgeAppearance {
+  icon: IconName;
+  tone: Tone;
+}
+
 interface IconBadgeProps {
   icon: IconName;
   tone?: Tone;

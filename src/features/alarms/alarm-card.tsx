@@ -53,7 +53,7 @@ export const AlarmCard = observer(function AlarmCard(props: AlarmCardProps) {
     <Card>
       <View style={styles.line}>
         <Touchable
-          aria-label={isExpanded ? t('alarms.changeTime', { time }) : undefined}
+          accessibilityHint={isExpanded ? t('alarms.changeTime', { time }) : undefined}
           aria-expanded={isExpanded}
           disabled={!isSupported}
           onPress={() => (isExpanded ? setIsPickerOpen(true) : props.onExpand())}

@@ -104,8 +104,8 @@ const CommandsSection = observer(function CommandsSection(props: AutomationScree
 const EventsSection = observer(function EventsSection(props: AutomationScreenProps) {
   const { buildInfo, clipboard } = props.platform;
   const { settings } = props.automationStore;
-  const { areEventsEnabled } = settings.get();
   const isRelayMode = props.bandConnection.band?.mode === 'relay';
+  const areEventsEnabled = settings.get().areEventsEnabled && !isRelayMode;
   const { t } = useTranslation();
 
   return (

@@ -1,14 +1,8 @@
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
 import type { ActionType } from './button-action';
 import type { Gesture } from './gesture';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-export const GESTURE_APPEARANCES: Record<Gesture, Appearance> = {
+export const GESTURE_APPEARANCES: Record<Gesture, BadgeAppearance> = {
   musicNext: { icon: 'skip-next', tone: 'primary' },
   musicPrevious: { icon: 'skip-previous', tone: 'blue' },
   musicPlay: { icon: 'play-pause', tone: 'violet' },
@@ -17,7 +11,7 @@ export const GESTURE_APPEARANCES: Record<Gesture, Appearance> = {
   triplePress: { icon: 'dots-horizontal', tone: 'amber' },
 };
 
-export const ACTION_APPEARANCES: Record<ActionType, Appearance> = {
+export const ACTION_APPEARANCES: Record<ActionType, BadgeAppearance> = {
   findPhone: { icon: 'cellphone-sound', tone: 'blue' },
   selfie: { icon: 'camera-outline', tone: 'blue' },
   voiceAssistant: { icon: 'microphone-outline', tone: 'blue' },

@@ -9,7 +9,6 @@ import { Banner } from '../../ui/banner';
 import { Row, RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
-import { Text } from '../../ui/text';
 import { useNowMs } from '../../ui/use-now';
 import { ActionPermissionBanners } from './action-permission-banners';
 import type { BackgroundStartStores } from './background-start-sheet';
@@ -17,6 +16,7 @@ import { type Gesture, MUSIC_GESTURES, PRESS_GESTURES } from './gesture';
 import { GestureRow, type GestureRowStores } from './gesture-row';
 import type { GestureStore } from './gesture-store';
 import { RemoteHero } from './remote-hero';
+import { SectionHint } from '../../ui/section-hint';
 
 const HIGHLIGHT_DURATION_MS = 2_000;
 const HIGHLIGHT_REFRESH_MS = 500;
@@ -105,11 +105,7 @@ const PressSection = observer(function PressSection(props: SectionProps) {
         title={t(countsPlayKey ? 'buttonActions.playKeySection' : 'buttonActions.buttonSection')}
       />
       <GestureRows {...props} gestures={PRESS_GESTURES} />
-      {hasMultiPressAction && (
-        <Text variant="caption" tone="neutral" style={{ paddingHorizontal: 6 }}>
-          {t('buttonActions.pressDelay')}
-        </Text>
-      )}
+      {hasMultiPressAction && <SectionHint text={t('buttonActions.pressDelay')} />}
     </>
   );
 });

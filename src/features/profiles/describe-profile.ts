@@ -18,13 +18,27 @@ export function formatDistance(meters: number, formatters: Formatters, t: Transl
     : t('profiles.distance.kilometers', { value: numberFormat.format(meters / 1_000) });
 }
 
-/** `17:00` within the next 24 hours, and otherwise `Mon 09:00`. */
-export function formatBoundary(epochMs: number, formatters: Formatters, t: Translate): string {
-  const time = formatters.formatTime(epochMs);
-  if (epochMs - formatters.clock.getNowMs() < DAY_MS) return time;
+/** The weekday is named only for a boundary that is at least 24 hours ahead. */
+function formatBoundary(epochMs: number, formatters: Formatters) {
   const { weekdayIndex } = toLocalDateTime(epochMs, formatters.clock);
-  const weekday = formatters.formatWeekday(weekdayIndex, 'short');
-  return t('profiles.status.weekdayAndTime', { weekday, time });
+  const isWithinDay = epochMs - formatters.clock.getNowMs() < DAY_MS;
+  return {
+    keySuffix: isWithinDay ? 'Until' : 'UntilWeekday',
+    weekday: formatters.formatWeekday(weekdayIndex, 'short'),
+    time: formatters.formatTime(epochMs),
+  } as const;
+}
+
+/** `Work until 17:00`. */
+export function describeActiveProfile(
+  { activeProfile, activeUntilMs }: ProfileStore,
+  formatters: Formatters,
+  t: Translate,
+): string {
+  const name = activeProfile?.name ?? t('profiles.default');
+  if (activeUntilMs === null) return name;
+  const { keySuffix, ...values } = formatBoundary(activeUntilMs, formatters);
+  return t(`profiles.week.active${keySuffix}`, { name, ...values });
 }
 
 /** Why the active profile is active, and until when. */
@@ -35,8 +49,8 @@ export function describeActivation(
 ): string {
   const source = manualOverride ? 'manual' : 'automatic';
   if (activeUntilMs === null) return t(`profiles.status.${source}`);
-  const time = formatBoundary(activeUntilMs, formatters, t);
-  return t(`profiles.status.${source}Until`, { time });
+  const { keySuffix, ...values } = formatBoundary(activeUntilMs, formatters);
+  return t(`profiles.status.${source}${keySuffix}`, values);
 }
 
 /** `Every day 22:30–06:45 · VIPs only`. */

@@ -10,7 +10,6 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { Slider } from '../../ui/slider';
 import { StatusPill } from '../../ui/status-pill';
 import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
@@ -24,6 +23,7 @@ import { LocationPermissionBanner } from './location-permission-banner';
 import { formatCoordinates, parseCoordinates } from './parse-coordinates';
 import type { ProfileFormControl } from './profile-form';
 import { useCurrentPosition } from './use-current-position';
+import { DiscreteSlider } from '../../ui/discrete-slider';
 
 const RADIUS_STOPS_METERS = [
   100, 150, 200, 300, 400, 500, 750, 1_000, 1_500, 2_000, 3_000, 4_000, 5_000,
@@ -39,6 +39,7 @@ interface GeofenceCardProps {
 
 export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCardProps) {
   const { t } = useTranslation();
+  const formatters = useFormatters();
   const { field, fieldState } = useController({ control, name: 'geofence' });
   const { ref: textRef, value: geofence, onChange, onBlur } = field;
   // Switching the geofence off and on again restores it.
@@ -96,8 +97,11 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
       <Text variant="caption" tone="neutral">
         {t('profiles.geofence.delayHint')}
       </Text>
-      <RadiusSlider
-        radiusMeters={radiusMeters}
+      <DiscreteSlider
+        label={t('profiles.geofence.radius')}
+        valueText={formatDistance(radiusMeters, formatters, t)}
+        stops={RADIUS_STOPS_METERS}
+        value={radiusMeters}
         onChange={(meters) => onChange({ coordinatesText, radiusMeters: meters })}
       />
       <Button
@@ -140,22 +144,6 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
         }
       />
     </Card>
-  );
-}
-
-function RadiusSlider(props: { radiusMeters: number; onChange: (meters: number) => void }) {
-  const { radiusMeters, onChange } = props;
-  const { t } = useTranslation();
-
-  return (
-    <Slider
-      label={t('profiles.geofence.radius')}
-      valueText={formatDistance(radiusMeters, useFormatters(), t)}
-      value={RADIUS_STOPS_METERS.findIndex((meters) => meters >= radiusMeters)}
-      min={0}
-      max={RADIUS_STOPS_METERS.length - 1}
-      onChange={(index) => onChange(RADIUS_STOPS_METERS[index] ?? radiusMeters)}
-    />
   );
 }
 

@@ -1,13 +1,7 @@
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
 import type { Profile } from './profile';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 
-interface Appearance {
-  icon: IconName;
-  tone: Tone;
-}
-
-const APPEARANCES: Record<Profile['iconId'], Appearance> = {
+const APPEARANCES: Record<Profile['iconId'], BadgeAppearance> = {
   work: { icon: 'briefcase-outline', tone: 'blue' },
   sleep: { icon: 'weather-night', tone: 'violet' },
   sport: { icon: 'dumbbell', tone: 'amber' },
@@ -17,6 +11,6 @@ const APPEARANCES: Record<Profile['iconId'], Appearance> = {
 };
 
 /** Null is the default profile. */
-export function getProfileAppearance(profile: Pick<Profile, 'iconId'> | null): Appearance {
+export function getProfileAppearance(profile: Pick<Profile, 'iconId'> | null): BadgeAppearance {
   return profile ? APPEARANCES[profile.iconId] : { icon: 'home-outline', tone: 'neutral' };
 }

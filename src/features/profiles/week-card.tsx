@@ -7,25 +7,18 @@ import { Card } from '../../ui/card';
 import { StatusPill } from '../../ui/status-pill';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { formatBoundary } from './describe-profile';
+import { describeActiveProfile } from './describe-profile';
 import { getProfileAppearance } from './profile-appearance';
 import type { ProfileStore } from './profile-store';
 import { useOutlineStyle, WeekChart } from './week-chart';
 import { listWeekSegments } from './week-schedule';
 
 export const WeekCard = observer(function WeekCard(props: { profileStore: ProfileStore }) {
-  const { profiles, activeProfile, activeUntilMs } = props.profileStore;
+  const { profiles, activeProfile } = props.profileStore;
   const { t } = useTranslation();
   const formatters = useFormatters();
   const outlineStyle = useOutlineStyle('neutral');
-  const name = activeProfile?.name ?? t('profiles.default');
-  const statusLabel =
-    activeUntilMs === null
-      ? name
-      : t('profiles.week.activeUntil', {
-          name,
-          time: formatBoundary(activeUntilMs, formatters, t),
-        });
+  const statusLabel = describeActiveProfile(props.profileStore, formatters, t);
 
   // A geofence without hours would cover whole days, and hide every profile below it.
   const chartedProfiles = profiles.filter(

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../i18n/formatters-context';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { LocalTime } from '../../scheduler/local-time';
 import { parseTimeOfDay, serializeTimeOfDay } from '../../scheduler/time-of-day';
 import { Card } from '../../ui/card';
 import { PickerFieldGroup, TimeField } from '../../ui/picker-fields';
-import { Slider } from '../../ui/slider';
-import { Stepper } from '../../ui/stepper';
 import { Switch } from '../../ui/switch';
 import { INTERVAL_MINUTES_RANGE, type IntervalRule } from './reminder';
+import { DurationCard } from '../../ui/duration-card';
 
-/** The slider's stops. The stepper reaches every value between them. */
 const COMMON_INTERVALS_MINUTES = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 720];
 const DEFAULT_ACTIVE_HOURS = { startTime: '09:00', endTime: '18:00' };
 
@@ -22,34 +19,16 @@ interface IntervalCardProps {
 
 export function IntervalCard({ rule, onChange }: IntervalCardProps) {
   const { t } = useTranslation();
-  const label = t('reminders.editor.interval');
-  const valueText = useFormatters().formatDuration(rule.intervalMinutes * MINUTE_MS);
-  const changeInterval = (intervalMinutes = rule.intervalMinutes) =>
-    onChange({ ...rule, intervalMinutes });
 
   return (
-    <Card
-      title={label}
-      accessory={
-        <Stepper
-          label={label}
-          valueText={valueText}
-          value={rule.intervalMinutes}
-          {...INTERVAL_MINUTES_RANGE}
-          onChange={changeInterval}
-        />
-      }
-    >
-      <Slider
-        isHeaderHidden
-        label={label}
-        valueText={valueText}
-        value={COMMON_INTERVALS_MINUTES.findIndex((minutes) => minutes >= rule.intervalMinutes)}
-        min={0}
-        max={COMMON_INTERVALS_MINUTES.length - 1}
-        onChange={(index) => changeInterval(COMMON_INTERVALS_MINUTES[index])}
-      />
-    </Card>
+    <DurationCard
+      label={t('reminders.editor.interval')}
+      unitMs={MINUTE_MS}
+      stops={COMMON_INTERVALS_MINUTES}
+      {...INTERVAL_MINUTES_RANGE}
+      value={rule.intervalMinutes}
+      onChange={(intervalMinutes) => onChange({ ...rule, intervalMinutes })}
+    />
   );
 }
 

@@ -19,11 +19,14 @@ import type { CalendarSyncStore } from './calendar-sync-store';
 import type { ReminderListItem } from './reminder-list-items';
 import { ReminderRow } from './reminder-row';
 import type { ReminderStore } from './reminder-store';
+import { BandStatusBanner } from './band-status-banner';
+import type { BandConnection } from '../../band/band-connection';
 
 interface RemindersScreenProps {
   reminderStore: ReminderStore;
   calendarSyncStore: CalendarSyncStore;
   permissionsStore: PermissionsStore;
+  bandConnection: BandConnection;
 }
 
 export const RemindersScreen = observer(function RemindersScreen(props: RemindersScreenProps) {
@@ -74,7 +77,13 @@ export const RemindersScreen = observer(function RemindersScreen(props: Reminder
               permissionsStore={permissionsStore}
             />
             {nextOccurrence && (
-              <PermissionBanner permissionsStore={permissionsStore} permissionName="exactAlarms" />
+              <>
+                <PermissionBanner
+                  permissionsStore={permissionsStore}
+                  permissionName="exactAlarms"
+                />
+                <BandStatusBanner bandConnection={props.bandConnection} />
+              </>
             )}
           </View>
         }

@@ -17,7 +17,7 @@ import { RowGroup } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { HERO_THEME, RADII, SPACING } from '../../ui/theme';
-import { SectionHint } from './section-hint';
+import { SectionHint } from '../../ui/section-hint';
 import { ThresholdRow } from './threshold-row';
 import { ANTI_LOSS_SECONDS_RANGE, type ToolSettings } from './tool-settings';
 

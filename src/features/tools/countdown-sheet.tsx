@@ -2,19 +2,15 @@ import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
 import type { BandConnection } from '../../band/band-connection';
-import { useFormatters } from '../../i18n/formatters-context';
 import { SECOND_MS } from '../../scheduler/durations';
 import type { RecordValue } from '../../storage/record-value';
-import { Card } from '../../ui/card';
-import { Slider } from '../../ui/slider';
-import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
 import type { CountdownStore } from './countdown-store';
 import { TimingSheet, type ToolSheetProps } from './timing-sheet';
 import { COUNTDOWN_SECONDS_RANGE, type ToolSettings } from './tool-settings';
 import { useRemainingTime } from './use-remaining-time';
+import { DurationCard } from '../../ui/duration-card';
 
-/** The slider's stops. The stepper reaches the values between and beyond them. */
 const COMMON_LENGTHS_SECONDS = [0.5, 1, 2, 3, 5, 7, 10, 15, 20, 25, 30, 45, 60, 90, 120, 180].map(
   (minutes) => minutes * 60,
 );
@@ -47,8 +43,16 @@ export const CountdownSheet = observer(function CountdownSheet(props: CountdownS
       onStop={() => countdownStore.stopCountdown()}
     >
       {endsAtMs === null && (
-        <LengthCard
-          seconds={countdownSeconds}
+        <DurationCard
+          label={t('tools.countdown.length')}
+          unitMs={SECOND_MS}
+          stops={COMMON_LENGTHS_SECONDS}
+          min={FINE_STEP_SECONDS}
+          max={COUNTDOWN_SECONDS_RANGE.max}
+          step={
+            countdownSeconds < FINE_STEP_LIMIT_SECONDS ? FINE_STEP_SECONDS : COARSE_STEP_SECONDS
+          }
+          value={countdownSeconds}
           onChange={(seconds) => toolSettings.update({ countdownSeconds: seconds })}
         />
       )}
@@ -58,36 +62,3 @@ export const CountdownSheet = observer(function CountdownSheet(props: CountdownS
     </TimingSheet>
   );
 });
-
-function LengthCard(props: { seconds: number; onChange: (seconds: number) => void }) {
-  const { seconds, onChange } = props;
-  const { t } = useTranslation();
-  const label = t('tools.countdown.length');
-  const valueText = useFormatters().formatDuration(seconds * SECOND_MS);
-  const stopIndex = COMMON_LENGTHS_SECONDS.findLastIndex((length) => length <= seconds);
-  const stepper = (
-    <Stepper
-      label={label}
-      valueText={valueText}
-      value={seconds}
-      min={FINE_STEP_SECONDS}
-      max={COUNTDOWN_SECONDS_RANGE.max}
-      step={seconds < FINE_STEP_LIMIT_SECONDS ? FINE_STEP_SECONDS : COARSE_STEP_SECONDS}
-      onChange={onChange}
-    />
-  );
-
-  return (
-    <Card title={label} accessory={stepper}>
-      <Slider
-        isHeaderHidden
-        label={label}
-        valueText={valueText}
-        value={Math.max(0, stopIndex)}
-        min={0}
-        max={COMMON_LENGTHS_SECONDS.length - 1}
-        onChange={(index) => onChange(COMMON_LENGTHS_SECONDS[index] ?? seconds)}
-      />
-    </Card>
-  );
-}

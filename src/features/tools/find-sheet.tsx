@@ -14,6 +14,7 @@ import { LargeBandHero } from '../pairing/band-heroes';
 import { FIND_BAND_DURATION_MS, type FindBandStore } from './find-band-store';
 import type { FindPhoneStore } from './find-phone-store';
 import { TOOL_APPEARANCES } from './tool-appearances';
+import { CapabilityNotice } from '../../ui/capability-notice';
 
 interface FindSheetProps {
   bandConnection: BandConnection;
@@ -25,11 +26,7 @@ interface FindSheetProps {
 export const FindSheet = observer(function FindSheet(props: FindSheetProps) {
   const { bandConnection, findBandStore, findPhoneStore, onClose } = props;
   const { t } = useTranslation();
-  const router = useRouter();
-  const openButtonActions = () => {
-    onClose();
-    router.navigate('/button-actions');
-  };
+
   const ringAction = findPhoneStore.isActive
     ? { label: t('common.stop'), onPress: () => findPhoneStore.stopFindPhone() }
     : { label: t('tools.findPhone.test'), onPress: () => findPhoneStore.startFindPhone() };
@@ -60,16 +57,30 @@ export const FindSheet = observer(function FindSheet(props: FindSheetProps) {
           }
         />
       </RowGroup>
-      {bandConnection.hasCapability('findPhone') ? (
-        <Banner tone="neutral" message={t('tools.findPhone.bandHint')} />
-      ) : (
-        <Banner
-          message={t('tools.findPhone.actionHint')}
-          action={{ label: t('navigation.buttonActions'), onPress: openButtonActions }}
-        />
-      )}
+      <FindPhoneHint {...props} />
     </Sheet>
   );
+});
+
+/** How the band starts the ring, or why it cannot. */
+const FindPhoneHint = observer(function FindPhoneHint({ bandConnection, onClose }: FindSheetProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  const openButtonActions = () => {
+    onClose();
+    router.navigate('/button-actions');
+  };
+
+  if (bandConnection.hasCapability('findPhone')) {
+    return <Banner tone="neutral" message={t('tools.findPhone.bandHint')} />;
+  }
+  if (bandConnection.hasCapability('button') || bandConnection.hasCapability('musicKeys')) {
+    const action = { label: t('navigation.buttonActions'), onPress: openButtonActions };
+    return <Banner message={t('tools.findPhone.actionHint')} action={action} />;
+  }
+  const capability = bandConnection.getCapability('findPhone');
+  return <CapabilityNotice capability={capability} model={bandConnection.model} />;
 });
 
 const FindBandFace = observer(function FindBandFace(props: FindSheetProps) {

@@ -1,12 +1,11 @@
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 
 export const TOOL_APPEARANCES = {
   find: { icon: 'watch-vibrate', tone: 'primary' },
   timer: { icon: 'timer-outline', tone: 'blue' },
   countdown: { icon: 'timer-sand', tone: 'amber' },
   nap: { icon: 'power-sleep', tone: 'violet' },
-} satisfies Record<string, { icon: IconName; tone: Tone }>;
+} satisfies Record<string, BadgeAppearance>;
 
 export type ToolId = keyof typeof TOOL_APPEARANCES;
 

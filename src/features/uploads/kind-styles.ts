@@ -1,8 +1,7 @@
 import type { UploadKind } from '../../band/upload/upload-types';
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 
-export const KIND_STYLES: Record<UploadKind, { icon: IconName; tone: Tone }> = {
+export const KIND_STYLES: Record<UploadKind, BadgeAppearance> = {
   watchface: { icon: 'palette-outline', tone: 'primary' },
   font: { icon: 'format-font', tone: 'blue' },
   firmware: { icon: 'chip', tone: 'violet' },

@@ -1,4 +1,4 @@
-import { Text } from '../../ui/text';
+import { Text } from './text';
 
 /** A footnote below a group of rows, aligned with the section's header. */
 export function SectionHint({ text }: { text: string }) {
