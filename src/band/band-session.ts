@@ -18,10 +18,12 @@ import {
 import { prepareZeppOsAdapter } from './zepp-os/prepare-zepp-os-adapter';
 
 const GATT_CONNECT_TIMEOUT_MS = 20_000;
+// If a band asks for a bond, Android holds the first GATT operation while its dialog is open.
+const GATT_BOND_TIMEOUT_MS = 35_000;
 // Includes the system's bonding dialog.
 const RFCOMM_CONNECT_TIMEOUT_MS = 60_000;
 // Each handshake step has its own timeout; the longest waits 120 s for a tap on the band.
-const HANDSHAKE_TIMEOUT_MS = 150_000;
+const HANDSHAKE_TIMEOUT_MS = 180_000;
 
 export interface BandSessionOptions {
   platform: PlatformAdapters;
@@ -123,7 +125,11 @@ export class BandSession {
       xiaomi: prepareXiaomiGattAdapter,
     }[context.model.family];
     const createAdapter = prepareAdapter(context);
-    return createAdapter(serializeGattLink(await link, { clock, onTimeout }));
+    const isFirstConnection = band.firmwareVersion === null;
+    const firstOperationTimeoutMs = isFirstConnection ? GATT_BOND_TIMEOUT_MS : undefined;
+    return createAdapter(
+      serializeGattLink(await link, { clock, firstOperationTimeoutMs, onTimeout }),
+    );
   }
 
   private async createAdapterContext(): Promise<BandAdapterContext> {

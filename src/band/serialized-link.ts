@@ -9,24 +9,27 @@ const OPERATION_TIMEOUT_MS = 5_000;
 
 interface SerializationOptions {
   clock: Clock;
+  firstOperationTimeoutMs?: number;
   /** Must close the link, since its state is unknown after a timeout. */
   onTimeout: (error: BandError) => void;
 }
 
 /** Runs one operation at a time, each with a timeout. */
-function createOperationRunner({ clock, onTimeout }: SerializationOptions) {
+function createOperationRunner(options: SerializationOptions) {
+  const { clock, firstOperationTimeoutMs = OPERATION_TIMEOUT_MS, onTimeout } = options;
   const mutex = new Mutex();
-  return <Result>(description: string, operation: () => Promise<Result>): Promise<Result> =>
-    mutex.runExclusive(() =>
-      awaitWithTimeout(clock, operation(), OPERATION_TIMEOUT_MS, () => {
-        const error = new BandError(
-          'timeout',
-          `Link operation timed out: ${description}, timeoutMs=${OPERATION_TIMEOUT_MS}`,
-        );
-        onTimeout(error);
-        return error;
-      }),
-    );
+  let nextTimeoutMs = firstOperationTimeoutMs;
+  return <Result>(description: string, operation: () => Promise<Result>): Promise<Result> => {
+    const timeoutMs = nextTimeoutMs;
+    nextTimeoutMs = OPERATION_TIMEOUT_MS;
+    const reportTimeout = () => {
+      const message = `Link operation timed out: ${description}, timeoutMs=${timeoutMs}`;
+      const error = new BandError('timeout', message);
+      onTimeout(error);
+      return error;
+    };
+    return mutex.runExclusive(() => awaitWithTimeout(clock, operation(), timeoutMs, reportTimeout));
+  };
 }
 
 export function serializeGattLink(link: GattLink, options: SerializationOptions): GattLink {
