@@ -204,6 +204,17 @@ describe('on a band that reports no alarm times', () => {
     expect(listAlarmTimes(context).band).toEqual(['05:30', '06:45']);
   });
 
+  test('a restored alarm whose slot is occupied moves to a free slot', async () => {
+    const context = await createOccupiedContext([0]);
+    const [alarm] = context.services.alarmStore.alarms;
+    const restoredAlarms = [alarm, { ...alarm, slotIndex: 0, time: '09:00' }];
+
+    context.services.database.openCollection(ALARMS).replaceAll(restoredAlarms);
+    await context.advanceClock(MINUTE_MS);
+
+    expect(listAlarmTimes(context).band).toEqual(['05:30', '06:45', '09:00']);
+  });
+
   test('a full band is not overwritten without confirmation', async () => {
     const context = await createOccupiedContext(ALARM_SLOT_INDEXES);
 

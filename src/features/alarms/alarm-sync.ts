@@ -29,9 +29,11 @@ interface AlarmSyncOptions {
   bandSync: BandSync;
 }
 
-interface SlotWrite {
+interface UnsyncedSlot {
   slotIndex: number;
+  /** The phone's version. */
   content: SlotContent;
+  isForeign: boolean;
 }
 
 function findSlot(slots: BandAlarmSlot[], slotIndex: number): BandAlarmSlot | undefined {
@@ -73,10 +75,11 @@ export class AlarmSync {
     bandConnection.events.subscribe(({ type }) => {
       if (type === 'alarmsChanged') startSync();
     });
+    // A restore can put an alarm in a foreign slot, and only a sync moves it to a free one.
     reaction(
-      () => this.listPendingWrites(),
-      (pendingWrites) => {
-        if (pendingWrites.length > 0) startSync();
+      () => this.listUnsyncedSlots(),
+      (unsyncedSlots) => {
+        if (unsyncedSlots.length > 0) startSync();
       },
       { equals: compareStructural },
     );
@@ -94,7 +97,7 @@ export class AlarmSync {
 
   private async syncSlots(adapter: BandAdapter): Promise<void> {
     this.mergeSlots(await adapter.readAlarms());
-    const writes = this.listPendingWrites();
+    const writes = this.listUnsyncedSlots().filter(({ isForeign }) => !isForeign);
     if (writes.length === 0) return;
     for (const { slotIndex, content } of writes) {
       this.slotStates.setState({ slotIndex, status: 'claimed' });
@@ -103,7 +106,7 @@ export class AlarmSync {
     this.verifyWrites(writes, await adapter.readAlarms());
   }
 
-  private verifyWrites(writes: SlotWrite[], bandSlots: BandAlarmSlot[]): void {
+  private verifyWrites(writes: UnsyncedSlot[], bandSlots: BandAlarmSlot[]): void {
     const rejectedIndexes: number[] = [];
     for (const { slotIndex, content } of writes) {
       if (isSameContent(resolveSlotContent(findSlot(bandSlots, slotIndex), content), content)) {
@@ -160,10 +163,13 @@ export class AlarmSync {
     else this.alarms.remove(id);
   }
 
-  private listPendingWrites(): SlotWrite[] {
-    return ALARM_SLOT_INDEXES.filter(
-      (slotIndex) => !this.isSlotSynced(slotIndex) && !this.slotStates.isForeign(slotIndex),
-    ).map((slotIndex) => ({ slotIndex, content: this.getPhoneContent(slotIndex) }));
+  private listUnsyncedSlots(): UnsyncedSlot[] {
+    const slotIndexes = ALARM_SLOT_INDEXES.filter((slotIndex) => !this.isSlotSynced(slotIndex));
+    return slotIndexes.map((slotIndex) => ({
+      slotIndex,
+      content: this.getPhoneContent(slotIndex),
+      isForeign: this.slotStates.isForeign(slotIndex),
+    }));
   }
 
   private getPhoneContent(slotIndex: number): SlotContent {
