@@ -13,6 +13,7 @@ function listErrors(action) {
 test.each([
   { url: '  https://hooks.example/a?b=c \n', expected: 'https://hooks.example/a?b=c' },
   { url: '\u200Ehttps://hooks.example/a\r\nb\u200B', expected: 'https://hooks.example/ab' },
+  { url: 'https://hooks.example/a\u00ADb\u061C', expected: 'https://hooks.example/ab' },
   { url: 'Http://Garage:8123/Open', expected: 'Http://Garage:8123/Open' },
   { url: 'http://127.0.0.1/say?text=door open', expected: 'http://127.0.0.1/say?text=door open' },
 ])('the URL $url is stored as $expected', ({ url, expected }) => {

@@ -58,7 +58,7 @@ function hasAsciiHeaderValues(text: string): boolean {
 
 /** Text that is copied from a message or a web page can hold line breaks and direction marks. */
 function removeInvisibleCharacters(text: string): string {
-  return text.replace(/[\t\r\n\u200B-\u200F\u202A-\u202E\u2060-\u2069]/g, '');
+  return text.replace(/[\t\r\n\p{Cf}]/gu, '');
 }
 
 const textSchema = z.string().max(MAX_TEXT_LENGTH, createIssueOptions('tooLong'));

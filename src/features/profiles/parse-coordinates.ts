@@ -56,7 +56,7 @@ function normalizeCharacters(text: string): string {
   return text
     .replace(/[º˚]/g, '°')
     .normalize('NFKC')
-    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/\p{Cf}/gu, '')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[−–—]/g, '-')
     .replaceAll('٫', '.')
