@@ -2,12 +2,14 @@ import './dev-window';
 
 import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
+import { autorun } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { App } from '../src/root';
 import { AppHarness } from './app-harness';
 import { createFakePlatform } from './fake-platform/create-fake-platform';
+import { simulateFontScale } from './font-scale';
 import { setUpSampleFiles } from './samples/picker-samples';
 import { addSampleContent } from './samples/sample-content';
 import { ALL_SCENARIOS } from './scenarios/all-scenarios';
@@ -45,9 +47,12 @@ async function renderApp({ platform, services }: AppHarness): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', `<style>${RIGHT_TO_LEFT_CSS}</style>`);
   // Rendering ExpoRoot again remounts every screen, so a change of direction reuses this element.
   const app = <App services={services} initialUrl={new URL(location.href)} />;
+  const getDirection = () => (platform.layoutDirection.isRightToLeft ? 'rtl' : 'ltr');
+  // A browser renders a Modal outside the root view.
+  autorun(() => document.body.setAttribute('dir', getDirection()));
   registerRootComponent(
     observer(function Phone() {
-      const directionProps = { dir: platform.layoutDirection.isRightToLeft ? 'rtl' : 'ltr' };
+      const directionProps = { dir: getDirection() };
       return (
         <View style={{ flex: 1 }} {...directionProps}>
           {app}
@@ -58,9 +63,11 @@ async function renderApp({ platform, services }: AppHarness): Promise<void> {
   while (!document.querySelector('#root [role=heading], #root button')) await waitForRender();
 }
 
-/** Runs the app on the fake platform. Parameters: `scenario`, `language` and `clock=paused`. */
+/** Runs the app on fakes. Parameters: `scenario`, `language`, `fontScale` and `clock=paused`. */
 export async function startPhone(parameters: URLSearchParams): Promise<void> {
   window.scenarioNames = ALL_SCENARIOS.map(({ name }) => name);
+  window.simulateFontScale = simulateFontScale;
+  if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
   const scenario = findScenario(parameters.get('scenario'));
   const platform = createFakePlatform({ ...scenario, flushTasks, httpAdapter: 'xhr' });
   const languageTag = parameters.get('language');

@@ -14,7 +14,7 @@ interface Variant {
   height: number;
   colorScheme: 'light' | 'dark';
   languageCode?: LanguageCode;
-  hasLargeText?: boolean;
+  fontScale?: number;
 }
 
 // `large` is last, because its changes to the page are not undone.
@@ -24,7 +24,7 @@ const VARIANTS: Record<string, Variant> = {
   tall: { width: 412, height: 1_700, colorScheme: 'light' },
   german: { width: 360, height: 780, colorScheme: 'light', languageCode: 'de' },
   arabic: { width: 412, height: 860, colorScheme: 'dark', languageCode: 'ar' },
-  large: { width: 360, height: 860, colorScheme: 'light', hasLargeText: true },
+  large: { width: 360, height: 860, colorScheme: 'light', fontScale: 2 },
 };
 
 const { values: options, positionals: namePrefixes } = parseArgs({
@@ -39,32 +39,15 @@ const { values: options, positionals: namePrefixes } = parseArgs({
 });
 const baseUrl = `http://localhost:${options.port}`;
 
-/** Imitates Android's 200% font size, with the limits that `ui/text` and illustrations set. */
-function enlargeText(): void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span')]
-    .filter((element) => !element.closest('[aria-hidden=true]'))
-    .map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-    });
-  for (const { element, fontSize, lineHeight } of elements) {
-    const scale = fontSize > 20 ? 1.3 : 2;
-    element.style.fontSize = `${fontSize * scale}px`;
-    element.style.lineHeight = `${lineHeight * scale}px`;
-  }
-}
-
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
-  const { width, height, colorScheme, languageCode = null, hasLargeText } = variant;
+  const { width, height, colorScheme, languageCode = null, fontScale } = variant;
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
   await page.evaluate(
     (code) => window.appHarness?.services.localization.setPreferredLanguage(code),
     languageCode,
   );
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
-  if (!hasLargeText) return;
-  await page.evaluate(enlargeText);
+  if (fontScale) await page.evaluate((scale) => window.simulateFontScale?.(scale), fontScale);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 

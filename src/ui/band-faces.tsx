@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text } from 'react-native';
 
 import { ALERT_ICONS, type AlertIconId } from '../band/alert-icons';
@@ -65,16 +65,18 @@ export function BandClockFace() {
 
 interface BandAlertFaceProps {
   iconId: AlertIconId;
+  /** Replaces the symbol of `iconId`. */
+  image?: ReactNode;
   title: string;
   body: string;
 }
 
-export function BandAlertFace({ iconId, title, body }: BandAlertFaceProps) {
+export function BandAlertFace({ iconId, image, title, body }: BandAlertFaceProps) {
   const { symbolName, color } = ALERT_ICONS[iconId];
 
   return (
     <>
-      <BandIconFace icon={symbolName} color={color} />
+      {image ?? <BandIconFace icon={symbolName} color={color} />}
       {title !== '' && (
         <FaceText size={12} lineHeight={17} weight="bold" maxLineCount={2}>
           {title}

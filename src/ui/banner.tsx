@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonAction } from './button';
+import { FadingView } from './fading-view';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { RADII, SPACING, type Tone, useTheme } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 interface BannerProps {
   message: string;
@@ -17,13 +19,14 @@ interface BannerProps {
 export function Banner(props: BannerProps) {
   const { message, title, tone = 'blue', action, secondaryAction } = props;
   const { foreground, container } = useTheme().tones[tone];
+  const hasLargeText = useHasLargeText();
   const isWarning = tone === 'red' || tone === 'amber';
   const icon = props.icon ?? (isWarning ? 'alert-circle-outline' : 'information-outline');
   const actions = [action, secondaryAction].filter((item) => item !== undefined);
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: container }]}>
-      <Icon name={icon} color={foreground} />
+    <FadingView aria-live="polite" style={[styles.banner, { backgroundColor: container }]}>
+      {!hasLargeText && <Icon name={icon} color={foreground} />}
       <View style={styles.content}>
         {title !== undefined && (
           <Text variant="rowTitle" tone={tone}>
@@ -48,7 +51,7 @@ export function Banner(props: BannerProps) {
           </View>
         )}
       </View>
-    </View>
+    </FadingView>
   );
 }
 

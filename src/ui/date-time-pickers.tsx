@@ -1,9 +1,23 @@
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DatePickerModal, registerTranslation, TimePickerModal } from 'react-native-paper-dates';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  Calendar,
+  en,
+  registerTranslation,
+  TimePicker as TimeDial,
+} from 'react-native-paper-dates';
 
 import { useFormatters } from '../i18n/formatters-context';
 import type { LocalDate, LocalTime } from '../scheduler/local-time';
+import { Button } from './button';
+import { IconButton } from './icon-button';
+import { Sheet } from './sheet';
+import { RADII, SPACING, useTheme } from './theme';
+
+const SELECTABLE_YEAR_RANGE = 20;
+// The hour is left of the minute, and the dial runs clockwise, in every language.
+const DIAL_STYLE = { direction: 'ltr', alignItems: 'center' } as const;
 
 interface PickerProps<Value> {
   isVisible: boolean;
@@ -15,25 +29,14 @@ interface PickerProps<Value> {
 }
 
 /** The picker library reads its labels from a registry that is keyed by locale. */
-function usePickerLocale(title: string): string {
+function usePickerLocale(): string {
   const { t } = useTranslation();
   const { locale } = useFormatters();
-  const getUnavailableText = () => t('common.picker.unavailable');
   registerTranslation(locale, {
-    save: t('common.done'),
-    selectSingle: title,
-    selectMultiple: title,
-    selectRange: title,
-    notAccordingToDateFormat: (pattern) => t('common.picker.wrongFormat', { pattern }),
-    mustBeHigherThan: getUnavailableText,
-    mustBeLowerThan: getUnavailableText,
-    mustBeBetween: getUnavailableText,
-    dateIsDisabled: getUnavailableText(),
+    // The other labels belong to components that the app does not use.
+    ...en,
     previous: t('common.picker.previous'),
     next: t('common.picker.next'),
-    typeInDate: t('common.picker.typeDate'),
-    pickDateFromCalendar: t('common.picker.pickDate'),
-    close: t('common.close'),
     hour: t('common.picker.hour'),
     minute: t('common.picker.minute'),
   });
@@ -41,55 +44,109 @@ function usePickerLocale(title: string): string {
 }
 
 export function TimePicker(props: PickerProps<LocalTime>) {
-  const { isVisible, title, value, onConfirm, onClose } = props;
-  const { t } = useTranslation();
-  const { uses24HourClock } = useFormatters();
-  const locale = usePickerLocale(title);
-  if (!isVisible) return null;
-
-  return (
-    // The hour is left of the minute, and the dial runs clockwise, in every language.
-    <View style={{ position: 'absolute', direction: 'ltr' }}>
-      <TimePickerModal
-        visible
-        locale={locale}
-        label={title}
-        cancelLabel={t('common.cancel')}
-        confirmLabel={t('common.done')}
-        use24HourClock={uses24HourClock}
-        hours={value.hour}
-        minutes={value.minute}
-        onDismiss={onClose}
-        onConfirm={({ hours, minutes }) => {
-          onConfirm({ hour: hours % 24, minute: minutes });
-          onClose();
-        }}
-      />
-    </View>
-  );
+  return props.isVisible ? <TimeSheet {...props} /> : null;
 }
 
 export function DatePicker(props: PickerProps<LocalDate>) {
-  const { isVisible, title, value, onConfirm, onClose } = props;
-  const { weekdayIndexes } = useFormatters();
-  const locale = usePickerLocale(title);
-  if (!isVisible) return null;
+  return props.isVisible ? <DateSheet {...props} /> : null;
+}
 
-  return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={locale}
-      label={title}
-      startWeekOnMonday={weekdayIndexes[0] === 0}
-      date={new Date(value.year, value.month - 1, value.day)}
-      onDismiss={onClose}
-      onConfirm={({ date }) => {
-        if (date) {
-          onConfirm({ year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() });
-        }
-        onClose();
+function TimeSheet(props: PickerProps<LocalTime>) {
+  const { t } = useTranslation();
+  const { uses24HourClock } = useFormatters();
+  const locale = usePickerLocale();
+  const [time, setTime] = useState(props.value);
+  const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
+  const [isTyping, setIsTyping] = useState(false);
+  const inputModeButton = (
+    <IconButton
+      icon={isTyping ? 'clock-outline' : 'keyboard-outline'}
+      label={t(isTyping ? 'common.picker.pickTime' : 'common.picker.typeTime')}
+      onPress={() => {
+        Keyboard.dismiss();
+        setIsTyping(!isTyping);
       }}
     />
   );
+
+  return (
+    <PickerSheet {...props} value={time} accessory={inputModeButton}>
+      <View style={DIAL_STYLE}>
+        <TimeDial
+          locale={locale}
+          use24HourClock={uses24HourClock}
+          inputType={isTyping ? 'keyboard' : 'picker'}
+          focused={focusedUnit}
+          hours={time.hour}
+          minutes={time.minute}
+          onFocusInput={setFocusedUnit}
+          onChange={({ hours, minutes, focused }) => {
+            setTime({ hour: hours % 24, minute: minutes });
+            if (focused) setFocusedUnit(focused);
+          }}
+        />
+      </View>
+    </PickerSheet>
+  );
 }
+
+function DateSheet(props: PickerProps<LocalDate>) {
+  const { year, month, day } = props.value;
+  const { weekdayIndexes } = useFormatters();
+  const locale = usePickerLocale();
+  const backgroundColor = useTheme().colors.surface;
+  const [date, setDate] = useState(new Date(year, month - 1, day));
+  const localDate = { year: date.getFullYear(), month: date.getMonth() + 1, day: date.getDate() };
+
+  return (
+    <PickerSheet {...props} value={localDate}>
+      <View testID="calendar" style={[styles.calendar, { backgroundColor }]}>
+        <Calendar
+          mode="single"
+          locale={locale}
+          startWeekOnMonday={weekdayIndexes[0] === 0}
+          startYear={year - SELECTABLE_YEAR_RANGE}
+          endYear={year + SELECTABLE_YEAR_RANGE}
+          date={date}
+          onChange={(selection) => setDate(selection.date ?? date)}
+        />
+      </View>
+    </PickerSheet>
+  );
+}
+
+function PickerSheet<Value>(
+  props: PickerProps<Value> & { accessory?: ReactNode; children: ReactNode },
+) {
+  const { title, value, onConfirm, onClose } = props;
+  const { t } = useTranslation();
+  const confirmValue = () => {
+    onConfirm(value);
+    onClose();
+  };
+  const footer = (
+    <View style={styles.footer}>
+      {props.accessory}
+      <Button label={t('common.cancel')} variant="text" onPress={onClose} style={styles.button} />
+      <Button label={t('common.done')} onPress={confirmValue} style={styles.button} />
+    </View>
+  );
+
+  return (
+    <Sheet isVisible isScrollable={false} title={title} footer={footer} onClose={onClose}>
+      {props.children}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: {
+    height: 420,
+    flexShrink: 1,
+    marginHorizontal: SPACING.screenMargin,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.smallGap },
+  button: { flexGrow: 1 },
+});

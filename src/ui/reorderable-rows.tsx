@@ -2,17 +2,19 @@ import { type ComponentProps, type ReactElement, type ReactNode, useState } from
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import { LinearTransition } from 'react-native-reanimated';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useHaptics } from './haptics-context';
 import { Icon } from './icon';
 import { Row, RowGroupItem } from './row';
 import { LIST_CONTENT_STYLE } from './screen';
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from './theme';
+import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 // Just after a row's long press. Without a delay, the list's pan gesture blocks scrolling.
 const DRAG_DELAY_MS = 520;
+const ROW_TRANSITION = LinearTransition.duration(MOTION_DURATION_MS);
 
 type ItemRowProps = Omit<ComponentProps<typeof Row>, 'control' | 'onLongPress'> & {
   onPress: () => void;
@@ -52,6 +54,7 @@ export function ReorderableRows<Item extends { id: string }>(props: ReorderableR
         </RowGroupItem>
       )}
       onReorder={({ from, to }) => onMove(from, to)}
+      itemLayoutAnimation={ROW_TRANSITION}
       panGesture={panGesture}
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View style={styles.header}>{props.header}</View>}

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { FadingView } from './fading-view';
 import { useHaptics } from './haptics-context';
 import { Icon, type IconName } from './icon';
 import { IconBadge } from './icon-badge';
+import { StatusPill } from './status-pill';
 import { SwitchIndicator } from './switch';
 import { Text } from './text';
 import { RADII, SPACING, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
+
+/** In a narrower window, a status pill and a control together leave too little for the title. */
+const MIN_WIDTH_FOR_STATUS_AND_CONTROL = 390;
 
 interface RowContentProps {
   title: string;
@@ -16,6 +22,7 @@ interface RowContentProps {
   subtitleTone?: Tone;
   /** Limits the title and a string subtitle, for text that the owner or another app wrote. */
   maxLineCount?: number;
+  /** Decorative, and omitted with large text. */
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon badge. */
@@ -24,12 +31,13 @@ interface RowContentProps {
   trailing?: ReactNode;
 }
 
-function RowContent(props: RowContentProps) {
+function RowContent(props: RowContentProps & { footer?: ReactNode }) {
   const { title, subtitle, subtitleTone = 'neutral', maxLineCount, icon, tone } = props;
+  const hasLargeText = useHasLargeText();
 
   return (
     <>
-      {props.leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {props.leading ?? (icon && !hasLargeText && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={maxLineCount}>
           {title}
@@ -41,6 +49,7 @@ function RowContent(props: RowContentProps) {
         ) : (
           subtitle
         )}
+        {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
       </View>
       {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
     </>
@@ -53,15 +62,29 @@ interface RowProps extends RowContentProps {
   isDisabled?: boolean;
   /** An interactive element, such as a Switch, beside the row's own press target. */
   control?: ReactNode;
+  /** A pill at the row's end, or below its subtitle where the width is insufficient. */
+  status?: { label: string; tone?: Tone } | null;
 }
 
-export function Row({ onPress, onLongPress, isDisabled, control, ...content }: RowProps) {
+export function Row({ onPress, onLongPress, isDisabled, control, status, ...content }: RowProps) {
   const { colors } = useTheme();
-  const chevron = !control && !isDisabled && <Icon name="chevron-right" color={colors.mutedText} />;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = Boolean(control) && width / fontScale < MIN_WIDTH_FOR_STATUS_AND_CONTROL;
+  const isStatusStacked = useHasLargeText() || isNarrow;
+  const statusPill = status && <StatusPill {...status} />;
+  const hasChevron = onPress && !control && !isDisabled;
+  const chevron = hasChevron && <Icon name="chevron-right" color={colors.mutedText} />;
   const bodyStyle = [styles.body, Boolean(control) && styles.bodyBeforeControl];
+  const body = (
+    <RowContent
+      {...content}
+      footer={isStatusStacked && statusPill}
+      trailing={statusPill && !isStatusStacked ? statusPill : (content.trailing ?? chevron)}
+    />
+  );
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+    <FadingView style={[styles.row, { backgroundColor: colors.surface }]}>
       {onPress ? (
         <Touchable
           disabled={isDisabled}
@@ -69,15 +92,13 @@ export function Row({ onPress, onLongPress, isDisabled, control, ...content }: R
           onLongPress={onLongPress}
           style={bodyStyle}
         >
-          <RowContent {...content} trailing={content.trailing ?? chevron} />
+          {body}
         </Touchable>
       ) : (
-        <View style={bodyStyle}>
-          <RowContent {...content} />
-        </View>
+        <View style={bodyStyle}>{body}</View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
-    </View>
+    </FadingView>
   );
 }
 
@@ -113,7 +134,7 @@ export function ToggleRow(props: ToggleRowProps) {
     );
 
   return (
-    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+    <FadingView style={[styles.row, { backgroundColor: colors.surface }]}>
       <Touchable
         role={role}
         aria-checked={isOn}
@@ -123,7 +144,7 @@ export function ToggleRow(props: ToggleRowProps) {
       >
         <RowContent {...content} trailing={indicator} />
       </Touchable>
-    </View>
+    </FadingView>
   );
 }
 
@@ -166,6 +187,7 @@ const styles = StyleSheet.create({
   },
   bodyBeforeControl: { paddingEnd: SPACING.smallGap },
   texts: { flex: 1 },
+  footer: { alignItems: 'flex-start', marginTop: 6 },
   trailing: { maxWidth: '40%' },
   control: { maxWidth: '50%', paddingEnd: SPACING.screenMargin },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button, type ButtonAction } from './button';
@@ -33,23 +34,26 @@ export function Screen(props: ScreenProps) {
       {/* With edge-to-edge layout, Android no longer resizes the window for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
-        <View style={styles.fill}>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[styles.content, floatingAction && LIST_CONTENT_STYLE]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {floatingAction && (
-            <View style={styles.floatingActionArea}>
-              <Button icon="plus" {...floatingAction} style={styles.floatingAction} />
-            </View>
-          )}
-        </View>
+        <LayoutAnimationConfig skipEntering skipExiting>
+          <View collapsable={false} style={styles.fill}>
+            {isScrollable ? (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, floatingAction && LIST_CONTENT_STYLE]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {floatingAction && (
+              <View style={styles.floatingActionArea}>
+                <Button icon="plus" {...floatingAction} style={styles.floatingAction} />
+              </View>
+            )}
+          </View>
+        </LayoutAnimationConfig>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>

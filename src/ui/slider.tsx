@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useHaptics } from './haptics-context';
+import { KeyboardButton } from './keyboard-button';
 import type { RangeControlProps } from './stepper';
 import { Text } from './text';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING, useTheme } from './theme';
@@ -19,6 +21,7 @@ interface SliderProps extends RangeControlProps {
 
 export function Slider(props: SliderProps) {
   const { label, valueText, value, min, max, step = 1, onChange, isDisabled = false } = props;
+  const { t } = useTranslation();
   const { foreground, container } = useTheme().tones.primary;
   const haptics = useHaptics();
   const isRightToLeft = useIsRightToLeft();
@@ -46,8 +49,7 @@ export function Slider(props: SliderProps) {
   );
 
   return (
-    // A Modal is a separate native window, so a slider in a Sheet needs its own gesture root.
-    <GestureHandlerRootView aria-disabled={isDisabled} style={isDisabled ? styles.disabled : {}}>
+    <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
       {!props.isHeaderHidden && (
         <View style={styles.header}>
           <Text variant="rowTitle" style={styles.text}>
@@ -78,7 +80,22 @@ export function Slider(props: SliderProps) {
           <View style={[styles.idleSegment, { flex: 1 - fraction, backgroundColor: container }]} />
         </View>
       </GestureDetector>
-    </GestureHandlerRootView>
+      {/* React Native delivers no arrow keys on Android, so a keyboard steps through buttons. */}
+      {!isDisabled && (
+        <View style={styles.keyboardButtons}>
+          <KeyboardButton
+            icon="minus"
+            label={t('common.decrease', { label })}
+            onPress={() => changeValue(value - step)}
+          />
+          <KeyboardButton
+            icon="plus"
+            label={t('common.increase', { label })}
+            onPress={() => changeValue(value + step)}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -100,5 +117,14 @@ const styles = StyleSheet.create({
     borderBottomStartRadius: 7,
   },
   idleSegment: { height: 14, borderRadius: 3, borderTopEndRadius: 7, borderBottomEndRadius: 7 },
+  keyboardButtons: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
   thumb: { width: 4, height: 34, borderRadius: 2 },
 });

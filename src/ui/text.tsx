@@ -3,8 +3,16 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { TEXT_STYLES, type Tone, useTheme } from './theme';
 
 // Large type is already readable, and at 200% it would leave no room for anything else.
-const LARGE_TEXT_SIZE = 20;
-const LARGE_TEXT_MAX_SCALE = 1.3;
+const MAX_FONT_SCALES: Record<keyof typeof TEXT_STYLES, number> = {
+  figure: 1.3,
+  smallFigure: 1.3,
+  headline: 1.3,
+  screenTitle: 1.5,
+  rowTitle: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -23,7 +31,7 @@ export function Text({ variant = 'body', tone, isCentered, style, ...textProps }
     <NativeText
       // On Android, only View and Pressable convert aria-live.
       accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
-      maxFontSizeMultiplier={textStyle.fontSize > LARGE_TEXT_SIZE ? LARGE_TEXT_MAX_SCALE : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[textStyle, { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

@@ -13,7 +13,7 @@ interface WeekdayPickerProps {
   isDisabled?: boolean;
 }
 
-/** Made for a Card: it extends into the card's padding, so that seven 48 dp targets fit in 360 dp. */
+/** Made for a Card: the outer circles align with its content. At 360 dp, targets overlap by 4 dp. */
 export function WeekdayPicker({ weekdayMask, onChange, isDisabled }: WeekdayPickerProps) {
   const formatters = useFormatters();
   const { colors } = useTheme();
@@ -52,9 +52,9 @@ export function WeekdayPicker({ weekdayMask, onChange, isDisabled }: WeekdayPick
 }
 
 const styles = StyleSheet.create({
-  picker: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -8 },
+  picker: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -6 },
   touchTarget: {
-    flexGrow: 1,
+    marginHorizontal: -2,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     borderRadius: RADII.pill,

@@ -1,12 +1,10 @@
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters-context';
 import type { Translate } from '../../i18n/localization';
 import { Row } from '../../ui/row';
-import { StatusPill } from '../../ui/status-pill';
 import { Text } from '../../ui/text';
 import { type Theme, ThemeContext, type Tone, useTheme } from '../../ui/theme';
 import type { ProfileStore } from '../profiles/profile-store';
@@ -16,9 +14,6 @@ import type { BindingStore } from './binding-store';
 import { describeAction } from './describe-action';
 import type { Gesture } from './gesture';
 import type { GestureStore } from './gesture-store';
-
-/** With larger text, a pill beside the title would leave too little width for one word. */
-const MAX_INLINE_FONT_SCALE = 1.3;
 
 export interface GestureRowStores {
   bindingStore: BindingStore;
@@ -85,8 +80,6 @@ export const GestureRow = observer(function GestureRow(props: GestureRowProps) {
     ? describeAction(binding.action, { t, formatters, profileStore })
     : describeUnboundGesture(props, t);
   const lastResult = props.gestureStore.getLastRun(gesture)?.result;
-  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-  const statusPill = status && <StatusPill {...status} />;
   const subtitle = (
     <>
       <Text variant="caption" tone="neutral" numberOfLines={3}>
@@ -97,7 +90,6 @@ export const GestureRow = observer(function GestureRow(props: GestureRowProps) {
           {explainResult(lastResult, t)}
         </Text>
       )}
-      {isStacked && <View style={{ alignItems: 'flex-start' }}>{statusPill}</View>}
     </>
   );
 
@@ -108,7 +100,7 @@ export const GestureRow = observer(function GestureRow(props: GestureRowProps) {
         tone={isAvailable ? tone : 'neutral'}
         title={t(`buttonActions.gestures.${gesture}`)}
         subtitle={subtitle}
-        trailing={isStacked ? null : statusPill}
+        status={status}
         isDisabled={!isAvailable}
         onPress={() => router.push(`/button-actions/${gesture}`)}
       />

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters-context';
 import { Banner } from '../../ui/banner';
@@ -10,8 +9,6 @@ import { ReorderableRows } from '../../ui/reorderable-rows';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
-import { StatusPill } from '../../ui/status-pill';
-import { Text } from '../../ui/text';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import { describeActivation, describeProfile } from './describe-profile';
 import { LocationPermissionBanner } from './location-permission-banner';
@@ -19,9 +16,6 @@ import type { Profile } from './profile';
 import { getProfileAppearance } from './profile-appearance';
 import type { ProfileStore } from './profile-store';
 import { WeekCard } from './week-card';
-
-/** At the default text size. Below it, the Active pill moves under a row's caption. */
-const MIN_WIDTH_FOR_TRAILING_PILL = 390;
 
 interface ProfilesScreenProps {
   profileStore: ProfileStore;
@@ -34,9 +28,7 @@ export const ProfilesScreen = observer(function ProfilesScreen(props: ProfilesSc
   const { t } = useTranslation();
   const formatters = useFormatters();
   const router = useRouter();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_PILL;
-  const activePill = <StatusPill label={t('profiles.active')} />;
+  const activeStatus = { label: t('profiles.active') };
 
   const getRowProps = (profile: Profile) => {
     const { icon, tone } = getProfileAppearance(profile);
@@ -45,15 +37,8 @@ export const ProfilesScreen = observer(function ProfilesScreen(props: ProfilesSc
       icon,
       tone: profile.isEnabled || isActive ? tone : 'neutral',
       title: profile.name,
-      subtitle: (
-        <View style={styles.subtitle}>
-          <Text variant="caption" tone="neutral">
-            {describeProfile(profile, formatters, t)}
-          </Text>
-          {isActive && isNarrow && activePill}
-        </View>
-      ),
-      trailing: isActive && !isNarrow && activePill,
+      subtitle: describeProfile(profile, formatters, t),
+      status: isActive ? activeStatus : null,
       onPress: () => router.push({ pathname: '/profiles/[id]', params: { id: profile.id } }),
     };
   };
@@ -76,7 +61,7 @@ export const ProfilesScreen = observer(function ProfilesScreen(props: ProfilesSc
             {...getProfileAppearance(null)}
             title={t('profiles.default')}
             subtitle={t('profiles.defaultCaption')}
-            trailing={!activeProfile && activePill}
+            status={activeProfile ? null : activeStatus}
           />
         }
       />
@@ -132,7 +117,3 @@ function ProfilesEmptyState() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  subtitle: { alignItems: 'flex-start', gap: 6 },
-});
