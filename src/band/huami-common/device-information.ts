@@ -1,5 +1,6 @@
 import { BluetoothError, type GattLink } from '../../platform/bluetooth';
-import { createStandardUuid } from './gatt-profile';
+import { decodeUtf8 } from '../bytes';
+import { createStandardUuid } from '../gatt-profile';
 
 const FIRMWARE_REVISION_UUID = createStandardUuid('2a26');
 const HARDWARE_REVISION_UUID = createStandardUuid('2a27');
@@ -7,17 +8,36 @@ const SOFTWARE_REVISION_UUID = createStandardUuid('2a28');
 
 /** Extracts `1.0.6.20` from ASCII such as `V1.0.6.20`. Returns null if there is no version. */
 export function decodeVersion(bytes: Uint8Array): string | null {
-  return /\d+(\.\d+)+/.exec(String.fromCharCode(...bytes))?.[0] ?? null;
+  return /\d+(\.\d+)+/.exec(decodeUtf8(bytes))?.[0] ?? null;
 }
 
-/** Most bands lack the firmware revision, and report their version as the software revision. */
 export function readFirmwareVersion(link: GattLink): Promise<string | null> {
-  const hasFirmwareRevision = link.hasCharacteristic(FIRMWARE_REVISION_UUID);
-  return readVersion(link, hasFirmwareRevision ? FIRMWARE_REVISION_UUID : SOFTWARE_REVISION_UUID);
+  return readVersion(link, selectVersionUuid(link));
 }
 
 export function readHardwareVersion(link: GattLink): Promise<string | null> {
   return readVersion(link, HARDWARE_REVISION_UUID);
+}
+
+/**
+ * A write without response resolves when Android has buffered it, even if the band has left range.
+ * The link delivers in order, so the answer to a later read, or its refusal, proves the receipt.
+ */
+export async function confirmWrites(link: GattLink): Promise<void> {
+  const uuid = selectVersionUuid(link);
+  if (!link.hasCharacteristic(uuid)) return;
+  try {
+    await link.read(uuid);
+  } catch (error) {
+    // Android also reports `operation-failed` for a read on a link that is being lost.
+    if (!(error instanceof BluetoothError && error.code === 'read-not-permitted')) throw error;
+  }
+}
+
+/** Most bands lack the firmware revision, and report their version as the software revision. */
+function selectVersionUuid(link: GattLink): string {
+  const hasFirmwareRevision = link.hasCharacteristic(FIRMWARE_REVISION_UUID);
+  return hasFirmwareRevision ? FIRMWARE_REVISION_UUID : SOFTWARE_REVISION_UUID;
 }
 
 /** Resolves with null if the band lacks the characteristic or refuses the read. */

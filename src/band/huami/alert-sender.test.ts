@@ -58,7 +58,7 @@ describe.each(MODEL_IDS)('%s', (modelId) => {
 });
 
 test.each(['mi-band-4', 'mi-band-5', 'mi-band-6'])(
-  'a 200-byte alert with an unchanged pattern takes one write on %s',
+  'a 200-byte alert with an unchanged pattern takes one write and its confirming read on %s',
   async (modelId) => {
     const context = await createPairedHuamiContext(modelId);
     await context.sendAlert();
@@ -66,7 +66,7 @@ test.each(['mi-band-4', 'mi-band-5', 'mi-band-6'])(
 
     await context.sendAlert({ title: 'T'.repeat(20), body: 'b'.repeat(180) });
 
-    expect(context.operations).toMatchObject([{ type: 'write' }]);
+    expect(context.operations).toMatchObject([{ type: 'write' }, { type: 'read' }]);
   },
 );
 

@@ -77,16 +77,20 @@ export class AlertSender {
     const icon = selectBuiltInIcon(alert);
     await vibrationPlayer.storePattern(icon.category === 'sms' ? 'sms' : 'app', pulses);
     await link.writeChunked(CHUNKED_CHANNELS.alert, encodeAlert(alert, icon, profile.alertFormat));
+    await link.confirmWrites();
     if (profile.hasStoredPatterns || this.callScreen.isRinging) return;
     // The alert is delivered, so a link loss during its vibration must not make the queue resend it.
     const playback = vibrationPlayer.playPulses(pulses, BUILT_IN_VIBRATION_MS);
     runDetachedInSession(session, 'huami-alert-vibration', playback);
   }
 
-  private writeIcon(icon: BuiltInIcon): Promise<void> {
+  private async writeIcon(icon: BuiltInIcon): Promise<void> {
     const { link } = this.session;
-    return canShowText(this.session)
-      ? link.write('new-alert', encodeAlertHeader(icon, 'icon-then-text'))
-      : link.write('alert-level', ALERT_LEVELS.messageIcon);
+    if (canShowText(this.session)) {
+      await link.write('new-alert', encodeAlertHeader(icon, 'icon-then-text'));
+    } else {
+      await link.write('alert-level', ALERT_LEVELS.messageIcon);
+      await link.confirmWrites();
+    }
   }
 }

@@ -33,6 +33,7 @@ export class CallScreen {
     } else {
       await link.write('alert-level', ALERT_LEVELS.callIcon);
       runDetachedInSession(session, 'huami-call-vibration', vibrationPlayer.playPulses(pulses));
+      await link.confirmWrites();
     }
   }
 
@@ -46,6 +47,7 @@ export class CallScreen {
     } else {
       this.vibrationPlayer.cancelPlayback();
       await link.write('alert-level', ALERT_LEVELS.stop);
+      await link.confirmWrites();
     }
   }
 

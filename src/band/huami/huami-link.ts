@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import type { GattLink } from '../../platform/bluetooth';
-import { BandError, toBandError } from '../band-error';
+import { BandError, throwBandError } from '../band-error';
+import { DEFAULT_MTU, PREFERRED_MTU } from '../gatt-profile';
+import { negotiateMtu } from '../gatt-requests';
 import {
   CLASSIC_ENDPOINT,
   unwrapConfigurationReply,
@@ -10,7 +12,7 @@ import {
 } from '../huami-2021/classic-route';
 import type { Huami2021Transport } from '../huami-2021/huami-2021-transport';
 import type { OutgoingMessage } from '../huami-2021/transport-message';
-import { DEFAULT_MTU, PREFERRED_MTU } from '../huami-common/gatt-profile';
+import { confirmWrites } from '../huami-common/device-information';
 import { CHARACTERISTIC_UUIDS, type CharacteristicName } from './characteristics';
 import { CHUNKED_CHANNELS, encodeChunkedFrames } from './chunked-framing';
 
@@ -22,10 +24,6 @@ const WRITTEN_WITH_RESPONSE: readonly CharacteristicName[] = ['current-time', 'n
  */
 type CommandRoute =
   { type: 'classic' | 'unavailable' } | { type: 'encrypted'; transport: Huami2021Transport };
-
-function throwBandError(error: unknown): never {
-  throw toBandError(error);
-}
 
 /** Addresses characteristics by name, and sends each command over the session's route. */
 export class HuamiLink {
@@ -44,13 +42,8 @@ export class HuamiLink {
     if (this.route.type === 'encrypted') this.route.transport.setMtu(mtu);
   }
 
-  /** Some phones refuse the request, and the session then continues at the default MTU. */
   async raiseMtu(): Promise<void> {
-    try {
-      this.setMtu(await this.gattLink.requestMtu(PREFERRED_MTU));
-    } catch (error) {
-      if (toBandError(error).code !== 'protocol-error') throwBandError(error);
-    }
+    this.setMtu(await negotiateMtu(this.gattLink, PREFERRED_MTU));
   }
 
   read(name: CharacteristicName): Promise<Uint8Array> {
@@ -60,6 +53,10 @@ export class HuamiLink {
   write(name: CharacteristicName, bytes: Uint8Array): Promise<void> {
     const writeType = WRITTEN_WITH_RESPONSE.includes(name) ? 'with-response' : 'without-response';
     return this.gattLink.write(CHARACTERISTIC_UUIDS[name], bytes, writeType).catch(throwBandError);
+  }
+
+  confirmWrites(): Promise<void> {
+    return confirmWrites(this.gattLink).catch(throwBandError);
   }
 
   /** Lasts until the link closes, because unsubscribing would also affect the official app. */

@@ -22,7 +22,7 @@ export class AlertSender {
   async sendAlert(alert: OutboundAlert): Promise<void> {
     const { connection, vibrator } = this;
     const pulses = expandVibration(alert.vibration, alert.repeatCount);
-    if (alert.kind === 'callEnded') return connection.sendCommand(encodeEndCall());
+    if (alert.kind === 'callEnded') return connection.sendConfirmedCommand(encodeEndCall());
     if (alert.kind === 'wakePulse') return vibrator.playWakePulses(pulses);
     await (alert.kind === 'call' ? this.startCall(alert) : this.postNotification(alert));
     // The alert is on the band, so a failure from here on must not make the queue send it again.
@@ -43,7 +43,7 @@ export class AlertSender {
       // A reply to a call is an SMS, which this app does not send.
       canReply: false,
     });
-    return this.connection.sendCommand(command);
+    return this.connection.sendConfirmedCommand(command);
   }
 
   private postNotification(alert: OutboundAlert): Promise<void> {
@@ -57,6 +57,6 @@ export class AlertSender {
       localTime: toLocalDateTime(alert.createdAt, this.connection.clock),
       canReply: alert.canReply,
     });
-    return this.connection.sendCommand(command);
+    return this.connection.sendConfirmedCommand(command);
   }
 }

@@ -7,6 +7,7 @@ import { ResponseWaiter } from '../response-waiter';
 import { Handshake, NONCE_BYTES } from './handshake';
 import type { PhoneDescription } from './messages/auth-messages';
 import { decodeMessage, type Message, type MessageOf } from './messages/decode-message';
+import { encodeCommand } from './messages/envelope';
 import { FieldReader } from './messages/protobuf';
 import type { SessionKeys } from './session-cipher';
 import type { LinkDriver } from './transports/select-transport';
@@ -63,6 +64,23 @@ export class XiaomiConnection implements TransportHost {
   async sendCommand(command: Uint8Array): Promise<void> {
     const { transport, keys } = this.getSession();
     await transport.sendMessage(command, keys);
+  }
+
+  /**
+   * Resolves only when the band has received `command`. Without acknowledgements, the answer to a
+   * later request proves that, and its absence ends the session.
+   */
+  async sendConfirmedCommand(command: Uint8Array): Promise<void> {
+    const { transport } = this.getSession();
+    await this.sendCommand(command);
+    if (transport.hasAcknowledgements) return;
+    try {
+      await this.sendRequest(encodeCommand('getBattery'), 'battery');
+    } catch (error) {
+      const bandError = toBandError(error);
+      if (bandError.code === 'timeout') this.failSession(bandError);
+      if (this.isClosed) throw bandError;
+    }
   }
 
   /** Rejects if the band answers with a failure status in place of a `responseKind` message. */

@@ -29,7 +29,7 @@ export function createZeppOsServices(
     channel,
     icons,
     alarms: new AlarmService(channel, events),
-    alerts: new AlertService(channel, icons, events),
+    alerts: new AlertService(channel, link, icons, events),
     device: new DeviceService(channel, link, clock, events),
     find: new FindService(channel, clock, events),
     link: new LinkService(channel, transport, link),

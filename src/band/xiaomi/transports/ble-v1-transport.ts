@@ -10,6 +10,7 @@ import type { Transport, TransportHost } from './transport';
 
 /** Four characteristics, each an independent stop-and-wait channel. */
 export class BleV1Transport implements Transport {
+  readonly hasAcknowledgements = true;
   readonly uploadWindowSize = 1;
   private readonly messageCounter: MessageCounter;
   private readonly messageSender: BleV1Sender;

@@ -17,6 +17,7 @@ const REPEAT_INTERVAL_MS = 100;
 
 /** RFCOMM framing with no checksum, acknowledgement or slicing. */
 export class SppV1Transport implements Transport {
+  readonly hasAcknowledgements = false;
   readonly uploadWindowSize = 1;
   private readonly messageCounter: MessageCounter;
   private nextSerialNumber = 0;

@@ -18,6 +18,7 @@ export interface TransportHost {
 
 /** Each send resolves when the band acknowledges it; on SPP v1, when it is written. */
 export interface Transport {
+  readonly hasAcknowledgements: boolean;
   /** The number of upload parts that may be unacknowledged at once. */
   readonly uploadWindowSize: number;
   /** Resolves when the handshake can begin. */

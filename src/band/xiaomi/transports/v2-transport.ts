@@ -1,6 +1,6 @@
 import { BandError, toBandError } from '../../band-error';
 import { joinBytes } from '../../bytes';
-import type { ResponseWaiter } from '../../response-waiter';
+import { type ResponseWaiter, retryOnceAfterTimeout } from '../../response-waiter';
 import { applyCtr, type SessionKeys } from '../session-cipher';
 import type { ByteStream } from './byte-stream';
 import { createSessionWaiter, type Transport, type TransportHost } from './transport';
@@ -26,6 +26,7 @@ const LINK_START_TIMEOUT_MS = 5_000;
 
 /** The framing that BLE v2 and SPP v2 share. */
 export class V2Transport implements Transport {
+  readonly hasAcknowledgements = true;
   // Bands have disconnected with more parts in flight.
   readonly uploadWindowSize = 2;
   private readonly sender: V2Sender;
@@ -46,8 +47,7 @@ export class V2Transport implements Transport {
     await this.stream.open((bytes) => {
       for (const frame of scanner.scanBytes(bytes)) this.handleFrame(frame);
     });
-    // The first response is lost if it precedes the GATT subscription taking effect.
-    const band = await this.requestLinkStart().catch(() => this.requestLinkStart());
+    const band = await retryOnceAfterTimeout(() => this.requestLinkStart());
     this.maxPayloadBytes = band.maxPayloadBytes || this.maxPayloadBytes;
     this.sender.windowSize = Math.min(band.windowSize || 1, PHONE_LINK_PARAMETERS.windowSize);
   }

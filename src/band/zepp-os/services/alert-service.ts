@@ -1,8 +1,10 @@
 import { Mutex } from 'async-mutex';
 
+import type { GattLink } from '../../../platform/bluetooth';
 import type { Emitter } from '../../../platform/emitter';
 import { BandError, toBandError } from '../../band-error';
 import type { BandEvent } from '../../band-event';
+import { confirmWrites } from '../../huami-common/device-information';
 import type { VibrationCategory } from '../../huami-common/pulse-encoder';
 import type { OutboundAlert } from '../../outbound-alert';
 import { expandVibration } from '../../vibration-pattern';
@@ -35,6 +37,7 @@ export class AlertService {
 
   constructor(
     private readonly channel: ServiceChannel,
+    private readonly link: GattLink,
     private readonly icons: IconService,
     private readonly events: Emitter<BandEvent>,
   ) {
@@ -58,7 +61,7 @@ export class AlertService {
       case 'call':
         return this.callMutex.runExclusive(() => this.showCall(alert));
       case 'callEnded':
-        return this.callMutex.runExclusive(() => this.sendPayload(encodeCallEnd()));
+        return this.callMutex.runExclusive(() => this.sendAndConfirm(encodeCallEnd()));
       case 'wakePulse':
         return this.notificationMutex.runExclusive(() =>
           this.vibration.playPattern(expandVibration(alert.vibration, alert.repeatCount)),
@@ -76,7 +79,7 @@ export class AlertService {
 
   private async showCall(alert: OutboundAlert): Promise<void> {
     await this.storePattern('call', alert);
-    await this.sendPayload(encodeIncomingCall(alert.title, alert.phoneNumber ?? ''));
+    await this.sendAndConfirm(encodeIncomingCall(alert.title, alert.phoneNumber ?? ''));
   }
 
   private async showNotification(alert: OutboundAlert): Promise<void> {
@@ -85,7 +88,7 @@ export class AlertService {
     const appId = encodeIconAppId(alert);
     const payload = encodeNotification({ id, kind, appId, title, body, appName, canReply });
     await this.storePattern(kind, alert);
-    if (this.cachedAppIds.has(appId)) await this.sendPayload(payload);
+    if (this.cachedAppIds.has(appId)) await this.sendAndConfirm(payload);
     else await this.sendAndAwaitIcon(payload, appId);
   }
 
@@ -99,24 +102,32 @@ export class AlertService {
     this.awaitedIcon = awaitedIcon;
     await this.sendPayload(payload);
     const roundTrip = this.channel.sendRequest(LINK_CODEC, MTU_REQUEST, 'mtu');
-    await this.awaitOptionalStep('round-trip', roundTrip);
+    const isAnswered = await this.awaitOptionalStep('round-trip', roundTrip);
+    if (!isAnswered) await confirmWrites(this.link);
     await awaitedIcon.transfer;
     this.cachedAppIds.add(appId);
   }
 
-  private storePattern(category: VibrationCategory, alert: OutboundAlert): Promise<void> {
+  private async storePattern(category: VibrationCategory, alert: OutboundAlert): Promise<void> {
     const pulses = expandVibration(alert.vibration, alert.repeatCount);
-    return this.awaitOptionalStep('vibration', this.vibration.storePattern(category, pulses));
+    await this.awaitOptionalStep('vibration', this.vibration.storePattern(category, pulses));
   }
 
-  /** Only the loss of the link fails the alert that `step` belongs to. */
-  private async awaitOptionalStep(stepName: string, step: Promise<unknown>): Promise<void> {
+  /** Resolves whether `step` succeeded. Only the loss of the link fails the alert it belongs to. */
+  private async awaitOptionalStep(stepName: string, step: Promise<unknown>): Promise<boolean> {
     try {
       await step;
+      return true;
     } catch (error) {
       if (toBandError(error).code === 'disconnected') throw error;
       this.channel.logFailure(stepName, error);
+      return false;
     }
+  }
+
+  private async sendAndConfirm(payload: Uint8Array): Promise<void> {
+    await this.sendPayload(payload);
+    await confirmWrites(this.link);
   }
 
   private sendPayload(payload: Uint8Array): Promise<void> {
