@@ -8,8 +8,9 @@ import type { PlatformAdapters } from '../platform/platform-adapters';
 import type { Database } from '../storage/database';
 import type { RecordValue } from '../storage/record-value';
 import { cleanText } from './clean-text';
+import { DELIVERED_ALERTS } from './delivered-alert';
 import { limitAlertText } from './format-alert';
-import type { AlertRequest, QueuedAlert } from './queued-alert';
+import { type AlertRequest, QUEUED_ALERTS, type QueuedAlert } from './queued-alert';
 
 const MAX_NOTIFICATION_ID = 2 ** 31 - 1;
 
@@ -18,7 +19,7 @@ export class AlertFactory {
   private readonly counter: RecordValue<{ lastNotificationId: number }>;
 
   constructor(
-    database: Database,
+    private readonly database: Database,
     private readonly platform: Pick<PlatformAdapters, 'clock' | 'secureRandom'>,
     private readonly t: Translate,
   ) {
@@ -30,7 +31,7 @@ export class AlertFactory {
   }
 
   createAlert(request: AlertRequest): QueuedAlert {
-    const notificationId = (this.counter.get().lastNotificationId % MAX_NOTIFICATION_ID) + 1;
+    const notificationId = (this.getLastNotificationId() % MAX_NOTIFICATION_ID) + 1;
     this.counter.update({ lastNotificationId: notificationId });
     const appName = cleanText(request.appName ?? '') || this.t('common.appShortName');
     return {
@@ -38,6 +39,7 @@ export class AlertFactory {
       kind: request.kind,
       notificationId,
       iconId: request.iconId ?? 'app',
+      fallbackIconId: request.fallbackIconId ?? 'app',
       ...limitAlertText({ title: request.title ?? '', body: request.body ?? '' }),
       appName: truncateToLength(appName, MAX_TITLE_LENGTH),
       packageId: request.packageId ?? null,
@@ -50,5 +52,16 @@ export class AlertFactory {
       isVip: request.isVip ?? false,
       failureCount: 0,
     };
+  }
+
+  /** A damaged counter must not restart, or a reply to an old alert could reach a new one's chat. */
+  private getLastNotificationId(): number {
+    const { lastNotificationId } = this.counter.get();
+    if (lastNotificationId > 0) return lastNotificationId;
+    const alerts = [
+      ...this.database.openCollection(QUEUED_ALERTS).getAll(),
+      ...this.database.openCollection(DELIVERED_ALERTS).getAll(),
+    ];
+    return alerts.reduce((maxId, alert) => Math.max(maxId, alert.notificationId), 0);
   }
 }

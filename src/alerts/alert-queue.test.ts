@@ -156,3 +156,39 @@ test('alerts wait while the link is reserved and go out afterwards', async () =>
 
   expect([titlesDuringReservation, listReceivedTitles(context)]).toEqual([[], ['A']]);
 });
+
+test('a waiting alert still expires after the clock is set back', async () => {
+  const context = await createOfflineContext();
+  const outcomes = recordOutcomes(context);
+  enqueueMessages(context, ['A']);
+
+  context.platform.clock.setSystemTime(context.nowMs - 120 * MINUTE_MS);
+  await context.advanceClock(10 * MINUTE_MS);
+
+  expect(outcomes).toEqual(['expired']);
+});
+
+test('notification ids continue after the counter record is damaged', async () => {
+  const context = await createPairedContext({ modelId: 'smart-band-7' });
+  enqueueMessages(context, ['A'], { sourceKey: 'chat' });
+  await context.advanceClock(1_000);
+
+  context.platform.keyValueStorage.stores.get('alert-counter').set('value', '{');
+  await context.restartProcess();
+  enqueueMessages(context, ['B']);
+  await context.advanceClock(1_000);
+
+  expect(context.band.state.receivedAlerts.map((alert) => alert.notificationId)).toEqual([1, 2]);
+});
+
+test('a new alert shortens the backoff of an RFCOMM band to one minute', async () => {
+  const context = await createPairedContext({ modelId: 'smart-band-10' });
+  context.band.setInRange(false);
+  await context.advanceClock(10 * MINUTE_MS);
+  context.band.setInRange(true);
+
+  enqueueMessages(context, ['A']);
+  await context.advanceClock(MINUTE_MS);
+
+  expect(listReceivedTitles(context)).toEqual(['A']);
+});

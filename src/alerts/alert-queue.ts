@@ -20,8 +20,8 @@ import {
   type DeliveryOutcome,
   getExpiryMs,
   isCallAlert,
+  QUEUED_ALERTS,
   type QueuedAlert,
-  queuedAlertSchema,
 } from './queued-alert';
 
 const EXPIRY_DEADLINE = ['alert-expiry', 'next'] as const;
@@ -61,11 +61,7 @@ export class AlertQueue {
 
   constructor(private readonly options: AlertQueueOptions) {
     const { platform, database, scheduler, bandConnection, bandSync, t } = options;
-    this.alerts = database.openCollection({
-      name: 'alert-queue',
-      schema: queuedAlertSchema,
-      getId: (alert) => alert.id,
-    });
+    this.alerts = database.openCollection(QUEUED_ALERTS);
     this.factory = new AlertFactory(database, platform, t);
     scheduler.registerHandler(EXPIRY_DEADLINE[0], () => this.expireAlerts());
     bandConnection.disconnections.subscribe(() => this.expireAlerts());
@@ -84,7 +80,7 @@ export class AlertQueue {
 
   /** Returns the alert's id. Does nothing if an alert with `request.id` is already waiting. */
   enqueueAlert(request: AlertRequest): string {
-    const { platform, scheduler, bandSync } = this.options;
+    const { platform, scheduler, bandConnection, bandSync } = this.options;
     if (request.id !== undefined && this.isWaiting(request.id)) return request.id;
     if (request.kind === 'callEnded') this.dropAlerts((alert) => alert.kind === 'call');
     const alert = this.factory.createAlert(request);
@@ -93,8 +89,10 @@ export class AlertQueue {
     if (bandSync.availableAdapter) {
       const task = this.runLane(getLane(alert), MAX_BACKLOG_WHILE_CONNECTED);
       runDetached(platform.errorLog, 'alert-queue', task);
-    } else if (getExpiryMs(alert) < (scheduler.getDueAtMs(...EXPIRY_DEADLINE) ?? Infinity)) {
-      scheduler.setDeadline(...EXPIRY_DEADLINE, getExpiryMs(alert));
+    } else {
+      const nextExpiryMs = scheduler.getDueAtMs(...EXPIRY_DEADLINE) ?? Infinity;
+      scheduler.setDeadline(...EXPIRY_DEADLINE, Math.min(nextExpiryMs, getExpiryMs(alert)));
+      bandConnection.expediteReconnect();
     }
     return alert.id;
   }
@@ -198,6 +196,9 @@ export class AlertQueue {
     for (const alert of this.alerts.getAll()) {
       if (getExpiryMs(alert) <= nowMs && !this.inFlightAlerts.has(alert.id)) {
         this.finishAlert(alert, 'expired');
+      } else if (alert.createdAt > nowMs) {
+        // The system time was set back, which would extend the alert's lifetime by as much.
+        this.alerts.put({ ...alert, createdAt: nowMs });
       }
     }
   }

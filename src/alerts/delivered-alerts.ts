@@ -1,28 +1,10 @@
-import type { z } from 'zod';
-
 import type { BandConnection } from '../band/band-connection';
 import type { BandSync } from '../band/band-sync';
 import type { Database } from '../storage/database';
 import type { RecordCollection } from '../storage/record-collection';
 import type { AlertQueue } from './alert-queue';
-import { isCallAlert, queuedAlertSchema } from './queued-alert';
-
-// More than any band keeps in its notification list.
-const SLOT_COUNT = 128;
-
-const deliveredAlertSchema = queuedAlertSchema.pick({
-  notificationId: true,
-  kind: true,
-  iconId: true,
-  packageId: true,
-  sourceKey: true,
-});
-
-export type DeliveredAlert = z.infer<typeof deliveredAlertSchema>;
-
-function getSlotId(notificationId: number): string {
-  return String(notificationId % SLOT_COUNT);
-}
+import { DELIVERED_ALERTS, type DeliveredAlert, getSlotId } from './delivered-alert';
+import { isCallAlert } from './queued-alert';
 
 /** Maps the alerts on the band back to their sources, for replies and dismissal. Stores no text. */
 export class DeliveredAlerts {
@@ -34,11 +16,7 @@ export class DeliveredAlerts {
     private readonly bandConnection: BandConnection,
     private readonly bandSync: BandSync,
   ) {
-    this.alerts = database.openCollection({
-      name: 'delivered-alerts',
-      schema: deliveredAlertSchema,
-      getId: (alert) => getSlotId(alert.notificationId),
-    });
+    this.alerts = database.openCollection(DELIVERED_ALERTS);
     alertQueue.outcomes.subscribe(({ alert, outcome }) => {
       const isListedOnBand = !isCallAlert(alert) && alert.kind !== 'wakePulse';
       if (outcome === 'sent' && isListedOnBand && alert.sourceKey !== null) this.alerts.put(alert);

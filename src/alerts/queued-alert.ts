@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { type AlertKind, outboundAlertSchema } from '../band/outbound-alert';
 import { MINUTE_MS, SECOND_MS } from '../scheduler/durations';
+import type { CollectionDefinition } from '../storage/record-definition';
 
 export const queuedAlertSchema = outboundAlertSchema.extend({
   /** Identifies what caused the alert, such as a notification's key, for dismissal and replies. */
@@ -11,6 +12,12 @@ export const queuedAlertSchema = outboundAlertSchema.extend({
 });
 
 export type QueuedAlert = z.infer<typeof queuedAlertSchema>;
+
+export const QUEUED_ALERTS: CollectionDefinition<QueuedAlert> = {
+  name: 'alert-queue',
+  schema: queuedAlertSchema,
+  getId: (alert) => alert.id,
+};
 
 export type AlertRequest = Pick<QueuedAlert, 'kind'> &
   Partial<Omit<QueuedAlert, 'notificationId' | 'createdAt' | 'failureCount'>>;

@@ -21,6 +21,7 @@ import {
 } from './connection-target';
 import type { PairedBandStore } from './paired-band-store';
 import {
+  EXPEDITED_RECONNECT_DELAY_MS,
   getReconnectDelayMs,
   isKeyError,
   KEY_REFUSAL_LIMIT,
@@ -58,6 +59,7 @@ export class BandConnection {
   private failureCount = 0;
   private keyRefusalCount = 0;
   private connectedAtMs = 0;
+  private failedAtMs = 0;
   private pendingPairing: ConnectionTarget | null = null;
 
   constructor(private readonly options: BandConnectionOptions) {
@@ -127,6 +129,15 @@ export class BandConnection {
       // openSession has already recorded the failure in errorCode and scheduled the retry.
       this.openSession(target, shouldAutoConnect(band, this.failureCount)).catch(() => undefined);
     }
+  }
+
+  /** Shortens a long backoff. Only RFCOMM has one, because it cannot wait for the band to return. */
+  expediteReconnect(): void {
+    const { scheduler } = this.options;
+    const dueAtMs = scheduler.getDueAtMs(...RECONNECT_DEADLINE);
+    if (dueAtMs === null || this.errorCode !== 'out-of-range') return;
+    const expeditedAtMs = this.failedAtMs + EXPEDITED_RECONNECT_DELAY_MS;
+    scheduler.setDeadline(...RECONNECT_DEADLINE, Math.min(dueAtMs, expeditedAtMs));
   }
 
   /** The owner's request: drops any session or backoff and starts a direct attempt. */
@@ -209,13 +220,16 @@ export class BandConnection {
     const { platform, scheduler } = this.options;
     const nowMs = platform.clock.getNowMs();
     const wasStable = this.state === 'connected' && nowMs - this.connectedAtMs >= STABLE_SESSION_MS;
+    this.failedAtMs = nowMs;
     this.failureCount = wasStable ? 1 : this.failureCount + 1;
     if (error.code === 'wrong-key') this.keyRefusalCount += 1;
     const isUnconfirmed = error.code === 'wrong-key' && this.keyRefusalCount < KEY_REFUSAL_LIMIT;
     const errorCode = isUnconfirmed ? 'authentication-failed' : error.code;
     this.closeSession(errorCode);
     const delayMs = getReconnectDelayMs(errorCode, this.failureCount);
-    if (delayMs !== null) scheduler.setDeadline(...RECONNECT_DEADLINE, nowMs + delayMs);
+    // A blocking error says nothing about the band's range, so the backoff starts again after it.
+    if (delayMs === null) this.failureCount = 0;
+    else scheduler.setDeadline(...RECONNECT_DEADLINE, nowMs + delayMs);
   }
 
   private stopConnecting(): void {

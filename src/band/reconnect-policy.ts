@@ -8,6 +8,9 @@ const DIRECT_ATTEMPT_COUNT = 3;
 // Shorter than the alert queue's expiry, so a waiting alert gets at least one attempt.
 const MAX_RECONNECT_DELAY_MS = 5 * MINUTE_MS;
 
+/** While alerts arrive, attempts are this far apart instead of following the backoff. */
+export const EXPEDITED_RECONNECT_DELAY_MS = MINUTE_MS;
+
 /** Only a new key resolves these. */
 const KEY_ERROR_CODES: readonly BandErrorCode[] = ['wrong-key', 'key-required'];
 
