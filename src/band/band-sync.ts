@@ -16,6 +16,7 @@ export class BandSync {
   isLinkReserved = false;
   private flushAlerts: () => Promise<void> = () => Promise.resolve();
   private readonly syncSteps = new Map<string, BandTask>();
+  private readonly failedSteps = new Map<string, BandTask>();
   private runningSync: Promise<void> = Promise.resolve();
 
   constructor(
@@ -24,6 +25,7 @@ export class BandSync {
   ) {
     makeObservable(this, { isLinkReserved: observable });
     connection.connections.subscribe((adapter) => {
+      this.failedSteps.clear();
       this.runningSync = this.runSteps(adapter, [['initialize', () => adapter.initialize()]]);
     });
   }
@@ -55,6 +57,16 @@ export class BandSync {
     }
   }
 
+  /** If `step` fails or cannot run, `retryFailedSteps` repeats it until a new session starts. */
+  async runStep(name: string, step: BandTask): Promise<void> {
+    this.failedSteps.delete(name);
+    if (!(await this.runIfAvailable(name, step))) this.failedSteps.set(name, step);
+  }
+
+  async retryFailedSteps(): Promise<void> {
+    for (const [name, step] of [...this.failedSteps]) await this.runStep(name, step);
+  }
+
   /** Runs `task` with no other traffic on the link. Alerts wait in their queue until it ends. */
   async runExclusively<Result>(task: BandTask<Result>): Promise<Result> {
     await this.runningSync;
@@ -80,7 +92,7 @@ export class BandSync {
     await this.runIfAvailable('alerts', this.flushAlerts);
     for (const [name, step] of [...initialSteps, ...this.syncSteps]) {
       if (this.connection.adapter !== adapter) return;
-      await this.runIfAvailable(name, step);
+      await this.runStep(name, step);
     }
   }
 }

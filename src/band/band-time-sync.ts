@@ -14,7 +14,7 @@ export function startBandTimeSync(bandSync: BandSync, scheduler: Scheduler, cloc
   };
   const sendTime = () => {
     scheduleOffsetChange();
-    void bandSync.runIfAvailable('time', (adapter) => adapter.syncTime());
+    void bandSync.runStep('time', (adapter) => adapter.syncTime());
   };
 
   scheduler.registerHandler(OFFSET_CHANGE_DEADLINE[0], sendTime);

@@ -90,3 +90,13 @@ test('an hour with no deadline has two watchdog alarms', async () => {
 
   expect(clock.firedWakeAlarmCount).toBe(2);
 });
+
+test('setting and cancelling a deadline does not postpone the watchdog', async () => {
+  const { clock, scheduler, startMs } = startScheduler();
+  await clock.advanceTime(20 * MINUTE_MS);
+
+  scheduler.setDeadline('test', 'a', startMs + 21 * MINUTE_MS);
+  scheduler.cancelDeadline('test', 'a');
+
+  expect(clock.wakeAlarmAtMs).toBe(startMs + 30 * MINUTE_MS);
+});

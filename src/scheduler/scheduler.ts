@@ -21,6 +21,7 @@ export class Scheduler {
   private readonly store: DeadlineStore;
   private readonly handlers = new Map<string, DeadlineHandler>();
   private wakeAlarmAtMs: number | null = null;
+  private watchdogAtMs = 0;
   private cancelNearTimer: CancelTimer | null = null;
   private isRunningHandlers = false;
 
@@ -46,6 +47,12 @@ export class Scheduler {
     if (this.getDueAtMs(kind, key) === dueAtMs) return;
     this.store.putDeadline({ kind, key, dueAtMs });
     this.scheduleWakeUp();
+  }
+
+  /** Does nothing if there is no such deadline. */
+  shiftDeadline(kind: string, key: string, offsetMs: number): void {
+    const dueAtMs = this.getDueAtMs(kind, key);
+    if (dueAtMs !== null) this.setDeadline(kind, key, dueAtMs + offsetMs);
   }
 
   cancelDeadline(kind: string, key: string): void {
@@ -95,7 +102,10 @@ export class Scheduler {
         ? this.clock.startTimer(delayMs, () => this.runDueDeadlines())
         : null;
 
-    const wakeAlarmAtMs = nowMs + Math.min(delayMs, WATCHDOG_INTERVAL_MS);
+    // A pending watchdog keeps its time, or frequent deadline changes would postpone it forever.
+    const pendingAtMs = this.watchdogAtMs > nowMs ? this.watchdogAtMs : Infinity;
+    this.watchdogAtMs = Math.min(pendingAtMs, nowMs + WATCHDOG_INTERVAL_MS);
+    const wakeAlarmAtMs = Math.min(nowMs + delayMs, this.watchdogAtMs);
     if (wakeAlarmAtMs === this.wakeAlarmAtMs) return;
     this.wakeAlarmAtMs = wakeAlarmAtMs;
     this.clock.setWakeAlarm(wakeAlarmAtMs);

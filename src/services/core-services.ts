@@ -13,6 +13,7 @@ import { Localization } from '../i18n/localization';
 import { Emitter } from '../platform/emitter';
 import type { PlatformAdapters } from '../platform/platform-adapters';
 import { Scheduler } from '../scheduler/scheduler';
+import { SystemTimeMonitor } from '../scheduler/system-time-monitor';
 import { Database } from '../storage/database';
 import { Reconciler } from './reconciler';
 
@@ -22,6 +23,7 @@ export type CoreServices = ReturnType<typeof createCoreServices>;
 export function createCoreServices(platform: PlatformAdapters) {
   const database = new Database(platform.keyValueStorage);
   const scheduler = new Scheduler(database, platform.clock, platform.errorLog);
+  const systemTimeMonitor = new SystemTimeMonitor(database, platform.clock);
   const reconciler = new Reconciler(platform, scheduler);
   const localization = new Localization(database, platform);
   const { t } = localization;
@@ -57,16 +59,19 @@ export function createCoreServices(platform: PlatformAdapters) {
     localization,
   });
 
+  reconciler.addStep('system-time', () => systemTimeMonitor.checkSystemTime());
   reconciler.addStep('permissions', () => permissionsStore.refreshPermissions());
   reconciler.addStep('locale', () => localization.refreshLocaleSettings());
   reconciler.addStep('foreground-service', () => foregroundNoticeStore.applyNotice());
   reconciler.addStep('alert-expiry', () => alertQueue.expireAlerts());
   reconciler.addStep('band-connection', () => bandConnection.ensureConnected());
+  reconciler.addStep('band-sync', () => bandSync.retryFailedSteps());
 
   return {
     platform,
     database,
     scheduler,
+    timeAdjustments: systemTimeMonitor.adjustments,
     reconciler,
     localization,
     permissionsStore,
