@@ -1,4 +1,7 @@
+import { z } from 'zod';
+
 import type { AlertQueue } from '../../alerts/alert-queue';
+import type { BandConnection } from '../../band/band-connection';
 import { Emitter } from '../../platform/emitter';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { CallSettings } from '../../rules/call-settings';
@@ -25,6 +28,7 @@ interface CallAlertsOptions {
   scheduler: Scheduler;
   alertQueue: AlertQueue;
   alertDispatcher: AlertDispatcher;
+  bandConnection: BandConnection;
   callSettings: RecordValue<CallSettings>;
 }
 
@@ -34,16 +38,28 @@ export class CallAlerts {
   readonly endings = new Emitter();
   private readonly calls: RecordCollection<ActiveCall>;
   private readonly recentCallers: RecentCallers;
+  /** The call that the band may be ringing for, until the band has received its ending. */
+  private readonly bandCall: RecordValue<{ callId: string | null }>;
 
   constructor(private readonly options: CallAlertsOptions) {
-    const { platform, database, scheduler } = options;
+    const { platform, database, scheduler, alertQueue, bandConnection } = options;
     this.calls = database.openCollection({
       name: 'active-calls',
       schema: activeCallSchema,
       getId: (call) => call.id,
     });
     this.recentCallers = new RecentCallers(database, platform.phoneInfo);
+    this.bandCall = database.openValue({
+      name: 'band-call',
+      schema: z.object({ callId: z.string().nullable() }),
+      defaultValue: { callId: null },
+    });
     scheduler.registerHandler(CALL_DEADLINE[0], () => this.advanceCalls());
+    bandConnection.connections.subscribe(() => this.repeatLostEnding());
+    alertQueue.outcomes.subscribe(({ alert, outcome }) => {
+      const isDelivered = outcome === 'sent' || outcome === 'relayed';
+      if (alert.kind === 'callEnded' && isDelivered && !this.isRinging) this.bandCall.reset();
+    });
   }
 
   /** Oldest first. */
@@ -68,6 +84,13 @@ export class CallAlerts {
     this.advanceCalls();
   }
 
+  /** Ends a `call` alert that has no ActiveCall. Does nothing if a real call has replaced it. */
+  closeCallScreen(callId: string): void {
+    if (this.isRinging) return;
+    this.bandCall.update({ callId });
+    this.enqueueEnding(callId);
+  }
+
   /** Ends the calls that have timed out, rings for one that is due, and schedules the next check. */
   advanceCalls(): void {
     const { platform, scheduler } = this.options;
@@ -86,16 +109,31 @@ export class CallAlerts {
     else scheduler.setDeadline(...CALL_DEADLINE, Math.min(...dueTimesMs));
   }
 
+  private get isRinging(): boolean {
+    return this.calls.getAll().some(({ status }) => status === 'ringing');
+  }
+
+  /** An ending expires like any alert while the band is away, and the call screen then stays. */
+  private repeatLostEnding(): void {
+    const { callId } = this.bandCall.get();
+    if (callId !== null && !this.isRinging) this.enqueueEnding(callId);
+  }
+
+  private enqueueEnding(callId: string): void {
+    this.options.alertQueue.enqueueAlert({ id: `${callId}-end`, kind: 'callEnded' });
+  }
+
   private getRingAtMs({ startedAtMs, isCallerResolved }: ActiveCall): number {
     const delayMs = this.options.callSettings.get().delaySeconds * SECOND_MS;
     return startedAtMs + Math.max(delayMs, isCallerResolved ? 0 : CALLER_TIMEOUT_MS);
   }
 
   private startRinging(call: ActiveCall): void {
-    if (this.calls.getAll().some(({ status }) => status === 'ringing')) return;
+    if (this.isRinging) return;
     const { id, notification } = call;
     const item = { id, notification, isRepeatCall: this.recentCallers.isRepeatCall(call) };
     const isAllowed = this.options.alertDispatcher.dispatchItems([item]);
+    if (isAllowed) this.bandCall.update({ callId: id });
     this.calls.put({ ...call, status: isAllowed ? 'ringing' : 'muted' });
   }
 
@@ -103,7 +141,7 @@ export class CallAlerts {
     const { alertQueue, alertDispatcher } = this.options;
     // After a kill, the alert can be in the queue although the status is still `waiting`.
     if (status === 'ringing' || alertQueue.isWaiting(id)) {
-      alertQueue.enqueueAlert({ id: `${id}-end`, kind: 'callEnded' });
+      this.enqueueEnding(id);
     } else if (status === 'waiting') {
       alertDispatcher.reportDrop(notification, 'endedEarly', id);
     }

@@ -236,3 +236,27 @@ describe('controls on the band', () => {
     expect(context.platform.telephony.ringerMode).toBe('vibrate');
   });
 });
+
+describe('a lost call ending', () => {
+  test('is sent when the band returns after the queue has expired it', async () => {
+    await setCallState('ringing');
+    context.band.setInRange(false);
+    await setCallState('idle');
+    await context.advanceClock(20 * MINUTE_MS);
+
+    context.band.setInRange(true);
+    await context.advanceClock(MINUTE_MS);
+
+    expect(listBandAlerts(context)).toEqual(['call: Mum', 'callEnded']);
+  });
+
+  test('is sent after the record of the call was damaged', async () => {
+    await setCallState('ringing');
+    const calls = context.platform.keyValueStorage.stores.get('active-calls');
+    for (const key of calls.keys()) calls.set(key, '{');
+
+    await endCallsDuringDowntime();
+
+    expect(listBandAlerts(context)).toEqual(['call: Mum', 'callEnded']);
+  });
+});
