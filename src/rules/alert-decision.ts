@@ -75,7 +75,7 @@ export interface DecisionEvent {
   id: string;
   notification: ClassifiedNotification;
   decision: AlertDecision;
-  /** The alert that is enqueued right after this event, or null if the decision blocks it. */
+  /** The alert that is enqueued right after this event, or null if there is none. */
   alertId: string | null;
 }
 

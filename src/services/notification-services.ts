@@ -1,6 +1,7 @@
 import { CallAlerts } from '../features/calls/call-alerts';
 import { CallControls } from '../features/calls/call-controls';
 import { CallTracker } from '../features/calls/call-tracker';
+import { startTestCallTimeout } from '../features/calls/test-call';
 import { ContactsStore } from '../features/contacts/contacts-store';
 import { AlarmMirror } from '../features/notifications/alarm-mirror';
 import { AlertDispatcher } from '../features/notifications/alert-dispatcher';
@@ -13,6 +14,7 @@ import { NavigationForwarder } from '../features/notifications/navigation-forwar
 import { NotificationRouter } from '../features/notifications/notification-router';
 import { PauseStore } from '../features/notifications/pause-store';
 import { SummaryFilter } from '../features/notifications/summary-filter';
+import { UnseenNotificationReporter } from '../features/notifications/unseen-notification-reporter';
 import { QuickRepliesStore } from '../features/quick-replies/quick-replies-store';
 import { startReplySender } from '../features/quick-replies/reply-sender';
 import { CALL_SETTINGS } from '../rules/call-settings';
@@ -40,6 +42,7 @@ export function createNotificationServices(services: CoreServices & ProfileServi
   const callTracker = startCallTracking({ ...services, alertDispatcher });
   startNotificationRouting({ ...services, ...stores, alertDispatcher, callTracker });
   startReplySender({ ...services, t });
+  services.timeAdjustments.subscribe((offsetMs) => stores.pauseStore.shiftPause(offsetMs));
 
   return { ...stores, decisions: alertDispatcher.decisions };
 }
@@ -50,6 +53,7 @@ function startCallTracking(services: CoreServices & { alertDispatcher: AlertDisp
   const callAlerts = new CallAlerts({ ...services, callSettings });
   const callTracker = new CallTracker({ ...services, callAlerts, t });
   const callControls = new CallControls({ ...services, callAlerts, t });
+  startTestCallTimeout({ ...services, callAlerts });
 
   services.reconciler.addStep('calls', () => callTracker.reconcileCalls());
   services.reconciler.addStep('ringer-mode', () => callControls.restoreRingerMode());
@@ -76,6 +80,7 @@ function startNotificationRouting(services: RoutingServices): void {
     dismissalSync: new DismissalSync({ ...services, duplicateFilter, forwardingSettings }),
     navigationForwarder: new NavigationForwarder(services),
     summaryFilter: new SummaryFilter({ ...services, contentForwarder }),
+    unseenReporter: new UnseenNotificationReporter({ ...services, duplicateFilter }),
   });
   const listenerWatchdog = new ListenerWatchdog(platform, () => router.loadActiveNotifications());
 

@@ -73,6 +73,12 @@ export class AlertDispatcher {
     this.emitDecision({ id, notification, decision, alertId: null });
   }
 
+  /** Reports the decision but enqueues nothing, so History lists an allowed item as interrupted. */
+  reportUnseenItem({ id, notification }: DispatchItem): void {
+    const decision = evaluateRules(notification, this.buildContext(notification, false));
+    this.emitDecision({ id, notification, decision, alertId: null });
+  }
+
   /**
    * Decides each of `items`, which belong to one chat. Those that are allowed become one alert with
    * the first one's id. Returns whether there is an alert.

@@ -3,6 +3,7 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { RawNotification } from '../../platform/raw-notification';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
 import { type Classification, classifyNotification } from '../../rules/classify-notification';
+import type { NotificationContent } from '../../rules/notification-content';
 import type { AlarmMirror } from './alarm-mirror';
 import type { AlertDispatcher } from './alert-dispatcher';
 import type { AppRulesStore } from './app-rules-store';
@@ -11,6 +12,7 @@ import type { DismissalSync } from './dismissal-sync';
 import type { DuplicateFilter } from './duplicate-filter';
 import type { NavigationForwarder } from './navigation-forwarder';
 import type { SummaryFilter } from './summary-filter';
+import type { UnseenNotificationReporter } from './unseen-notification-reporter';
 
 interface NotificationRouterOptions {
   platform: Pick<PlatformAdapters, 'buildInfo' | 'clock' | 'notificationListener' | 'telephony'>;
@@ -26,6 +28,7 @@ interface NotificationRouterOptions {
   duplicateFilter: DuplicateFilter;
   navigationForwarder: NavigationForwarder;
   summaryFilter: SummaryFilter;
+  unseenReporter: UnseenNotificationReporter;
 }
 
 /** Classifies each event of the notification listener, and passes it to the part that handles it. */
@@ -47,6 +50,7 @@ export class NotificationRouter {
     const activeNotifications = await platform.notificationListener.getActiveNotifications();
     const activeKeys = activeNotifications.map((raw) => raw.key);
     duplicateFilter.setActiveKeys(activeKeys, requestedAtMs);
+    const contents: NotificationContent[] = [];
     for (const raw of activeNotifications) {
       if (this.isOwnNotification(raw)) continue;
       const classification = this.classify(raw);
@@ -54,7 +58,9 @@ export class NotificationRouter {
         'content' in classification ? classification.content : classification;
       appRulesStore.registerApp(notification);
       summaryFilter.trackChild(raw);
+      if (classification.type === 'content') contents.push(classification.content);
     }
+    await this.options.unseenReporter.checkActiveContents(contents);
   }
 
   private routePost(raw: RawNotification): void {
