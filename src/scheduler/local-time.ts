@@ -20,7 +20,7 @@ export interface LocalDateTime extends LocalDate, LocalTime {
   weekdayIndex: number;
 }
 
-const UTC: TimeZone = { getUtcOffsetMs: () => 0 };
+export const UTC: TimeZone = { getUtcOffsetMs: () => 0 };
 
 // No zone changes its offset twice within this interval.
 const OFFSET_PROBE_INTERVAL_MS = 7 * DAY_MS;

@@ -197,3 +197,24 @@ describe('a nap', () => {
     expect(() => napStore.setDuration(minutes)).toThrow('durationMinutes');
   });
 });
+
+describe('a wake-up that a time-zone change skips', () => {
+  test('rings at once if its time passed less than 30 minutes ago', async () => {
+    const startTime = '2027-01-12T10:24+05:30';
+    const context = await createWakeUpContext({ startTime, timeZoneId: 'Asia/Kolkata' });
+
+    context.platform.clock.setTimeZone('Asia/Kathmandu');
+    await context.advanceClock(SECOND_MS);
+
+    expect(listShownAlerts(context)).toEqual(['2027-01-12T04:54Z Time to wake up']);
+  });
+
+  test('is recorded as missed otherwise', async () => {
+    const context = await createWakeUpContext();
+
+    context.platform.clock.setTimeZone('Asia/Kolkata');
+    await context.advanceClock(SECOND_MS);
+
+    expect(context.services.historyStore.listItems()).toMatchObject([{ status: 'missed' }]);
+  });
+});

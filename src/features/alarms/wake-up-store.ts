@@ -3,10 +3,12 @@ import { z } from 'zod';
 
 import type { Clock } from '../../platform/clock';
 import { MINUTE_MS } from '../../scheduler/durations';
+import { toEpochMs, toLocalDateTime, UTC } from '../../scheduler/local-time';
 import type { Scheduler } from '../../scheduler/scheduler';
 import { timeOfDaySchema } from '../../scheduler/time-of-day';
 import { weekdayMaskSchema, WORKDAYS_MASK } from '../../scheduler/weekdays';
 import type { Database } from '../../storage/database';
+import { createRangeSchema } from '../../storage/range-schema';
 import type { ValueDefinition } from '../../storage/record-definition';
 import type { RecordValue } from '../../storage/record-value';
 import { findNextRingMs } from './alarm';
@@ -21,7 +23,7 @@ const settingsSchema = z.object({
   time: timeOfDaySchema,
   /** 0 means once. */
   weekdayMask: weekdayMaskSchema,
-  rampMinutes: z.int().min(RAMP_MINUTES_RANGE.min).max(RAMP_MINUTES_RANGE.max),
+  rampMinutes: createRangeSchema(RAMP_MINUTES_RANGE),
 });
 
 type WakeUpSettings = z.infer<typeof settingsSchema>;
@@ -32,10 +34,16 @@ export const WAKE_UP_SETTINGS: ValueDefinition<WakeUpSettings> = {
   defaultValue: { isEnabled: false, time: '07:00', weekdayMask: WORKDAYS_MASK, rampMinutes: 3 },
 };
 
+const RING_TIME_FORMAT: Omit<ValueDefinition<{ wallClockMs: number | null }>, 'name'> = {
+  schema: z.object({ wallClockMs: z.number().nullable() }),
+  defaultValue: { wallClockMs: null },
+};
+
 /** The custom wake-up, which the phone starts and the band's alarm slots do not hold. */
 export class WakeUpStore {
   private readonly storedSettings: RecordValue<WakeUpSettings>;
   private readonly lastRing: RecordValue<{ wallClockMs: number | null }>;
+  private readonly nextRing: RecordValue<{ wallClockMs: number | null }>;
 
   constructor(
     database: Database,
@@ -44,11 +52,8 @@ export class WakeUpStore {
     wakeSessionStore: WakeSessionStore,
   ) {
     this.storedSettings = database.openValue(WAKE_UP_SETTINGS);
-    this.lastRing = database.openValue({
-      name: 'wake-up-last-ring',
-      schema: z.object({ wallClockMs: z.number().nullable() }),
-      defaultValue: { wallClockMs: null },
-    });
+    this.lastRing = database.openValue({ ...RING_TIME_FORMAT, name: 'wake-up-last-ring' });
+    this.nextRing = database.openValue({ ...RING_TIME_FORMAT, name: 'wake-up-next-ring' });
     reaction(
       () => this.settings,
       () => this.scheduleRing(),
@@ -74,22 +79,36 @@ export class WakeUpStore {
   /** Skips a wall-clock time that has already rung, as after the clock is set back. */
   findNextWakeUpMs(nowMs: number): number {
     const ringMs = findNextRingMs(this.settings, nowMs, this.clock);
-    const hasRung = this.toWallClockMs(ringMs) === this.lastRing.get().wallClockMs;
-    return hasRung ? findNextRingMs(this.settings, ringMs, this.clock) : ringMs;
+    return this.hasRung(ringMs) ? findNextRingMs(this.settings, ringMs, this.clock) : ringMs;
   }
 
-  /** Follows clock and time-zone changes. Keeps a due deadline that is valid in this zone. */
+  /** Follows clock and time-zone changes. A wall-clock time that one of them has skipped is due. */
   reconcileDeadline(): void {
+    const overdueAtMs = this.findOverdueRingMs();
+    if (overdueAtMs === null) this.scheduleRing();
+    else this.scheduler.setDeadline(...DEADLINE, overdueAtMs);
+  }
+
+  private findOverdueRingMs(): number | null {
     const { clock, settings } = this;
-    const dueAtMs = this.scheduler.getDueAtMs(...DEADLINE) ?? Infinity;
-    const isDue = dueAtMs <= clock.getNowMs();
-    if (!isDue || findNextRingMs(settings, dueAtMs - 1, clock) !== dueAtMs) this.scheduleRing();
+    const { wallClockMs } = this.nextRing.get();
+    if (wallClockMs === null || !settings.isEnabled) return null;
+    const localDateTime = toLocalDateTime(wallClockMs, UTC);
+    const ringMs = toEpochMs(localDateTime, localDateTime, clock);
+    const matchesSettings = findNextRingMs(settings, ringMs - 1, clock) === ringMs;
+    return matchesSettings && ringMs <= clock.getNowMs() && !this.hasRung(ringMs) ? ringMs : null;
   }
 
   private scheduleRing(): void {
     const ringMs = this.findNextWakeUpMs(this.clock.getNowMs());
+    const wallClockMs = this.settings.isEnabled ? this.toWallClockMs(ringMs) : null;
+    if (wallClockMs !== this.nextRing.get().wallClockMs) this.nextRing.update({ wallClockMs });
     if (this.settings.isEnabled) this.scheduler.setDeadline(...DEADLINE, ringMs);
     else this.scheduler.cancelDeadline(...DEADLINE);
+  }
+
+  private hasRung(ringMs: number): boolean {
+    return this.toWallClockMs(ringMs) === this.lastRing.get().wallClockMs;
   }
 
   private toWallClockMs(epochMs: number): number {

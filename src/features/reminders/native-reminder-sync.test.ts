@@ -157,3 +157,14 @@ test.each([4, 5, 6, 7, 8])('a kill after write %i of saving leaves one slot', as
 
   expect(listAlertKinds(context)).toEqual(['nativeReminder']);
 });
+
+test('a slot that one damaged list omits is still cleared when its reminder is deleted', async () => {
+  const context = await createReminderContext({ id: 'stand-up' }, BAND_OPTIONS);
+  const readReminders = jest.spyOn(context.services.bandConnection.adapter, 'readReminders');
+  readReminders.mockResolvedValueOnce({ slotCount: 50, reminders: [] });
+
+  context.services.reminderStore.deleteReminder('stand-up');
+  await context.advanceClock(HOUR_MS);
+
+  expect(listAlertKinds(context)).toEqual([]);
+});

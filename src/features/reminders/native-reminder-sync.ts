@@ -11,6 +11,7 @@ import { runDetached } from '../../platform/error-log';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { coalesceRuns } from '../../scheduler/coalesce-runs';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
+import { awaitWithTimeout } from '../../scheduler/timers';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { ReminderSchedule } from './reminder-schedule';
@@ -21,6 +22,7 @@ const TASK_NAME = 'native-reminders';
 // The band's clock may differ from the phone's, so a slot is neither filled this shortly before its
 // time nor cleared this shortly after it.
 const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
+const RELEASE_TIMEOUT_MS = 5 * SECOND_MS;
 
 const ownedSlotSchema = z.object({
   slotIndex: z.int().min(0),
@@ -57,6 +59,7 @@ export class NativeReminderSync {
   private readonly ownedSlots: RecordCollection<OwnedSlot>;
   private timeZoneId: string;
   private isSyncPending = false;
+  private isReleasingSlots = false;
   private readonly syncBand = coalesceRuns(async () => {
     const { platform, bandConnection, bandSync } = this.options;
     if (!bandConnection.hasCapability('nativeReminders')) return;
@@ -91,6 +94,21 @@ export class NativeReminderSync {
     return slot.scheduledAt <= platform.clock.getNowMs();
   }
 
+  /** Clears the app's slots on a connected band that it is about to stop managing. Never rejects. */
+  async releaseSlots(): Promise<void> {
+    const { clock, errorLog } = this.options.platform;
+    const createError = () => new Error(`Slots were not cleared: timeoutMs=${RELEASE_TIMEOUT_MS}`);
+    this.isReleasingSlots = true;
+    try {
+      await awaitWithTimeout(clock, this.syncBand(), RELEASE_TIMEOUT_MS, createError);
+    } catch (error) {
+      errorLog.logError(TASK_NAME, error);
+    }
+    this.isReleasingSlots = false;
+    // Fills the slots again if the band stays connected after all.
+    this.isSyncPending = true;
+  }
+
   async retryPendingSync(): Promise<void> {
     if (this.isSyncPending) await this.syncBand();
   }
@@ -110,7 +128,7 @@ export class NativeReminderSync {
   private async syncSlots(adapter: BandAdapter): Promise<void> {
     const { platform, reminderSchedule } = this.options;
     if (reminderSchedule.upcomingOccurrences.length + this.ownedSlots.getIds().length === 0) return;
-    const { slotCount, reminders } = await adapter.readReminders();
+    const { slotCount, reminders } = await this.readSlots(adapter);
     const occupiedIndexes = new Set(reminders.map(({ slotIndex }) => slotIndex));
 
     for (const slot of this.ownedSlots.getAll()) {
@@ -129,6 +147,7 @@ export class NativeReminderSync {
       this.ownedSlots.remove(String(slot.slotIndex));
     }
 
+    if (this.isReleasingSlots) return;
     for (let slotIndex = 0; slotIndex < slotCount; slotIndex += 1) {
       if (occupiedIndexes.has(slotIndex)) continue;
       const occurrence = this.findOccurrenceWithoutSlot();
@@ -140,6 +159,20 @@ export class NativeReminderSync {
     }
   }
 
+  /**
+   * The list has no checksum. A slot that a damaged list hides would be given up but still fire, so
+   * a missing one is looked for twice.
+   */
+  private async readSlots(adapter: BandAdapter): ReturnType<BandAdapter['readReminders']> {
+    const result = await adapter.readReminders();
+    const hasAllSlots = this.ownedSlots
+      .getAll()
+      .every((slot) => result.reminders.some((reminder) => isSameReminder(slot, reminder)));
+    if (hasAllSlots) return result;
+    const { reminders } = await adapter.readReminders();
+    return { ...result, reminders: [...result.reminders, ...reminders] };
+  }
+
   private shouldKeepSlot(slot: OwnedSlot, isOnBand: boolean): boolean {
     const { platform, reminderSchedule } = this.options;
     const occurrence = reminderSchedule.upcomingOccurrences.find(
@@ -148,7 +181,7 @@ export class NativeReminderSync {
     const ageMs = platform.clock.getNowMs() - slot.scheduledAt;
     // A fired slot is the only record of that alert until the schedule has handled the occurrence.
     if (ageMs >= 0) return occurrence !== undefined || ageMs < CLOCK_TOLERANCE_MS;
-    if (!isOnBand || !occurrence) return false;
+    if (!isOnBand || !occurrence || this.isReleasingSlots) return false;
     const expected = this.buildSlot(slot.slotIndex, occurrence);
     return slot.scheduledAt === expected.scheduledAt && slot.title === expected.title;
   }
