@@ -10,11 +10,6 @@ export interface BadgeAppearance {
   tone: Tone;
 }
 
-export interface BadgeAppearance {
-  icon: IconName;
-  tone: Tone;
-}
-
 interface IconBadgeProps {
   icon: IconName;
   tone?: Tone;

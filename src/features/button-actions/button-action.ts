@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { PermissionName } from '../../platform/permissions';
+import { createRangeSchema } from '../../storage/range-schema';
 import {
   EXTRA_LINE_PATTERN,
   HEADER_LINE_PATTERN,
@@ -114,7 +115,7 @@ export const buttonActionSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('selfie'),
     facing: z.enum(CAMERA_FACINGS),
-    delaySeconds: z.int().min(SELFIE_DELAY_SECONDS_RANGE.min).max(SELFIE_DELAY_SECONDS_RANGE.max),
+    delaySeconds: createRangeSchema(SELFIE_DELAY_SECONDS_RANGE),
   }),
   z.object({
     type: z.literal('switchProfile'),
@@ -128,7 +129,7 @@ export const buttonActionSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('startCountdown'),
-    countdownMinutes: z.int().min(COUNTDOWN_MINUTES_RANGE.min).max(COUNTDOWN_MINUTES_RANGE.max),
+    countdownMinutes: createRangeSchema(COUNTDOWN_MINUTES_RANGE),
   }),
 ]);
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { profileOverridesSchema } from '../../rules/profile-overrides';
-import { timeOfDaySchema } from '../../scheduler/time-of-day';
+import { timeRangeSchema } from '../../scheduler/time-of-day';
 import { weekdayMaskSchema } from '../../scheduler/weekdays';
 import type { CollectionDefinition } from '../../storage/record-definition';
 
@@ -26,11 +26,8 @@ export const profileSchema = z.object({
   isEnabled: z.boolean(),
   /** The days on which `timeRange` starts. */
   weekdayMask: weekdayMaskSchema.min(1),
-  /** Null is the whole day. `endTime` is exclusive, and on the next day if before `startTime`. */
-  timeRange: z
-    .object({ startTime: timeOfDaySchema, endTime: timeOfDaySchema })
-    .refine((range) => range.startTime !== range.endTime, 'startTime must differ from endTime')
-    .nullable(),
+  /** Null is the whole day. `endTime` is exclusive. */
+  timeRange: timeRangeSchema.nullable(),
   geofence: coordinatesSchema.extend({ radiusMeters: radiusMetersSchema }).nullable(),
   overrides: profileOverridesSchema,
 });

@@ -17,7 +17,7 @@ import { runDetached } from '../../platform/error-log';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { coalesceRuns } from '../../scheduler/coalesce-runs';
 import { DAY_MS, MINUTE_MS } from '../../scheduler/durations';
-import { toEpochMs, toLocalDateTime } from '../../scheduler/local-time';
+import { toEpochMs, toLocalDateTime, UTC } from '../../scheduler/local-time';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { ValueDefinition } from '../../storage/record-definition';
@@ -152,7 +152,7 @@ export class CalendarSyncStore {
     const { platform, localization } = this.options;
     const { eventId, startMs, isAllDay } = event;
     const title = truncateToLength(cleanText(event.title), MAX_REMINDER_TITLE_LENGTH);
-    const utcDate = toLocalDateTime(startMs, { getUtcOffsetMs: () => 0 });
+    const utcDate = toLocalDateTime(startMs, UTC);
     return {
       id: `${CALENDAR_REMINDER_ID_PREFIX}${eventId}/${startMs}`,
       source: 'calendar',

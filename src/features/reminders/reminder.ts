@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { addDays } from '../../scheduler/local-time';
-import { timeOfDaySchema } from '../../scheduler/time-of-day';
+import { timeRangeSchema } from '../../scheduler/time-of-day';
 import { weekdayMaskSchema } from '../../scheduler/weekdays';
+import { createRangeSchema } from '../../storage/range-schema';
 import type { CollectionDefinition } from '../../storage/record-definition';
 
 export const MAX_REMINDER_TITLE_LENGTH = 100;
@@ -18,11 +19,6 @@ const wallClockSchema = z
   })
   .refine((date) => addDays(date, 0).day === date.day, 'day must exist in month');
 
-/** Both ends are included. An `endTime` before `startTime` is on the next day. */
-const activeHoursSchema = z
-  .object({ startTime: timeOfDaySchema, endTime: timeOfDaySchema })
-  .refine(({ startTime, endTime }) => startTime !== endTime, 'endTime must differ from startTime');
-
 const repeatRuleSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('none') }),
   z.object({ type: z.literal('daily') }),
@@ -30,8 +26,9 @@ const repeatRuleSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('monthly') }),
   z.object({
     type: z.literal('interval'),
-    intervalMinutes: z.int().min(INTERVAL_MINUTES_RANGE.min).max(INTERVAL_MINUTES_RANGE.max),
-    activeHours: activeHoursSchema.nullable(),
+    intervalMinutes: createRangeSchema(INTERVAL_MINUTES_RANGE),
+    /** Both ends are included. */
+    activeHours: timeRangeSchema.nullable(),
   }),
 ]);
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRangeSchema } from '../../storage/range-schema';
 import type { ValueDefinition } from '../../storage/record-definition';
 
 export const LOW_BATTERY_PERCENT_RANGE = { min: 5, max: 50 };
@@ -7,10 +8,6 @@ export const HIGH_BATTERY_PERCENT_RANGE = { min: 50, max: 100 };
 export const ANTI_LOSS_SECONDS_RANGE = { min: 10, max: 300 };
 export const COUNTDOWN_SECONDS_RANGE = { min: 1, max: 86_400 };
 const TIMER_INTERVAL_MINUTES_RANGE = { min: 1, max: 60 };
-
-function createRangeSchema({ min, max }: { min: number; max: number }) {
-  return z.int().min(min).max(max);
-}
 
 export const countdownSecondsSchema = createRangeSchema(COUNTDOWN_SECONDS_RANGE);
 
