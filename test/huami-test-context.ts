@@ -5,6 +5,7 @@ function buildAlert(overrides) {
   return {
     kind: 'message',
     iconId: 'app',
+    fallbackIconId: 'app',
     title: 'Maya',
     body: 'Lunch?',
     appName: 'Chat',

@@ -89,6 +89,7 @@ function buildAlert(overrides) {
     kind: 'message',
     notificationId: 7,
     iconId: 'app',
+    fallbackIconId: 'app',
     packageId: 'org.example.chat',
     appName: 'Chat',
     title: 'Maya',

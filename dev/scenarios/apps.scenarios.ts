@@ -2,6 +2,7 @@ import { createAppRule } from '../../src/rules/app-rule';
 import type { AppHarness } from '../app-harness';
 import { getSampleApp } from '../samples/sample-apps';
 import { addSampleAppRules, setUpSampleDay } from '../samples/sample-history';
+import { postSampleMessage } from '../samples/sample-notifications';
 import type { Scenario } from './scenario';
 
 const MESSAGES_ROUTE = `/apps/${getSampleApp('messages').packageId}`;
@@ -41,6 +42,15 @@ export const scenarios: Scenario[] = [
     setUp: setUpSampleDay,
   },
   {
+    name: 'app-rule-default',
+    route: MESSAGES_ROUTE,
+    setUp: async (harness) => {
+      await harness.pairBand();
+      postSampleMessage(harness);
+      await harness.advanceClock();
+    },
+  },
+  {
     name: 'app-rule-icons',
     route: MESSAGES_ROUTE,
     setUp: setUpSampleDay,
@@ -64,10 +74,16 @@ export const scenarios: Scenario[] = [
     setUp: setUpSampleDay,
     getSteps: (t) => [{ press: t('apps.lists.mutedChats.title') }, { press: 'Sam' }],
   },
-  { name: 'app-rule-off', route: `/apps/${getSampleApp('news').packageId}`, setUp: setUpSampleDay },
+  {
+    name: 'app-rule-off',
+    route: `/apps/${getSampleApp('news').packageId}`,
+    modelId: 'smart-band-10',
+    setUp: setUpSampleDay,
+  },
   {
     name: 'app-rule-band-offline',
     route: MESSAGES_ROUTE,
+    modelId: 'mi-band-2',
     setUp: async (harness) => {
       await setUpSampleDay(harness);
       harness.band.setInRange(false);

@@ -36,3 +36,8 @@ export type AlertIconId = keyof typeof ALERT_ICONS;
 export const ALERT_ICON_IDS = Object.keys(ALERT_ICONS) as AlertIconId[];
 
 export const alertIconIdSchema = z.enum(ALERT_ICON_IDS);
+
+/** Replaces the `app` icon on a band that has only built-in icons and no logo of the source app. */
+export const fallbackIconIdSchema = alertIconIdSchema.extract(['app', 'message', 'mail']);
+
+export type FallbackIconId = z.infer<typeof fallbackIconIdSchema>;

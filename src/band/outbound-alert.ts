@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { alertIconIdSchema } from './alert-icons';
+import { alertIconIdSchema, fallbackIconIdSchema } from './alert-icons';
 import { repeatCountSchema, vibrationPatternSchema } from './vibration-pattern';
 
 /** In UTF-16 code units. */
@@ -26,6 +26,7 @@ export const outboundAlertSchema = z.object({
   /** The id by which the band refers to this alert, from 1 to 2^31 - 1. */
   notificationId: z.int().min(1),
   iconId: alertIconIdSchema,
+  fallbackIconId: fallbackIconIdSchema,
   title: z.string().max(MAX_TITLE_LENGTH),
   body: z.string().max(MAX_BODY_LENGTH),
   /** Never empty. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { fallbackIconIdSchema } from '../band/alert-icons';
 import { VIBRATION_PRESETS } from '../band/vibration-pattern';
 import { alertStyleSchema, createAlertStyle } from './alert-style';
 
@@ -22,6 +23,8 @@ export const appRuleSchema = z.object({
   /** Until the owner changes the rule, the app's first message can still switch it on. */
   isCustomized: z.boolean(),
   style: alertStyleSchema,
+  /** Set by the app's first chat message or e-mail, not by the owner. */
+  fallbackIconId: fallbackIconIdSchema,
   muteKeywords: keywordsSchema,
   /** If not empty, a notification must contain one of these. */
   allowKeywords: keywordsSchema,
@@ -51,6 +54,7 @@ export function createAppRule(app: {
     isEnabled: app.isMessagingApp,
     isCustomized: false,
     style: app.isMessagingApp ? DEFAULT_MESSAGE_STYLE : DEFAULT_NOTICE_STYLE,
+    fallbackIconId: 'app',
     muteKeywords: [],
     allowKeywords: [],
     muteGroups: false,

@@ -5,11 +5,15 @@ import { VIBRATION_PRESETS } from '../band/vibration-pattern';
 import { type AlertStyle, createAlertStyle } from './alert-style';
 import { DEFAULT_MESSAGE_STYLE } from './app-rule';
 import { getCallType } from './call-settings';
-import type { ClassifiedNotification, NotificationKind } from './classified-notification';
-import { getSourceKey } from './fingerprint';
+import {
+  type ClassifiedNotification,
+  getRedactedTitle,
+  type NotificationKind,
+} from './classified-notification';
 import { formatCallAlert } from './format-call-alert';
 import { scaleVibration } from './profile-overrides';
 import type { RuleContext } from './rule-context';
+import { getSourceKey } from './source-key';
 
 const ALERT_KINDS: Record<NotificationKind, AlertKind> = {
   message: 'message',
@@ -34,13 +38,14 @@ export function buildAlertRequest(
   context: RuleContext,
   hiddenBody: string,
 ): AlertRequest {
-  const { profile, contactRule } = context;
+  const { profile, contactRule, appRule } = context;
   const isCall = notification.kind === 'call';
   const { iconId, textTemplate, vibration, repeatCount } = selectStyle(notification, context);
   return {
     ...formatText(textTemplate, notification, context, hiddenBody),
     kind: ALERT_KINDS[notification.kind],
     iconId,
+    fallbackIconId: appRule?.fallbackIconId,
     vibration: scaleVibration(vibration, profile?.overrides.vibrationStrength ?? 'normal'),
     repeatCount,
     appName: notification.appLabel,
@@ -54,10 +59,11 @@ export function buildAlertRequest(
 
 function formatText(
   textTemplate: string,
-  { kind, appLabel: app, title, body }: ClassifiedNotification,
+  notification: ClassifiedNotification,
   { contactRule, appRule }: RuleContext,
   hiddenBody: string,
 ): AlertText {
+  const { kind, appLabel: app, title, body } = notification;
   if (kind === 'call') {
     // Without the contacts permission, a call is reported by its number alone.
     const callerName = contactRule?.displayName ?? title;
@@ -65,7 +71,12 @@ function formatText(
     return { ...formatCallAlert(textTemplate, { app, title: callerName, body }), body };
   }
   const isHidden = appRule?.hideText && kind !== 'missedCall';
-  return formatAlert(textTemplate, { app, title, body: isHidden ? hiddenBody : body });
+  if (!isHidden) return formatAlert(textTemplate, { app, title, body });
+  return formatAlert(textTemplate, {
+    app,
+    title: getRedactedTitle(notification),
+    body: hiddenBody,
+  });
 }
 
 function selectStyle(

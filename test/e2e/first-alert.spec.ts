@@ -29,7 +29,17 @@ test('a fresh install pairs the simulated band and forwards a message to it', as
   await page.getByRole('button', { name: 'Post message' }).click();
 
   await expect(band).toContainText("Maya · Lunch at one? I'll book it.");
-  // The default rule selects the source app's icon.
-  await expect(band).toContainText('Icon: app');
+  // A Mi Band 5 has no logo of this chat app, so it shows its speech bubble.
+  await expect(band).toContainText('Icon: message');
   await expect(band).toContainText('Last vibration: 3 pulses');
+});
+
+test("the simulator's hints lead to an alert in two presses", async ({ page }) => {
+  const { phone, band } = await openDevPage(page);
+
+  await page.getByRole('button', { name: 'Skip the setup' }).click();
+  await expect(phone.getByText('Band battery', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Send a message' }).click();
+
+  await expect(band).toContainText('Maya');
 });

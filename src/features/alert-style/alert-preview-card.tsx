@@ -4,31 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BandTextStore } from '../../alerts/band-text-store';
-import { formatAlert, type TemplateValues } from '../../alerts/format-alert';
 import { ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
 import type { BandConnection } from '../../band/band-connection';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../band/outbound-alert';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { AlertStyle } from '../../rules/alert-style';
-import { formatCallAlert } from '../../rules/format-call-alert';
-import { BandAlertFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { Banner } from '../../ui/banner';
 import { HeroCard } from '../../ui/hero-card';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { VibrationShake } from '../../ui/vibration-shake';
+import { type AlertSample, formatSampleText, getSampleIcon } from './alert-sample';
 import { IconSheet } from './icon-sheet';
 import { describeIconSupport, getIconSupport, listQuickIcons } from './icon-support';
 import { IconTile } from './icon-tile';
+import { PreviewFace } from './preview-face';
 import { repeatPattern } from './repeat-pattern';
 
 export interface AlertPreviewProps {
   bandConnection: BandConnection;
   bandTextStore: BandTextStore;
+  platform: Pick<PlatformAdapters, 'installedApps'>;
   alertStyle: AlertStyle;
-  sampleValues: TemplateValues;
-  /** A ringing call has only a title, and its icon depends on the `callIcon` capability. */
-  isRingingCall?: boolean;
+  sample: AlertSample;
   onChange: (changes: Partial<AlertStyle>) => void;
 }
 
@@ -36,16 +35,15 @@ export interface AlertPreviewProps {
 export const AlertPreviewCard = observer(function AlertPreviewCard(
   props: AlertPreviewProps & { playCount: number },
 ) {
-  const { bandConnection, bandTextStore, alertStyle, isRingingCall = false } = props;
+  const { bandConnection, bandTextStore, alertStyle, sample } = props;
+  const { isRingingCall } = sample;
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { model } = bandConnection;
   const support = getIconSupport(bandConnection, isRingingCall);
   const canDrawIcon = (iconId: AlertIconId) => support.drawableIconIds.includes(iconId);
-  const drawnIconId = canDrawIcon(alertStyle.iconId) ? alertStyle.iconId : support.fallbackIconId;
   const iconNotice = describeIconSupport(support, model, t);
-  const formatText = isRingingCall ? formatCallAlert : formatAlert;
-  const alertText = formatText(alertStyle.textTemplate, props.sampleValues);
+  const alertText = formatSampleText(alertStyle, sample);
   const { title, body } = bandTextStore.previewText(alertText);
   const lengths = isRingingCall
     ? { length: title.length, maxLength: MAX_TITLE_LENGTH }
@@ -67,7 +65,12 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
         style={styles.preview}
       >
         <BandIllustration model={model}>
-          <BandAlertFace iconId={drawnIconId} title={title} body={body} />
+          <PreviewFace
+            installedApps={props.platform.installedApps}
+            support={support}
+            icon={getSampleIcon(alertStyle, sample)}
+            text={{ title, body }}
+          />
         </BandIllustration>
       </View>
     </VibrationShake>
@@ -85,7 +88,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
               key={iconId}
               icon={ALERT_ICONS[iconId].symbolName}
               label={t(`alertStyle.icons.${iconId}`)}
-              isSelected={iconId === drawnIconId}
+              isSelected={iconId === alertStyle.iconId}
               isDisabled={!canDrawIcon(iconId)}
               onPress={() => selectIcon(iconId)}
             />
@@ -108,7 +111,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
         isVisible={isSheetVisible}
         model={model}
         support={support}
-        selectedIconId={drawnIconId}
+        selectedIconId={alertStyle.iconId}
         onSelect={selectIcon}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -20,7 +20,7 @@ export function AlertStyleEditor({ placeholderLabels, ...previewProps }: AlertSt
       <TemplateCard
         textTemplate={alertStyle.textTemplate}
         placeholderLabels={placeholderLabels}
-        isTitleOnly={previewProps.isRingingCall}
+        isTitleOnly={previewProps.sample.isRingingCall}
         onChange={(textTemplate) => onChange({ textTemplate })}
       />
       <VibrationCard

@@ -1,6 +1,7 @@
 import { ALERT_ICON_IDS, ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
 import type { BandConnection } from '../../band/band-connection';
 import type { BandModel } from '../../band/band-models';
+import { type IconRequest, selectBuiltInIconName } from '../../band/built-in-icons';
 import type { Capability } from '../../band/capabilities';
 import type { Translate } from '../../i18n/localization';
 
@@ -17,8 +18,9 @@ const SUGGESTED_ICON_IDS: readonly AlertIconId[] = [
 export interface IconSupport {
   capability: Capability;
   drawableIconIds: readonly AlertIconId[];
-  /** What the band shows in place of an icon that it cannot draw. */
-  fallbackIconId: AlertIconId;
+  hasCustomIcons: boolean;
+  /** The icon that the band always shows if `capability` is unsupported. */
+  fixedIconId: AlertIconId;
 }
 
 export function getIconSupport(connection: BandConnection, isRingingCall: boolean): IconSupport {
@@ -28,7 +30,23 @@ export function getIconSupport(connection: BandConnection, isRingingCall: boolea
     capability.level === 'unsupported'
       ? []
       : ALERT_ICON_IDS.filter((iconId) => hasCustomIcons || ALERT_ICONS[iconId].isBuiltIn);
-  return { capability, drawableIconIds, fallbackIconId: isRingingCall ? 'phone' : 'app' };
+  const fixedIconId = isRingingCall ? 'phone' : 'app';
+  return { capability, drawableIconIds, hasCustomIcons, fixedIconId };
+}
+
+/** A `packageId` result selects that app's launcher icon, which also depicts its built-in logo. */
+export function selectPreviewIcon(
+  support: IconSupport,
+  request: IconRequest,
+): { iconId: AlertIconId } | { packageId: string } {
+  const { iconId, packageId } = request;
+  if (support.capability.level === 'unsupported') return { iconId: support.fixedIconId };
+  const appIcon = packageId === null ? { iconId } : { packageId };
+  if (support.hasCustomIcons) return iconId === 'app' ? appIcon : { iconId };
+
+  const builtInName = selectBuiltInIconName(request);
+  const builtInIconId = ALERT_ICON_IDS.find((candidateId) => candidateId === builtInName);
+  return builtInIconId ? { iconId: builtInIconId } : appIcon;
 }
 
 /** One sentence on why icons are unavailable or experimental, or undefined if they just work. */

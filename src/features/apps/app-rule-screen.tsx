@@ -6,14 +6,18 @@ import { useTranslation } from 'react-i18next';
 import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandTextStore } from '../../alerts/band-text-store';
 import type { BandConnection } from '../../band/band-connection';
+import type { Translate } from '../../i18n/localization';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { AppRule } from '../../rules/app-rule';
+import { getRedactedTitle } from '../../rules/classified-notification';
 import { Banner } from '../../ui/banner';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Switch } from '../../ui/switch';
+import { type AlertSample, buildTestRequest } from '../alert-style/alert-sample';
 import { AlertStyleEditor } from '../alert-style/alert-style-editor';
 import { TestAlertButton } from '../alert-style/test-alert-button';
-import { buildTestRequest } from '../alert-style/test-request';
+import type { NotificationEntry } from '../history/history-entry';
 import { selectEvaluatedEntries } from '../history/history-statistics';
 import type { HistoryStore } from '../history/history-store';
 import { useHistoryItems } from '../history/use-history-items';
@@ -30,6 +34,30 @@ interface AppRuleScreenProps {
   alertQueue: AlertQueue;
   bandConnection: BandConnection;
   bandTextStore: BandTextStore;
+  platform: Pick<PlatformAdapters, 'installedApps'>;
+}
+
+/** The app's latest notification that has text, or else an example. */
+function buildSample(
+  rule: AppRule,
+  recentEntries: readonly NotificationEntry[],
+  t: Translate,
+): AlertSample {
+  const latestEntry = recentEntries.find(({ notification }) => notification.body !== '');
+  const { title, body } = latestEntry?.notification ?? {
+    title: t('apps.rule.sampleTitle'),
+    body: t('apps.rule.sampleBody'),
+  };
+  const hiddenText = {
+    title: latestEntry ? getRedactedTitle(latestEntry.notification) : title,
+    body: t('notifications.hiddenText'),
+  };
+  return {
+    values: { app: rule.label, ...(rule.hideText ? hiddenText : { title, body }) },
+    isRingingCall: false,
+    packageId: rule.packageId,
+    fallbackIconId: rule.fallbackIconId,
+  };
 }
 
 export const AppRuleScreen = observer(function AppRuleScreen(props: AppRuleScreenProps) {
@@ -60,16 +88,8 @@ export const AppRuleScreen = observer(function AppRuleScreen(props: AppRuleScree
   }
 
   const updateRule = (changes: Partial<AppRule>) => appRulesStore.updateRule(packageId, changes);
-  const latestNotification = recentEntries.find(
-    ({ notification }) => notification.body !== '',
-  )?.notification;
-  const sampleValues = {
-    app: rule.label,
-    title: latestNotification?.title ?? t('apps.rule.sampleTitle'),
-    body: rule.hideText
-      ? t('notifications.hiddenText')
-      : (latestNotification?.body ?? t('apps.rule.sampleBody')),
-  };
+  const sample = buildSample(rule, recentEntries, t);
+
   const enabledSwitch = (
     <Switch
       label={t('apps.switchLabel', { app: rule.label })}
@@ -81,7 +101,7 @@ export const AppRuleScreen = observer(function AppRuleScreen(props: AppRuleScree
     <TestAlertButton
       alertQueue={alertQueue}
       bandConnection={bandConnection}
-      request={{ ...buildTestRequest(rule.style, sampleValues), packageId }}
+      request={buildTestRequest(rule.style, sample)}
     />
   );
 
@@ -98,8 +118,9 @@ export const AppRuleScreen = observer(function AppRuleScreen(props: AppRuleScree
       <AlertStyleEditor
         bandConnection={bandConnection}
         bandTextStore={props.bandTextStore}
+        platform={props.platform}
         alertStyle={rule.style}
-        sampleValues={sampleValues}
+        sample={sample}
         onChange={(changes) => updateRule({ style: { ...rule.style, ...changes } })}
       />
       <RuleFilters

@@ -5,21 +5,23 @@ import { useTranslation } from 'react-i18next';
 import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandTextStore } from '../../alerts/band-text-store';
 import type { BandConnection } from '../../band/band-connection';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { CALL_TYPES, type CallSettings } from '../../rules/call-settings';
 import type { RecordValue } from '../../storage/record-value';
 import { Banner } from '../../ui/banner';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Switch } from '../../ui/switch';
+import { buildTestRequest } from '../alert-style/alert-sample';
 import { AlertStyleEditor } from '../alert-style/alert-style-editor';
 import { TestAlertButton } from '../alert-style/test-alert-button';
-import { buildTestRequest } from '../alert-style/test-request';
-import { getSampleCallValues } from './sample-call-values';
+import { buildCallSample } from './call-sample';
 
 interface CallEditorScreenProps {
   alertQueue: AlertQueue;
   bandConnection: BandConnection;
   bandTextStore: BandTextStore;
+  platform: Pick<PlatformAdapters, 'installedApps'>;
   callSettings: RecordValue<CallSettings>;
   /** From the route, so it may be no CallType. */
   callTypeName: string;
@@ -44,9 +46,8 @@ export const CallEditorScreen = observer(function CallEditorScreen(props: CallEd
 
   const rule = callSettings.get()[callType];
   const title = t(`calls.types.${callType}`);
-  const sampleValues = getSampleCallValues(callType, t);
-  const isRingingCall = callType !== 'missed';
-  const testRequest = buildTestRequest(rule.style, sampleValues, isRingingCall);
+  const sample = buildCallSample(callType, t);
+  const testRequest = buildTestRequest(rule.style, sample);
   const isLeftToOfficialApp =
     callType === 'incoming' && !bandConnection.hasCapability('cellularCalls');
   const updateRule = (changes: Partial<typeof rule>) =>
@@ -65,15 +66,21 @@ export const CallEditorScreen = observer(function CallEditorScreen(props: CallEd
       }
       footer={<TestAlertButton {...props} request={testRequest} />}
     >
-      {(isLeftToOfficialApp || !rule.isEnabled) && (
-        <Banner message={t(isLeftToOfficialApp ? 'calls.relayHint' : 'calls.switchedOff')} />
+      {isLeftToOfficialApp && <Banner message={t('calls.relayHint')} />}
+      {!isLeftToOfficialApp && !rule.isEnabled && (
+        <Banner
+          tone="amber"
+          icon="bell-off-outline"
+          message={t('calls.switchedOff')}
+          action={{ label: t('calls.enable'), onPress: () => updateRule({ isEnabled: true }) }}
+        />
       )}
       <AlertStyleEditor
         bandConnection={bandConnection}
         bandTextStore={bandTextStore}
+        platform={props.platform}
         alertStyle={rule.style}
-        sampleValues={sampleValues}
-        isRingingCall={isRingingCall}
+        sample={sample}
         placeholderLabels={{ title: t('calls.editor.caller'), body: t('calls.editor.details') }}
         onChange={(changes) => updateRule({ style: { ...rule.style, ...changes } })}
       />

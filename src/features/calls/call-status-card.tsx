@@ -6,16 +6,16 @@ import type { BandTextStore } from '../../alerts/band-text-store';
 import type { BandConnection } from '../../band/band-connection';
 import { useFormatters } from '../../i18n/formatters-context';
 import type { CallSettings } from '../../rules/call-settings';
-import { formatCallAlert } from '../../rules/format-call-alert';
 import { SECOND_MS } from '../../scheduler/durations';
 import { BandAlertFace, BandIconFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { HeroCard } from '../../ui/hero-card';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { formatSampleText } from '../alert-style/alert-sample';
 import { ConnectionPill } from '../home/connection-pill';
 import { getConnectionStatus } from '../home/connection-status';
-import { getSampleCallValues } from './sample-call-values';
+import { buildCallSample } from './call-sample';
 
 interface CallStatusCardProps {
   bandConnection: BandConnection;
@@ -32,7 +32,7 @@ export const CallStatusCard = observer(function CallStatusCard(props: CallStatus
   const callType = hasCellularCalls && settings.incoming.isEnabled ? 'incoming' : 'voip';
   const { isEnabled, style } = settings[callType];
   const iconId = bandConnection.hasCapability('callIcon') ? style.iconId : 'phone';
-  const alertText = formatCallAlert(style.textTemplate, getSampleCallValues(callType, t));
+  const alertText = formatSampleText(style, buildCallSample(callType, t));
   const ringingTitle =
     settings.delaySeconds === 0 ? t('calls.ringsNow') : t('calls.ringsAfter', { duration });
 

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandTextStore } from '../../alerts/band-text-store';
 import type { BandConnection } from '../../band/band-connection';
+import type { Translate } from '../../i18n/localization';
+import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { AlertStyle } from '../../rules/alert-style';
 import { DEFAULT_MESSAGE_STYLE } from '../../rules/app-rule';
 import type { CallSettings } from '../../rules/call-settings';
@@ -19,9 +21,10 @@ import { Screen } from '../../ui/screen';
 import { useGoBack } from '../../ui/screen-header';
 import { SectionHeader } from '../../ui/section-header';
 import { useSnackbar } from '../../ui/snackbar';
+import { type AlertSample, buildTestRequest } from '../alert-style/alert-sample';
 import { AlertStyleEditor } from '../alert-style/alert-style-editor';
 import { TestAlertButton } from '../alert-style/test-alert-button';
-import { buildTestRequest } from '../alert-style/test-request';
+import { buildCallSample } from '../calls/call-sample';
 import { ContactAvatar } from './contact-avatar';
 import type { ContactsStore } from './contacts-store';
 import { formatPhoneNumber } from './phone-numbers';
@@ -32,9 +35,23 @@ interface ContactEditorScreenProps {
   alertQueue: AlertQueue;
   bandConnection: BandConnection;
   bandTextStore: BandTextStore;
+  platform: Pick<PlatformAdapters, 'installedApps'>;
   callSettings: RecordValue<CallSettings>;
   contactsStore: ContactsStore;
   contactId: string;
+}
+
+function buildMessageSample(t: Translate, senderName: string): AlertSample {
+  return {
+    values: {
+      app: t('calls.editor.sampleApp'),
+      title: senderName,
+      body: t('contacts.editor.sampleMessage'),
+    },
+    isRingingCall: false,
+    packageId: null,
+    fallbackIconId: 'message',
+  };
 }
 
 export const ContactEditorScreen = observer(function ContactEditorScreen(
@@ -82,12 +99,10 @@ const ContactEditor = observer(function ContactEditor(
   const isCall = styleField === 'callStyle';
   const ownStyle = rule[styleField];
   const style = ownStyle ?? (isCall ? callSettings.get().incoming.style : DEFAULT_MESSAGE_STYLE);
-  const sampleValues = {
-    app: t(isCall ? 'calls.alert.phoneApp' : 'calls.editor.sampleApp'),
-    title: rule.displayName,
-    body: t(isCall ? 'calls.alert.incoming' : 'contacts.editor.sampleMessage'),
-  };
-  const testRequest = buildTestRequest(style, sampleValues, isCall);
+  const sample = isCall
+    ? buildCallSample('incoming', t, rule.displayName)
+    : buildMessageSample(t, rule.displayName);
+  const testRequest = buildTestRequest(style, sample);
   const numbersText = rule.phoneNumbers.map(formatPhoneNumber).join('\n');
 
   const saveStyle = (value: AlertStyle | null) =>
@@ -141,9 +156,9 @@ const ContactEditor = observer(function ContactEditor(
         key={styleField}
         bandConnection={props.bandConnection}
         bandTextStore={props.bandTextStore}
+        platform={props.platform}
         alertStyle={style}
-        sampleValues={sampleValues}
-        isRingingCall={isCall}
+        sample={sample}
         placeholderLabels={{
           title: t('contacts.editor.name'),
           ...(isCall && { body: t('calls.editor.details') }),

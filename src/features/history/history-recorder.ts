@@ -3,6 +3,7 @@ import { truncateToLength } from '../../band/text-truncation';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { type DecisionEvent, findBlockingStep, STEP_STAGES } from '../../rules/alert-decision';
 import { toEpochDay, toLocalDateTime } from '../../scheduler/local-time';
+import { TEST_CALL_SOURCE_KEY } from '../calls/test-call';
 import { type HistoryEntry, removeMessageText } from './history-entry';
 import type { HistoryEvent } from './history-event';
 import type { HistoryLog } from './history-log';
@@ -45,7 +46,7 @@ export class HistoryRecorder {
       id,
       occurredAt,
       occurrenceCount: 1,
-      kind,
+      kind: alert.sourceKey === TEST_CALL_SOURCE_KEY ? 'status' : kind,
       title,
       body,
     } as const;

@@ -1,5 +1,10 @@
+import type { FallbackIconId } from '../../band/alert-icons';
 import { type AppRule, appRuleSchema, createAppRule } from '../../rules/app-rule';
-import { type ClassifiedNotification, isMessagingKind } from '../../rules/classified-notification';
+import {
+  type ClassifiedNotification,
+  isMessagingKind,
+  type NotificationKind,
+} from '../../rules/classified-notification';
 import type { ForwardingSettings } from '../../rules/forwarding-settings';
 import { includesName } from '../../rules/text-matching';
 import type { Database } from '../../storage/database';
@@ -11,6 +16,11 @@ export const APP_RULES: CollectionDefinition<AppRule> = {
   name: 'app-rules',
   schema: appRuleSchema,
   getId: (rule) => rule.packageId,
+};
+
+const FALLBACK_ICON_IDS: Partial<Record<NotificationKind, FallbackIconId>> = {
+  message: 'message',
+  email: 'mail',
 };
 
 /** One rule for each app that has posted a notification. Reads are observable per app. */
@@ -54,13 +64,27 @@ export class AppRulesStore {
     this.saveRule({ ...rule, mutedChats, allowedChats });
   }
 
+  /** Records what `notification` reveals about its app. */
+  registerApp(notification: ClassifiedNotification): void {
+    // Cellular calls follow the call settings, so a switch for the dialer would not affect them.
+    if (notification.isCellular) return;
+    this.saveDefaultRule(notification);
+    this.saveFallbackIcon(notification);
+  }
+
+  private saveFallbackIcon({ packageId, kind }: ClassifiedNotification): void {
+    const rule = this.getRule(packageId);
+    const fallbackIconId = FALLBACK_ICON_IDS[kind];
+    if (fallbackIconId && rule?.fallbackIconId === 'app') {
+      this.rules.put({ ...rule, fallbackIconId });
+    }
+  }
+
   /**
    * Creates the default rule of an app that is seen for the first time. A messaging app often posts
    * something else first, such as a backup's progress, so its first message replaces that default.
    */
-  registerApp({ packageId, appLabel, kind, isCellular }: ClassifiedNotification): void {
-    // Cellular calls follow the call settings, so a switch for the dialer would not affect them.
-    if (isCellular) return;
+  private saveDefaultRule({ packageId, appLabel, kind }: ClassifiedNotification): void {
     const storedRule = this.getRule(packageId);
     const isMessagingApp = isMessagingKind(kind);
     if (storedRule && (storedRule.isCustomized || storedRule.isEnabled || !isMessagingApp)) return;
