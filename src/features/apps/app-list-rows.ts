@@ -1,23 +1,17 @@
 import type { AppRule } from '../../rules/app-rule';
-import { normalizeText } from '../../rules/text-matching';
-
-const COMBINING_MARKS = /[\u0300-\u036F]/g;
+import { includesAllTerms, splitSearchTerms, toSearchText } from '../../rules/search-terms';
 
 export type AppListRow =
   | { type: 'section'; key: 'enabledSection' | 'disabledSection'; appCount: number }
   /** `key` is the package id. */
   | { type: 'app'; key: string };
 
-function toComparisonKey(text: string): string {
-  return normalizeText(text).normalize('NFD').replace(COMBINING_MARKS, '');
-}
-
 /** The apps that match `query`, in alphabetical order: first those that are on, then the rest. */
 export function buildAppListRows(rules: readonly AppRule[], query: string): AppListRow[] {
-  const queryKey = toComparisonKey(query);
+  const terms = splitSearchTerms(query);
   const matchingRules = rules
-    .map((rule) => ({ rule, labelKey: toComparisonKey(rule.label) }))
-    .filter(({ labelKey }) => labelKey.includes(queryKey))
+    .map((rule) => ({ rule, labelKey: toSearchText(rule.label) }))
+    .filter(({ labelKey }) => includesAllTerms(labelKey, terms))
     .sort((left, right) => (left.labelKey < right.labelKey ? -1 : 1))
     .map(({ rule }) => rule);
 

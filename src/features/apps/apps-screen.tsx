@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -71,6 +72,7 @@ export const AppsScreen = observer(function AppsScreen(props: AppsScreenProps) {
       illustration={<IconIllustration icon="text-search" tone="neutral" />}
       title={t('apps.noMatches.title')}
       message={t('apps.noMatches.message')}
+      action={{ label: t('common.clearSearch'), onPress: () => setQuery('') }}
     />
   );
 
@@ -97,6 +99,7 @@ export const AppsScreen = observer(function AppsScreen(props: AppsScreenProps) {
 
 function EmptyAppList() {
   const { t } = useTranslation();
+  const router = useRouter();
   const illustration = (
     <CardsIllustration
       tone="blue"
@@ -122,6 +125,7 @@ function EmptyAppList() {
       illustration={illustration}
       title={t('apps.empty.title')}
       message={t('apps.empty.message')}
+      action={{ label: t('health.open'), onPress: () => router.push('/health-check') }}
     />
   );
 }

@@ -1,19 +1,20 @@
 import type { ContactRule } from '../../rules/contact-rule';
-import { normalizeText } from '../../rules/text-matching';
+import { includesAllTerms, splitSearchTerms, toSearchText } from '../../rules/search-terms';
 
 export type ContactListItem =
   | { type: 'header'; id: 'vipSection' | 'otherSection'; contactCount: number }
   | { type: 'contact'; id: string; rule: ContactRule; isFirst: boolean; isLast: boolean };
 
-/** The contacts whose name contains `query`: VIPs first, then the others, each sorted by name. */
+/** The contacts whose name matches `query`: VIPs first, then the others, each sorted by name. */
 export function listContactItems(
   rules: readonly ContactRule[],
   query: string,
   languageCode: string,
 ): ContactListItem[] {
   const collator = new Intl.Collator(languageCode);
+  const terms = splitSearchTerms(query);
   const matchingRules = rules
-    .filter((rule) => normalizeText(rule.displayName).includes(normalizeText(query)))
+    .filter((rule) => includesAllTerms(toSearchText(rule.displayName), terms))
     .sort((left, right) => collator.compare(left.displayName, right.displayName));
   const vipRules = matchingRules.filter((rule) => rule.isVip);
   const otherRules = matchingRules.filter((rule) => !rule.isVip);

@@ -1,8 +1,7 @@
 import type { ParseKeys } from 'i18next';
 
 import type { Translate } from '../../i18n/localization';
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 
 export const ARTICLE_GROUPS = [
   { id: 'problems', articleIds: ['missing-alerts', 'battery-settings', 'one-time-codes'] },
@@ -15,7 +14,7 @@ export const ARTICLE_IDS = ARTICLE_GROUPS.flatMap((group) => [...group.articleId
 
 type ArticleId = (typeof ARTICLE_IDS)[number];
 
-const APPEARANCES: Record<ArticleId, { icon: IconName; tone: Tone }> = {
+const APPEARANCES: Record<ArticleId, BadgeAppearance> = {
   'missing-alerts': { icon: 'bell-off-outline', tone: 'red' },
   'battery-settings': { icon: 'battery-lock-open', tone: 'amber' },
   'one-time-codes': { icon: 'form-textbox-password', tone: 'blue' },

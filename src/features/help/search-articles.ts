@@ -1,8 +1,6 @@
-import { normalizeText } from '../../rules/text-matching';
+import { splitSearchTerms, toSearchText } from '../../rules/search-terms';
 import type { HelpArticle } from './help-articles';
 
-// Combining accents, and Arabic vowel marks.
-const DIACRITICS = /[\u0300-\u036F]|[\u064B-\u0655]/g;
 const SENTENCE_BOUNDARY = /(?<=[.!?]) |(?<=。)/;
 
 interface SearchResult {
@@ -11,18 +9,12 @@ interface SearchResult {
   excerpt: string;
 }
 
-/** Also maps the Turkish dotless i and the typographic apostrophe to their ASCII forms. */
-function foldText(text: string): string {
-  const plainText = normalizeText(text).normalize('NFD').replace(DIACRITICS, '');
-  return plainText.replaceAll('ı', 'i').replaceAll('’', "'");
-}
-
 /** Returns the articles that contain every word of `query`, those with a match in the title first. */
 export function searchArticles(articles: HelpArticle[], query: string): SearchResult[] {
-  const terms = foldText(query).split(' ').filter(Boolean);
+  const terms = splitSearchTerms(query);
   const countTerms = (text: string) => {
-    const foldedText = foldText(text);
-    return terms.filter((term) => foldedText.includes(term)).length;
+    const searchText = toSearchText(text);
+    return terms.filter((term) => searchText.includes(term)).length;
   };
 
   return articles
