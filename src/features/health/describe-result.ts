@@ -1,5 +1,6 @@
 import type { Localization } from '../../i18n/localization';
 import { PERMISSION_NAMES, type PermissionName } from '../../platform/permissions';
+import { toLocalDateTime } from '../../scheduler/local-time';
 import type { GapMonitor } from './gap-monitor';
 import type { HealthCheckId } from './health-result';
 import type { HealthStore } from './health-store';
@@ -32,7 +33,8 @@ export function describeResult(checkId: HealthCheckId, sources: ResultSources): 
       const { durationMs = 0, endedAtMs = 0 } = gapMonitor.latestGap ?? {};
       return t('health.results.watchdogGap', {
         duration: formatters.formatMinutes(durationMs),
-        dayAndTime: formatters.formatDayAndTime(endedAtMs),
+        time: formatters.formatTime(endedAtMs),
+        date: formatters.formatDate(toLocalDateTime(endedAtMs, formatters.clock)),
       });
     }
     default:

@@ -3,6 +3,7 @@ import type { Translate } from '../../i18n/localization';
 import { type DecisionStep, STEP_STAGES } from '../../rules/alert-decision';
 import type { IconName } from '../../ui/icon';
 import type { Tone } from '../../ui/theme';
+import { toLocalDateTime } from '../../scheduler/local-time';
 import { STATUS_TONES } from './describe-entry';
 import type { DeliveryStatus, EntryStatus, HistoryItem } from './entry-status';
 import type { NotificationEntry } from './history-entry';
@@ -39,9 +40,10 @@ export function explainEntry(
 ): ExplanationRow[] {
   const tone = STATUS_TONES[status];
   if (entry.type === 'reminderMissed') {
-    const time = formatters.formatDayAndTime(entry.scheduledAt);
+    const time = formatters.formatTime(entry.scheduledAt);
+    const date = formatters.formatDate(toLocalDateTime(entry.scheduledAt, formatters.clock));
     const title = t('history.why.missedReminder.title');
-    const subtitle = t('history.why.missedReminder.caption', { time });
+    const subtitle = t('history.why.missedReminder.caption', { time, date });
     return [{ icon: 'clock-alert-outline', tone, title, subtitle }];
   }
   if (entry.type === 'reminderFiredOnBand') {

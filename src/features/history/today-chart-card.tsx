@@ -39,12 +39,22 @@ export function TodayChartCard({ todayItems, isRelayMode }: TodayChartCardProps)
       <View style={styles.totals}>
         <Total
           count={totals.sent}
-          label={t(isRelayMode ? 'history.relayedToday' : 'history.sentToday')}
+          label={t(isRelayMode ? 'history.relayedToday' : 'history.sentToday', {
+            count: totals.sent,
+          })}
           tone="primary"
         />
-        <Total count={totals.muted} label={t('history.silenced')} tone="neutral" />
+        <Total
+          count={totals.muted}
+          label={t('history.silenced', { count: totals.muted })}
+          tone="neutral"
+        />
         {totals.failed > 0 && (
-          <Total count={totals.failed} label={t('history.failed')} tone="red" />
+          <Total
+            count={totals.failed}
+            label={t('history.failed', { count: totals.failed })}
+            tone="red"
+          />
         )}
       </View>
       <View aria-hidden style={styles.bars}>
