@@ -14,6 +14,7 @@ export function createProfileServices(services: CoreServices) {
   reconciler.addStep('geofences', () => geofenceMonitor.reconcileGeofences());
   reconciler.addStep('profile-selection', () => profileSelector.reconcileSelection());
   reconciler.addStep('profile-override', () => profileStore.reconcileOverride());
+  services.timeAdjustments.subscribe((offsetMs) => profileStore.shiftOverride(offsetMs));
 
   return { profileStore };
 }

@@ -34,6 +34,7 @@ function createReminderServices(services: CoreServices) {
   return {
     reminderStore: new ReminderStore(database, reminderSchedule, platform),
     calendarSyncStore,
+    nativeReminderSync,
   };
 }
 
@@ -44,16 +45,18 @@ function createAlarmServices(services: CoreServices) {
   const alarmDeadlines = new AlarmDeadlines({ ...services, clock });
   const wakeSessionStore = new WakeSessionStore(services);
   const wakeUpStore = new WakeUpStore(database, scheduler, clock, wakeSessionStore);
+  const napStore = new NapStore(database, scheduler, clock, wakeSessionStore);
 
   reconciler.addStep('alarm-sync', () => alarmSync.retryFailedSync());
   reconciler.addStep('alarm-deadlines', () => alarmDeadlines.reconcileDeadlines());
   reconciler.addStep('wake-up', () => wakeUpStore.reconcileDeadline());
   reconciler.addStep('wake-session', () => wakeSessionStore.reconcileSession());
+  services.timeAdjustments.subscribe((offsetMs) => napStore.shiftNap(offsetMs));
 
   return {
     alarmStore: new AlarmStore({ ...services, clock, alarmSync }),
     wakeSessionStore,
     wakeUpStore,
-    napStore: new NapStore(database, scheduler, clock, wakeSessionStore),
+    napStore,
   };
 }

@@ -15,7 +15,7 @@ import type { UploadServices } from './upload-services';
 export type ToolServices = ReturnType<typeof createToolServices>;
 
 export function createToolServices(services: CoreServices & ScheduleServices & UploadServices) {
-  const { database, reconciler, wakeSessionStore } = services;
+  const { database, reconciler, uploadStore } = services;
   const toolSettings = database.openValue(TOOL_SETTINGS);
   const options = { ...services, toolSettings };
   const phoneBatteryMonitor = new PhoneBatteryMonitor(options);
@@ -24,26 +24,30 @@ export function createToolServices(services: CoreServices & ScheduleServices & U
   const timerStore = new TimerStore(options);
   const countdownStore = new CountdownStore(options);
   const findPhoneStore = new FindPhoneStore(options);
+  const findBandStore = new FindBandStore(options);
 
-  // Find phone on the band also stops a wake-up, and must then not ring the phone.
+  // An upload reserves the link, which would delay the stop command until the upload ends.
   reaction(
-    () => wakeSessionStore.session,
-    (session) => {
-      if (!session) findPhoneStore.suppressBandRequests();
+    () => uploadStore.attempt,
+    (attempt) => {
+      if (attempt) findBandStore.stopFindBand();
     },
   );
   reconciler.addStep('phone-battery', () => phoneBatteryMonitor.checkBattery());
   reconciler.addStep('band-battery', () => bandBatteryMonitor.pollBattery());
   reconciler.addStep('anti-loss', () => antiLossMonitor.reconcileMonitor());
   reconciler.addStep('timer', () => timerStore.reconcileTimer());
-  reconciler.addStep('countdown', () => countdownStore.reconcileCountdown());
+  services.timeAdjustments.subscribe((offsetMs) => {
+    timerStore.shiftTimer(offsetMs);
+    countdownStore.shiftCountdown(offsetMs);
+  });
 
   return {
     toolSettings,
     timerStore,
     countdownStore,
     findPhoneStore,
-    findBandStore: new FindBandStore(options),
+    findBandStore,
     lowBandBatteryEvents: bandBatteryMonitor.lowBatteryEvents,
   };
 }

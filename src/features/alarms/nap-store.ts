@@ -5,6 +5,7 @@ import type { Clock } from '../../platform/clock';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { Scheduler } from '../../scheduler/scheduler';
 import type { Database } from '../../storage/database';
+import { createRangeSchema } from '../../storage/range-schema';
 import type { ValueDefinition } from '../../storage/record-definition';
 import type { RecordValue } from '../../storage/record-value';
 import type { WakeSessionStore } from './wake-session-store';
@@ -21,7 +22,7 @@ interface NapSettings {
 export const NAP_SETTINGS: ValueDefinition<NapSettings> = {
   name: 'nap-settings',
   schema: z.object({
-    durationMinutes: z.int().min(NAP_MINUTES_RANGE.min).max(NAP_MINUTES_RANGE.max),
+    durationMinutes: createRangeSchema(NAP_MINUTES_RANGE),
   }),
   defaultValue: { durationMinutes: 20 },
 };
@@ -60,6 +61,10 @@ export class NapStore {
     this.stopNap();
     const endsAtMs = this.clock.getNowMs() + this.durationMinutes * MINUTE_MS;
     this.scheduler.setDeadline(...DEADLINE, endsAtMs);
+  }
+
+  shiftNap(offsetMs: number): void {
+    this.scheduler.shiftDeadline(...DEADLINE, offsetMs);
   }
 
   /** Also silences a nap that has ended. */

@@ -28,6 +28,7 @@ const DEVICE_ONLY_STORES = {
     'alert-pause',
     'anti-loss',
     'battery-thresholds',
+    'clock-sample',
     'countdown',
     'find-band',
     'geofence-entries',

@@ -47,6 +47,13 @@ export class PauseStore {
     else this.scheduler.setDeadline(...PAUSE_DEADLINE, untilMs);
   }
 
+  shiftPause(offsetMs: number): void {
+    const { untilMs } = this.pause.get();
+    if (untilMs === null) return;
+    this.pause.update({ untilMs: untilMs + offsetMs });
+    this.scheduler.shiftDeadline(...PAUSE_DEADLINE, offsetMs);
+  }
+
   resumeAlerts(): void {
     this.pause.reset();
     this.scheduler.cancelDeadline(...PAUSE_DEADLINE);

@@ -162,6 +162,13 @@ export class ProfileStore {
     this.reconcileOverride();
   }
 
+  shiftOverride(offsetMs: number): void {
+    const { override } = this.stored.get();
+    if (!override?.endsAtMs) return;
+    this.stored.update({ override: { ...override, endsAtMs: override.endsAtMs + offsetMs } });
+    this.reconcileOverride();
+  }
+
   reconcileOverride(): void {
     const { scheduler } = this.options;
     const { manualOverride } = this;

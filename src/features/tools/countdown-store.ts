@@ -94,12 +94,9 @@ export class CountdownStore {
     phoneRingStore.stopRing('countdown');
   }
 
-  /** Limits the remaining time to the full length after the clock is set back. */
-  reconcileCountdown(): void {
-    const latestEndMs = this.options.platform.clock.getNowMs() + this.durationMs;
-    if (this.endsAtMs !== null && this.endsAtMs > latestEndMs) {
-      this.options.scheduler.setDeadline(...END_DEADLINE, latestEndMs);
-    }
+  shiftCountdown(offsetMs: number): void {
+    this.options.scheduler.shiftDeadline(...END_DEADLINE, offsetMs);
+    this.options.scheduler.shiftDeadline(...DELIVERY_DEADLINE, offsetMs);
   }
 
   /** A deadline that is too late to be of use is recorded as missed, and `handler` does not run. */

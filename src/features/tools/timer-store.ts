@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandConnection } from '../../band/band-connection';
+import type { BandSync } from '../../band/band-sync';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
@@ -21,6 +22,7 @@ interface TimerStoreOptions {
   scheduler: Scheduler;
   localization: Localization;
   bandConnection: BandConnection;
+  bandSync: BandSync;
   alertQueue: AlertQueue;
   toolSettings: RecordValue<ToolSettings>;
 }
@@ -43,11 +45,10 @@ export class TimerStore {
       () => options.toolSettings.get().timerIntervalMinutes,
       () => this.scheduleInterval(),
     );
-    // An alert that waited for a later connection attempt would show a wrong time.
     reaction(
-      () => options.bandConnection.state,
-      (state) => {
-        if (state === 'disconnected') options.alertQueue.dropWaitingAlerts(SOURCE_KEY);
+      () => this.isBandUnavailable,
+      (isBandUnavailable) => {
+        if (isBandUnavailable) options.alertQueue.dropWaitingAlerts(SOURCE_KEY);
       },
     );
   }
@@ -70,12 +71,24 @@ export class TimerStore {
     this.options.alertQueue.dropWaitingAlerts(SOURCE_KEY);
   }
 
-  /** Restores the deadline after an interrupted start, or after the clock is set back. */
+  shiftTimer(offsetMs: number): void {
+    if (this.startedAtMs === null) return;
+    this.stored.update({ startedAtMs: this.startedAtMs + offsetMs });
+    this.options.scheduler.shiftDeadline(...DEADLINE, offsetMs);
+  }
+
+  /** Restores the deadline after an interrupted `startTimer` or `shiftTimer`. */
   reconcileTimer(): void {
     const nowMs = this.options.platform.clock.getNowMs();
     if (nowMs < (this.startedAtMs ?? nowMs)) this.stored.update({ startedAtMs: nowMs });
     const isDue = (this.options.scheduler.getDueAtMs(...DEADLINE) ?? Infinity) <= nowMs;
     if (!isDue) this.scheduleInterval(nowMs);
+  }
+
+  /** An alert that waited for a reconnection or for an upload would show a wrong time. */
+  private get isBandUnavailable(): boolean {
+    const { bandConnection, bandSync } = this.options;
+    return bandConnection.state === 'disconnected' || bandSync.isLinkReserved;
   }
 
   private scheduleInterval(nowMs = this.options.platform.clock.getNowMs()): void {
@@ -91,8 +104,8 @@ export class TimerStore {
   }
 
   private sendElapsedTime(dueAtMs: number): void {
-    const { platform, alertQueue, bandConnection, localization } = this.options;
-    if (this.startedAtMs === null || bandConnection.state === 'disconnected') return;
+    const { platform, alertQueue, localization } = this.options;
+    if (this.startedAtMs === null || this.isBandUnavailable) return;
     const elapsedMinutes = Math.floor((platform.clock.getNowMs() - this.startedAtMs) / MINUTE_MS);
     alertQueue.dropWaitingAlerts(SOURCE_KEY);
     alertQueue.enqueueAlert({
