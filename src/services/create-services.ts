@@ -19,11 +19,17 @@ export function createServices(platform: PlatformAdapters) {
   const profile = createProfileServices(core);
   const notification = createNotificationServices({ ...core, ...profile });
   const history = createHistoryServices({ ...core, ...notification });
-  const setup = createSetupServices(core);
   const schedule = createScheduleServices(core);
+  const setup = createSetupServices({ ...core, ...schedule });
   const upload = createUploadServices(core);
   const tool = createToolServices({ ...core, ...schedule, ...upload });
-  const remote = createRemoteServices({ ...core, ...profile, ...notification, ...tool });
+  const remote = createRemoteServices({
+    ...core,
+    ...profile,
+    ...notification,
+    ...schedule,
+    ...tool,
+  });
   const widget = createWidgetServices({ ...core, ...schedule, ...tool });
   const settings = createSettingsServices({ ...core, ...notification });
 

@@ -13,17 +13,22 @@ import { SelfieStore } from '../features/button-actions/selfie-store';
 import type { CoreServices } from './core-services';
 import type { NotificationServices } from './notification-services';
 import type { ProfileServices } from './profile-services';
+import type { ScheduleServices } from './schedule-services';
 import type { ToolServices } from './tool-services';
 
-type RemoteDependencies = CoreServices & ProfileServices & NotificationServices & ToolServices;
+type RemoteDependencies = CoreServices &
+  ProfileServices &
+  NotificationServices &
+  ScheduleServices &
+  ToolServices;
 
 /** The band as a remote control, and the exchange with automation apps. */
 export function createRemoteServices(services: RemoteDependencies) {
-  const { platform, database, bandConnection, localization } = services;
+  const { platform, database, localization } = services;
   const actionServices = createActionServices(services);
   const { bindingStore } = actionServices;
 
-  const { gestures, volumeKeys } = new GestureRecognizer(platform, bandConnection, bindingStore);
+  const { gestures, volumeKeys } = new GestureRecognizer({ ...services, bindingStore });
   const gestureStore = new GestureStore({ ...services, ...actionServices });
   gestures.subscribe((gesture) => gestureStore.handleGesture(gesture));
   volumeKeys.subscribe((direction) => gestureStore.handleVolumeKey(direction));

@@ -25,6 +25,8 @@ const MAX_SESSION_MS = 30 * MINUTE_MS;
 const SESSION_KEY = 'wake-session';
 const STEP_DEADLINE = [SESSION_KEY, 'next'] as const;
 const STEP_INTERVAL_MS = 10 * SECOND_MS;
+// Someone who has just woken up often presses more than once.
+const INPUT_SUPPRESSION_MS = 3 * SECOND_MS;
 
 const wakeSessionSchema = z.object({
   reason: z.enum(['wakeUp', 'nap']),
@@ -54,6 +56,8 @@ interface WakeSessionOptions {
  */
 export class WakeSessionStore {
   private readonly stored: RecordValue<{ session: WakeSession | null }>;
+  private stopInputAtMs = -Infinity;
+  private hasStopNotification = false;
 
   constructor(private readonly options: WakeSessionOptions) {
     const { database, scheduler, bandConnection, alertQueue, phoneRingStore, platform } = options;
@@ -64,7 +68,9 @@ export class WakeSessionStore {
     });
     scheduler.registerHandler(STEP_DEADLINE[0], () => this.runStep());
     bandConnection.events.subscribe((event) => {
-      if (this.session && this.isStopEvent(event)) this.stopSession();
+      if (!this.session || !this.isStopEvent(event)) return;
+      this.stopInputAtMs = platform.clock.getNowMs();
+      this.stopSession();
     });
     platform.phoneNotifications.actionPresses.subscribe(({ notificationId }) => {
       if (notificationId === SESSION_KEY) this.stopSession();
@@ -80,6 +86,12 @@ export class WakeSessionStore {
 
   get session(): WakeSession | null {
     return this.stored.get().session;
+  }
+
+  /** True while the band's keys and its find-phone request only stop a session. */
+  get isCapturingBandInput(): boolean {
+    const elapsedMs = Math.abs(this.options.platform.clock.getNowMs() - this.stopInputAtMs);
+    return this.session !== null || elapsedMs < INPUT_SUPPRESSION_MS;
   }
 
   /** Records the session as missed instead if `dueAtMs` is too long ago. */
@@ -113,7 +125,7 @@ export class WakeSessionStore {
 
     // A process that the wake alarm has just started gets until the next step to connect.
     const isConnecting = ['connecting', 'authenticating'].includes(bandConnection.state);
-    if (this.canPulse || isConnecting) this.showStopNotification(title);
+    if (this.canPulse || isConnecting) this.showStopNotification(reason);
     else this.ringPhone();
   }
 
@@ -149,7 +161,7 @@ export class WakeSessionStore {
   }
 
   private runStep(): void {
-    const { platform, scheduler, alertQueue } = this.options;
+    const { platform, scheduler, alertQueue, phoneRingStore } = this.options;
     const { session } = this;
     if (!session || this.getElapsedMs(session) >= MAX_SESSION_MS) {
       this.stopSession();
@@ -160,6 +172,8 @@ export class WakeSessionStore {
       this.ringPhone();
       return;
     }
+    // A ring has its own Stop notification, which ends with it.
+    if (!phoneRingStore.activeRing) this.showStopNotification(session.reason);
     const progress = Math.min(1, this.getElapsedMs(session) / session.rampMs);
     const vibration = getWakeUpPattern(Math.floor(progress * (WAKE_LEVEL_COUNT - 1)));
     alertQueue.enqueueAlert({ kind: 'wakePulse', sourceKey: SESSION_KEY, vibration });
@@ -199,14 +213,16 @@ export class WakeSessionStore {
     });
   }
 
-  private showStopNotification(title: string): void {
+  private showStopNotification(reason: WakeSession['reason']): void {
+    if (this.hasStopNotification) return;
+    this.hasStopNotification = true;
     const { errorLog, phoneNotifications } = this.options.platform;
     const { t } = this.options.localization;
     const task = phoneNotifications.showNotification({
       id: SESSION_KEY,
       channelId: 'ringing',
       channelName: t('common.ringChannelName'),
-      title,
+      title: t(`alarms.ringing.${reason}`),
       body: t('alarms.ringing.untilStopped'),
       actions: [{ id: 'stop', label: t('common.stop') }],
       isOngoing: true,
@@ -217,6 +233,7 @@ export class WakeSessionStore {
 
   private cancelStopNotification(): void {
     const { errorLog, phoneNotifications } = this.options.platform;
+    this.hasStopNotification = false;
     runDetached(errorLog, SESSION_KEY, phoneNotifications.cancelNotification(SESSION_KEY));
   }
 }

@@ -4,6 +4,7 @@ import type { Clock } from '../../platform/clock';
 import { Emitter } from '../../platform/emitter';
 import type { MediaKey } from '../../platform/media-control';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import type { WakeSessionStore } from '../alarms/wake-session-store';
 import type { BindingStore } from './binding-store';
 import { type Gesture, PRESS_GESTURES } from './gesture';
 import { PressCounter } from './press-counter';
@@ -14,25 +15,32 @@ const MIN_REPEAT_INTERVAL_MS = 60;
 
 type InputKey = 'button' | MusicKey | MediaKey;
 
+interface GestureRecognizerOptions {
+  platform: Pick<PlatformAdapters, 'clock' | 'mediaControl'>;
+  bandConnection: BandConnection;
+  bindingStore: BindingStore;
+  wakeSessionStore: Pick<WakeSessionStore, 'isCapturingBandInput'>;
+}
+
 /** Turns the keys of the band, and of the relay media session, into gestures. */
 export class GestureRecognizer {
   readonly gestures = new Emitter<Gesture>();
   readonly volumeKeys = new Emitter<'up' | 'down'>();
+  private readonly bindingStore: BindingStore;
   private readonly clock: Clock;
   private readonly pressCounter: PressCounter;
   private lastInput: { key: InputKey; receivedAtMs: number } | null = null;
 
-  constructor(
-    platform: Pick<PlatformAdapters, 'clock' | 'mediaControl'>,
-    bandConnection: BandConnection,
-    private readonly bindingStore: BindingStore,
-  ) {
+  constructor(options: GestureRecognizerOptions) {
+    const { platform, bandConnection, bindingStore, wakeSessionStore } = options;
+    this.bindingStore = bindingStore;
     this.clock = platform.clock;
     this.pressCounter = new PressCounter(this.clock, (count) => this.emitPressGesture(count));
     platform.mediaControl.sessionKeys.subscribe((key) => {
       if (bindingStore.isRelaySessionActive) this.handleKey(key);
     });
     bandConnection.events.subscribe((event) => {
+      if (wakeSessionStore.isCapturingBandInput) return;
       if (event.type === 'buttonPressed') this.handleKey('button');
       if (event.type === 'musicKey') this.handleKey(event.key);
     });

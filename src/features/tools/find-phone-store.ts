@@ -4,12 +4,12 @@ import type { BandConnection } from '../../band/band-connection';
 import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
+import { MINUTE_MS } from '../../scheduler/durations';
+import type { WakeSessionStore } from '../alarms/wake-session-store';
 import { runBackgroundTask } from '../notifications/run-background-task';
 import type { PhoneRingStore } from './phone-ring-store';
 
 const RING_DURATION_MS = 2 * MINUTE_MS;
-const SUPPRESSION_DURATION_MS = 3 * SECOND_MS;
 
 interface FindPhoneStoreOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'clock' | 'errorLog'>;
@@ -17,12 +17,12 @@ interface FindPhoneStoreOptions {
   bandConnection: BandConnection;
   bandSync: BandSync;
   phoneRingStore: PhoneRingStore;
+  wakeSessionStore: Pick<WakeSessionStore, 'isCapturingBandInput'>;
 }
 
 /** Rings the phone at full alarm volume. Stopping on either device stops both. */
 export class FindPhoneStore {
   private isBandSearching = false;
-  private suppressedAtMs = -Infinity;
 
   constructor(private readonly options: FindPhoneStoreOptions) {
     options.bandConnection.events.subscribe((event) => {
@@ -57,16 +57,10 @@ export class FindPhoneStore {
     this.options.phoneRingStore.stopRing('findPhone');
   }
 
-  /** Ignores the band's requests for SUPPRESSION_DURATION_MS, including one being delivered now. */
-  suppressBandRequests(): void {
-    this.suppressedAtMs = this.options.platform.clock.getNowMs();
-  }
-
   private handleBandRequest(isActive: boolean): void {
-    const elapsedMs = Math.abs(this.options.platform.clock.getNowMs() - this.suppressedAtMs);
     this.isBandSearching = isActive;
     if (!isActive) this.stopFindPhone();
-    else if (elapsedMs < SUPPRESSION_DURATION_MS) this.endBandSearch();
+    else if (this.options.wakeSessionStore.isCapturingBandInput) this.endBandSearch();
     else this.startFindPhone();
   }
 
