@@ -9,6 +9,7 @@ import type { PairedBandStore } from '../../band/paired-band-store';
 import { runWithWakeLock } from '../../platform/background-runtime';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { MINUTE_MS } from '../../scheduler/durations';
+import type { NativeReminderSync } from '../reminders/native-reminder-sync';
 import { parseAuthKey } from './auth-key';
 import { type PairingMode, recommendPairingMode } from './pairing-modes';
 
@@ -29,6 +30,7 @@ interface PairingStoreOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'diagnostics' | 'installedApps'>;
   bandConnection: BandConnection;
   pairedBandStore: PairedBandStore;
+  nativeReminderSync: Pick<NativeReminderSync, 'releaseSlots'>;
 }
 
 /** The state that the pairing screens share. It also changes the paired band's key or mode. */
@@ -85,12 +87,13 @@ export class PairingStore {
   async pairCandidate(mode: PairingMode): Promise<void> {
     const { candidate } = this;
     if (!candidate) return;
-    const { platform, bandConnection } = this.options;
+    const { platform, bandConnection, nativeReminderSync } = this.options;
     this.cancelAttempt();
     const { attemptId } = this;
     this.setAttempt({ mode, status: 'connecting' });
     try {
       const authKey = await this.resolveAuthKey(mode);
+      if (mode === 'relay' || !this.candidateRecord) await nativeReminderSync.releaseSlots();
       if (attemptId !== this.attemptId) return;
       await runWithWakeLock(platform.backgroundRuntime, 'pairing', PAIRING_WAKE_LOCK_MS, () =>
         bandConnection.pairBand({
@@ -121,6 +124,12 @@ export class PairingStore {
     this.attemptId += 1;
     this.options.bandConnection.cancelPairing();
     this.setAttempt(null);
+  }
+
+  /** Clears the band's native reminders first, because the owner could not delete them afterwards. */
+  async forgetBand(): Promise<void> {
+    await this.options.nativeReminderSync.releaseSlots();
+    await this.options.bandConnection.forgetBand();
   }
 
   private async resolveAuthKey(mode: PairingMode): Promise<Uint8Array | null> {
