@@ -44,6 +44,16 @@ test('a band that does not answer the handshake fails with timeout', async () =>
   await expect(context.pairBand()).rejects.toMatchObject({ code: 'timeout' });
 });
 
+test('pairing succeeds when a bonding dialog holds the first operation for 30 s', async () => {
+  const context = createTestContext({ modelId: 'smart-band-8' });
+  context.band.faults.operationDelayMs = 30_000;
+  context.band.startTimer(1_000, () => (context.band.faults.operationDelayMs = 0));
+
+  await context.pairBand();
+
+  expect(context.services.bandConnection.state).toBe('connected');
+});
+
 test('a GATT band that stays out of range costs no timer', async () => {
   const context = await createPairedContext();
   context.band.setInRange(false);
@@ -71,6 +81,20 @@ test('turning Bluetooth on reconnects', async () => {
 
   context.platform.bluetooth.setEnabled(true);
   await context.advanceClock();
+
+  expect(context.services.bandConnection.state).toBe('connected');
+});
+
+test('hours with Bluetooth off do not lengthen the backoff that follows', async () => {
+  const context = await createPairedContext({ modelId: 'smart-band-10' });
+  context.platform.bluetooth.setEnabled(false);
+  await context.advanceClock(8 * HOUR_MS);
+  context.band.setInRange(false);
+  context.platform.bluetooth.setEnabled(true);
+  await context.advanceClock(3_000);
+
+  context.band.setInRange(true);
+  await context.advanceClock(1_000);
 
   expect(context.services.bandConnection.state).toBe('connected');
 });
