@@ -10,6 +10,9 @@ import type { BandModel } from './band-models';
 import type { AlertReference, OutboundAlert } from './outbound-alert';
 import type { UploadControl, UploadPayload } from './upload/upload-types';
 
+/** Bands have more slots, which the app leaves to alarms that are created elsewhere. */
+export const ALARM_SLOT_COUNT = 8;
+
 export interface BandAlarm {
   /** From 0 to 7. */
   slotIndex: number;

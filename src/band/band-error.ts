@@ -1,4 +1,5 @@
 import { BluetoothError, type BluetoothErrorCode } from '../platform/bluetooth';
+import type { ErrorLog } from '../platform/error-log';
 
 export type BandErrorCode =
   | 'bluetooth-off'
@@ -51,4 +52,19 @@ export function toBandError(error: unknown): BandError {
   const code =
     error instanceof BluetoothError ? BLUETOOTH_ERROR_CODES[error.code] : 'protocol-error';
   return new BandError(code, `Band operation failed: code=${code}`, { cause: error });
+}
+
+export function throwBandError(error: unknown): never {
+  throw toBandError(error);
+}
+
+/** Returns a BandAdapter method that always rejects with `unsupported-operation`. */
+export function createUnsupportedOperation(operationName: string): () => Promise<never> {
+  const message = `Adapter lacks the operation: operationName=${operationName}`;
+  return () => Promise.reject(new BandError('unsupported-operation', message));
+}
+
+/** Omits `disconnected`, because BandConnection already reports the loss of a link. */
+export function logBandError(errorLog: ErrorLog, operationName: string, error: unknown): void {
+  if (toBandError(error).code !== 'disconnected') errorLog.logError(operationName, error);
 }

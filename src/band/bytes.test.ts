@@ -3,7 +3,6 @@ import { hex } from '@scure/base';
 import {
   ByteReader,
   encodeCString,
-  encodeRgb565,
   encodeUint16,
   encodeUint32,
   joinBytes,
@@ -22,16 +21,6 @@ test("joinBytes writes negative integers in two's complement", () => {
 
 test('encodeCString removes U+0000 and appends one terminator', () => {
   expect(hex.encode(encodeCString('a\0é'))).toBe('61c3a900');
-});
-
-test.each([
-  { argb: 'ffff0000', expected: '00f8' },
-  { argb: 'ff00ff00', expected: 'e007' },
-  { argb: 'ff0000ff', expected: '1f00' },
-  { argb: '00ffffff', expected: '0000' },
-  { argb: '80ffffff', expected: '1084' },
-])('encodeRgb565 converts $argb to $expected', ({ argb, expected }) => {
-  expect(hex.encode(encodeRgb565(hex.decode(argb)))).toBe(expected);
 });
 
 test('ByteReader reads consecutive fields from a view into a larger buffer', () => {

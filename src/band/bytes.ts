@@ -1,8 +1,5 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 
-const ARGB_BYTES_PER_PIXEL = 4;
-const MAX_CHANNEL_VALUE = 255;
-
 const textEncoder = new TextEncoder();
 const textDecoder = new TextDecoder();
 
@@ -41,20 +38,6 @@ export function decodeUtf8(bytes: Uint8Array): string {
 /** NUL-terminated UTF-8. U+0000 is removed from `text`, since it would end the field early. */
 export function encodeCString(text: string): Uint8Array {
   return encodeUtf8(`${text.replaceAll('\0', '')}\0`);
-}
-
-/** Converts A, R, G, B bytes to one little-endian RGB565 value per pixel, blended onto black. */
-export function encodeRgb565(argbPixels: Uint8Array): Uint8Array {
-  const pixelCount = Math.floor(argbPixels.length / ARGB_BYTES_PER_PIXEL);
-  const reader = new ByteReader(argbPixels);
-  const output = new DataView(new ArrayBuffer(pixelCount * 2));
-  for (let pixelIndex = 0; pixelIndex < pixelCount; pixelIndex += 1) {
-    const alpha = reader.readUint8();
-    const readChannel = () => Math.floor((reader.readUint8() * alpha) / MAX_CHANNEL_VALUE);
-    const [red, green, blue] = [readChannel(), readChannel(), readChannel()];
-    output.setUint16(pixelIndex * 2, ((red >> 3) << 11) | ((green >> 2) << 5) | (blue >> 3), true);
-  }
-  return new Uint8Array(output.buffer);
 }
 
 /** Reads little-endian fields in sequence. A read past the end throws a RangeError. */

@@ -1,6 +1,6 @@
 import type { Clock } from '../platform/clock';
 import { awaitWithTimeout } from '../scheduler/timers';
-import { BandError } from './band-error';
+import { BandError, toBandError } from './band-error';
 
 interface PendingRequest<Message> {
   /** Returns true if the message answered the request. */
@@ -65,5 +65,20 @@ export class ResponseWaiter<Message> {
   close(): void {
     this.closeError = new BandError('disconnected', 'Link closed before the response arrived');
     for (const request of this.pendingRequests) request.reject(this.closeError);
+  }
+}
+
+/**
+ * For the first request on a link: Android does not signal when a subscription takes effect, so
+ * the response can be lost.
+ */
+export async function retryOnceAfterTimeout<Response>(
+  sendRequest: () => Promise<Response>,
+): Promise<Response> {
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (toBandError(error).code !== 'timeout') throw error;
+    return sendRequest();
   }
 }

@@ -12,7 +12,7 @@ import { AlertSender } from '../../src/band/huami/alert-sender';
 import { BandFinder } from '../../src/band/huami/band-finder';
 import { CallScreen } from '../../src/band/huami/call-screen';
 import { CHUNKED_CHANNELS } from '../../src/band/huami/chunked-framing';
-import { FIND_PHONE_ACK } from '../../src/band/huami/notification-router';
+import { FIND_PHONE_ACK } from '../../src/band/huami/event-router';
 import { encodeTime } from '../../src/band/huami/time-encoder';
 import { encodeVibrationPattern } from '../../src/band/huami/vibration-encoder';
 import { VibrationPlayer } from '../../src/band/huami/vibration-player';

@@ -3,7 +3,7 @@ import { hex } from '@scure/base';
 import { BAND_MODELS } from '../../src/band/band-models';
 import { HuamiLink } from '../../src/band/huami/huami-link';
 import { getHuamiProfile } from '../../src/band/huami/huami-profiles';
-import { SessionTimers } from '../../src/band/huami/session-timers';
+import { SessionTimers } from '../../src/band/session-timers';
 import { MINUTE_MS } from '../../src/scheduler/durations';
 import { createTestPlatform } from '../create-test-context';
 import type { Vector } from './load-vectors';

@@ -21,10 +21,8 @@ interface VectorSuite {
   operations: VectorOperations;
   /** Operations that the app does not use. */
   skippedOperations?: readonly string[];
-  /** Vectors that exercise an unused feature through an operation that the app does use. */
-  skippedVectorNames?: readonly string[];
-  /** The same, where the vector's input shows the unused feature. */
-  shouldSkipVector?: (vector: Vector) => boolean;
+  /** Selects the vectors that exercise only unused features of an operation that the app uses. */
+  shouldSkipVector?: (vector: Omit<Vector, 'name'>) => boolean;
 }
 
 function loadVectors(family: string): Vector[] {
@@ -34,12 +32,9 @@ function loadVectors(family: string): Vector[] {
 
 /** Defines one test per vector of `<family>.json`, titled with the vector's name. */
 export function defineVectorTests(family: string, suite: VectorSuite): void {
-  const { operations, skippedOperations = [], skippedVectorNames = [], shouldSkipVector } = suite;
+  const { operations, skippedOperations = [], shouldSkipVector } = suite;
   for (const vector of loadVectors(family)) {
-    const isSkipped =
-      skippedOperations.includes(vector.operation) ||
-      skippedVectorNames.includes(vector.name) ||
-      shouldSkipVector?.(vector);
+    const isSkipped = skippedOperations.includes(vector.operation) || shouldSkipVector?.(vector);
     const defineTest = isSkipped ? test.skip : test;
     defineTest(vector.name, async () => {
       if (!Object.hasOwn(operations, vector.operation)) {

@@ -18,7 +18,7 @@ import { expandVibration } from '../../src/band/vibration-pattern';
 import { toLocalDateTime } from '../../src/scheduler/local-time';
 import type { VectorOperations } from './load-vectors';
 
-const UNUSED_REQUESTS = ['calendar-capabilities', 'calendar-list'];
+export const UNUSED_REQUESTS = ['calendar-capabilities', 'calendar-list'];
 
 const REQUESTS = {
   'service-list': [serviceList.SERVICE_LIST_CODEC, serviceList.SERVICE_LIST_REQUEST],

@@ -2,7 +2,8 @@ import { hex } from '@scure/base';
 
 import { createMemoryFile, FakeFiles } from '../../dev/fake-platform/fake-files';
 import { BAND_MODELS } from '../../src/band/band-models';
-import { encodeRgb565, splitBytes } from '../../src/band/bytes';
+import { splitBytes } from '../../src/band/bytes';
+import { encodeRgb565 } from '../../src/band/pixel-encoding';
 import { computeFileCrc32 } from '../../src/band/upload/checksums';
 import { createIconFile } from '../../src/band/zepp-os/codecs/icon-file';
 import { inspectZeppOsFile } from '../../src/band/zepp-os/inspect-zepp-os-file';

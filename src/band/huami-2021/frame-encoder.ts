@@ -1,6 +1,6 @@
 import { BandError } from '../band-error';
 import { encodeUint16, encodeUint32, joinBytes, splitBytes } from '../bytes';
-import { getWriteSize } from '../huami-common/gatt-profile';
+import { getWriteSize } from '../gatt-profile';
 import {
   FLAG_ACK_REQUESTED,
   FLAG_ENCRYPTED,

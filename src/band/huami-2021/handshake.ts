@@ -1,5 +1,6 @@
 import { BandError } from '../band-error';
 import { ByteReader, joinBytes, parseBytes } from '../bytes';
+import { retryOnceAfterTimeout } from '../response-waiter';
 import { deriveSharedPoint, type KeyPair, POINT_BYTES } from './ecdh';
 import { encryptAes } from './message-cipher';
 
@@ -70,11 +71,7 @@ export function deriveSessionSecrets(
 
 async function exchangeKeys(keyPair: KeyPair, sendCommand: SendCommand) {
   const payload = joinBytes(COMMAND_EXCHANGE_KEYS, KEY_EXCHANGE_PARAMETERS, keyPair.publicKey);
-  const reply = await sendCommand(payload).catch((error: unknown) => {
-    // Android does not signal when a subscription takes effect, so the first reply can be lost.
-    if (error instanceof BandError && error.code === 'timeout') return sendCommand(payload);
-    throw error;
-  });
+  const reply = await retryOnceAfterTimeout(() => sendCommand(payload));
   assertSuccess(reply);
   const challenge = parseBytes(reply.data, (reader) => ({
     nonce: reader.readBytes(NONCE_BYTES),

@@ -4,8 +4,8 @@ import type { GattLink } from '../../platform/bluetooth';
 import type { Clock } from '../../platform/clock';
 import { Emitter, type Unsubscribe } from '../../platform/emitter';
 import { BandError } from '../band-error';
-import { createVendorUuid, DEFAULT_MTU } from '../huami-common/gatt-profile';
-import { writeCharacteristic } from '../huami-common/write-characteristic';
+import { createHuamiUuid, DEFAULT_MTU } from '../gatt-profile';
+import { writeCharacteristic } from '../gatt-requests';
 import { ResponseWaiter } from '../response-waiter';
 import type { KeyPair } from './ecdh';
 import { FrameDecoder } from './frame-decoder';
@@ -18,9 +18,9 @@ import {
 } from './handshake';
 import type { OutgoingMessage, TransportMessage } from './transport-message';
 
-const WRITE_UUID = createVendorUuid('0016');
+const WRITE_UUID = createHuamiUuid('0016');
 /** The band notifies its frames here, and the phone writes its acks here. */
-const NOTIFY_UUID = createVendorUuid('0017');
+const NOTIFY_UUID = createHuamiUuid('0017');
 
 const RESPONSE_TIMEOUT_MS = 5_000;
 const HANDSHAKE_STEP_TIMEOUT_MS = 20_000;

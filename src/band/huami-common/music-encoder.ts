@@ -1,8 +1,6 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-
 import type { NowPlaying } from '../../platform/media-control';
+import { encodeCString, encodeUint16, joinBytes } from '../bytes';
 import { truncateToLength } from '../text-truncation';
-import { encodeCString, encodeUint16 } from '../bytes';
 
 /** The band ignores music information that arrives sooner after its music screen opens. */
 export const MUSIC_SCREEN_DELAY_MS = 100;
@@ -30,7 +28,7 @@ const NOTHING_PLAYING: NowPlaying = {
 export function encodeTrack(nowPlaying: NowPlaying | null): Uint8Array {
   const { track, artist, album, isPlaying, positionSeconds, durationSeconds } =
     nowPlaying ?? NOTHING_PLAYING;
-  const stateBytes = Uint8Array.of(Number(isPlaying), 0, ...encodeSeconds(positionSeconds));
+  const stateBytes = joinBytes(Number(isPlaying), 0, encodeSeconds(positionSeconds));
   const fields = [
     { flag: FLAG_STATE, isPresent: true, bytes: stateBytes },
     createTextField(FLAG_ARTIST, artist),
@@ -39,7 +37,7 @@ export function encodeTrack(nowPlaying: NowPlaying | null): Uint8Array {
     { flag: FLAG_DURATION, isPresent: durationSeconds > 0, bytes: encodeSeconds(durationSeconds) },
   ].filter((field) => field.isPresent);
   const flags = fields.reduce((mask, field) => mask | field.flag, 0);
-  return concatBytes(Uint8Array.of(flags), ...fields.map((field) => field.bytes));
+  return joinBytes(flags, ...fields.map((field) => field.bytes));
 }
 
 export function encodeVolume(volumePercent: number): Uint8Array {

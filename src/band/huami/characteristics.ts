@@ -1,12 +1,12 @@
-import { createStandardUuid, createVendorUuid } from '../huami-common/gatt-profile';
+import { createHuamiUuid, createStandardUuid } from '../gatt-profile';
 
 export const CHARACTERISTIC_UUIDS = {
-  auth: createVendorUuid('0009'),
-  configuration: createVendorUuid('0003'),
-  battery: createVendorUuid('0006'),
-  'step-count': createVendorUuid('0007'),
-  'device-event': createVendorUuid('0010'),
-  chunked: createVendorUuid('0020'),
+  auth: createHuamiUuid('0009'),
+  configuration: createHuamiUuid('0003'),
+  battery: createHuamiUuid('0006'),
+  'step-count': createHuamiUuid('0007'),
+  'device-event': createHuamiUuid('0010'),
+  chunked: createHuamiUuid('0020'),
   'current-time': createStandardUuid('2a2b'),
   'new-alert': createStandardUuid('2a46'),
   'alert-level': createStandardUuid('2a06'),

@@ -1,5 +1,5 @@
 import { joinBytes, splitBytes } from '../bytes';
-import { getWriteSize } from '../huami-common/gatt-profile';
+import { getWriteSize } from '../gatt-profile';
 
 export const CHUNKED_CHANNELS = { alert: 0, vibration: 2, music: 3 };
 

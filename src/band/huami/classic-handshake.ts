@@ -1,9 +1,9 @@
 import { ecb } from '@noble/ciphers/aes.js';
 
 import type { Clock } from '../../platform/clock';
-import { BandError, toBandError } from '../band-error';
+import { BandError } from '../band-error';
 import { joinBytes, parseBytes } from '../bytes';
-import { ResponseWaiter } from '../response-waiter';
+import { ResponseWaiter, retryOnceAfterTimeout } from '../response-waiter';
 import type { HuamiLink } from './huami-link';
 import type { HuamiProfile } from './huami-profiles';
 
@@ -65,15 +65,9 @@ export class ClassicHandshake {
     this.responseWaiter.close();
   }
 
-  /** Retries once, because the first reply is lost if the subscription was not active yet. */
-  private async requestChallenge(): Promise<AuthReply> {
+  private requestChallenge(): Promise<AuthReply> {
     const command = Uint8Array.from(this.profile.challengeCommand);
-    try {
-      return await this.sendCommand(OPCODE_CHALLENGE, command);
-    } catch (error) {
-      if (toBandError(error).code !== 'timeout') throw error;
-      return this.sendCommand(OPCODE_CHALLENGE, command);
-    }
+    return retryOnceAfterTimeout(() => this.sendCommand(OPCODE_CHALLENGE, command));
   }
 
   private sendCommand(opcode: number, command: Uint8Array): Promise<AuthReply> {

@@ -1,19 +1,21 @@
 import type { GattLink } from '../../platform/bluetooth';
 import { Emitter } from '../../platform/emitter';
-import type {
-  BandAdapter,
-  BandAdapterContext,
-  BandAlarm,
-  BandAlarmSlot,
-  MusicInfo,
+import {
+  ALARM_SLOT_COUNT,
+  type BandAdapter,
+  type BandAdapterContext,
+  type BandAlarm,
+  type BandAlarmSlot,
+  type MusicInfo,
 } from '../band-adapter';
-import { BandError } from '../band-error';
+import { BandError, createUnsupportedOperation } from '../band-error';
 import type { BandBattery, BandEvent } from '../band-event';
 import type { CapabilityName } from '../band-models';
 import type { KeyPair } from '../huami-2021/ecdh';
 import { readHardwareVersion } from '../huami-common/device-information';
 import { encodeTrack, encodeVolume, MUSIC_SCREEN_DELAY_MS } from '../huami-common/music-encoder';
 import type { OutboundAlert } from '../outbound-alert';
+import { SessionTimers } from '../session-timers';
 import { UploadChannel } from '../upload/upload-channel';
 import {
   UPLOAD_CAPABILITIES,
@@ -28,11 +30,10 @@ import { BandFinder } from './band-finder';
 import { CallScreen } from './call-screen';
 import { CHUNKED_CHANNELS } from './chunked-framing';
 import { decodeBattery } from './event-decoder';
+import { EventRouter } from './event-router';
 import { HuamiLink } from './huami-link';
 import { getHuamiProfile } from './huami-profiles';
 import type { HuamiSession } from './huami-session';
-import { NotificationRouter } from './notification-router';
-import { SessionTimers } from './session-timers';
 import { encodeTime } from './time-encoder';
 import { uploadHuamiFile } from './upload-huami-file';
 import { VibrationPlayer } from './vibration-player';
@@ -40,16 +41,15 @@ import { VibrationPlayer } from './vibration-player';
 const ENABLE_CALLER_NAMES = Uint8Array.of(0x06, 0x10, 0x00, 0x00, 0x01);
 const FIND_PHONE_STOP = Uint8Array.of(0x06, 0x14, 0x00, 0x01);
 
-// The band has 10 slots, and the app leaves the last two alone.
-const ALARM_SLOT_COUNT = 8;
-
-function createUnsupportedError(name: CapabilityName): BandError {
-  return new BandError('unsupported-operation', `Band lacks the capability: name=${name}`);
-}
-
 /** One session with a Mi Band 2, HRX, 3, 4, 5 or 6. */
 export class HuamiAdapter implements BandAdapter {
   readonly events = new Emitter<BandEvent>();
+  readonly removeAlert = createUnsupportedOperation('removeAlert');
+  readonly setQuickReplies = createUnsupportedOperation('setQuickReplies');
+  readonly readReminders = createUnsupportedOperation('readReminders');
+  readonly setReminder = createUnsupportedOperation('setReminder');
+  readonly deleteReminder = createUnsupportedOperation('deleteReminder');
+
   private readonly link: HuamiLink;
   private readonly session: HuamiSession;
   private readonly authenticator: Authenticator;
@@ -58,7 +58,7 @@ export class HuamiAdapter implements BandAdapter {
   private readonly bandFinder: BandFinder;
   private readonly alarmReader: AlarmReader;
   private readonly uploadChannel: UploadChannel;
-  private readonly notificationRouter: NotificationRouter;
+  private readonly eventRouter: EventRouter;
 
   constructor(gattLink: GattLink, context: BandAdapterContext, getKeyPair: () => KeyPair) {
     const { model, clock, errorLog } = context;
@@ -80,11 +80,7 @@ export class HuamiAdapter implements BandAdapter {
     this.bandFinder = new BandFinder(this.session, callScreen);
     this.alarmReader = new AlarmReader(this.session);
     this.uploadChannel = new UploadChannel(gattLink, clock);
-    this.notificationRouter = new NotificationRouter(
-      this.session,
-      this.bandFinder,
-      this.alarmReader,
-    );
+    this.eventRouter = new EventRouter(this.session, this.bandFinder, this.alarmReader);
   }
 
   async authenticate(): Promise<void> {
@@ -94,7 +90,7 @@ export class HuamiAdapter implements BandAdapter {
 
   async initialize(): Promise<void> {
     const { firmwareVersion, profile } = this.session;
-    this.notificationRouter.ensureSubscribed();
+    this.eventRouter.ensureSubscribed();
     const hardwareVersion = await readHardwareVersion(this.link.gattLink);
     if (firmwareVersion) this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion });
     await this.syncTime();
@@ -117,19 +113,11 @@ export class HuamiAdapter implements BandAdapter {
     if (isCallAlert) await this.bandFinder.interruptSignal();
     await this.alertSender.sendAlert(alert);
     // A queued call rings before `initialize` runs, and its buttons must already work.
-    if (alert.kind === 'call') this.notificationRouter.ensureSubscribed();
-  }
-
-  removeAlert(): Promise<void> {
-    return Promise.reject(createUnsupportedError('alertRemoval'));
-  }
-
-  setQuickReplies(): Promise<void> {
-    return Promise.reject(createUnsupportedError('quickReply'));
+    if (alert.kind === 'call') this.eventRouter.ensureSubscribed();
   }
 
   async readAlarms(): Promise<BandAlarmSlot[]> {
-    this.notificationRouter.ensureSubscribed();
+    this.eventRouter.ensureSubscribed();
     const slots = await this.alarmReader.readSlots();
     return slots.filter((slot) => slot.slotIndex < ALARM_SLOT_COUNT);
   }
@@ -142,22 +130,10 @@ export class HuamiAdapter implements BandAdapter {
     return this.link.writeConfiguration(encodeAlarmDeletion(slotIndex));
   }
 
-  readReminders(): Promise<never> {
-    return Promise.reject(createUnsupportedError('nativeReminders'));
-  }
-
-  setReminder(): Promise<void> {
-    return Promise.reject(createUnsupportedError('nativeReminders'));
-  }
-
-  deleteReminder(): Promise<void> {
-    return Promise.reject(createUnsupportedError('nativeReminders'));
-  }
-
   async setMusicInfo({ nowPlaying, volumePercent }: MusicInfo): Promise<void> {
     const { link, timers } = this.session;
     this.assertCapability('musicInfo');
-    const { musicScreenOpenedAtMs } = this.notificationRouter;
+    const { musicScreenOpenedAtMs } = this.eventRouter;
     await timers.waitForRemainingDelay(musicScreenOpenedAtMs, MUSIC_SCREEN_DELAY_MS);
     await link.writeChunked(CHUNKED_CHANNELS.music, encodeTrack(nowPlaying));
     await link.writeChunked(CHUNKED_CHANNELS.music, encodeVolume(volumePercent));
@@ -192,15 +168,16 @@ export class HuamiAdapter implements BandAdapter {
     this.assertCapability(UPLOAD_CAPABILITIES[payload.kind]);
     await this.bandFinder.interruptSignal();
     this.vibrationPlayer.cancelPlayback();
-    this.notificationRouter.isUploadActive = true;
+    this.eventRouter.isUploadActive = true;
     try {
       await uploadHuamiFile(this.session, this.uploadChannel, payload, control);
     } finally {
-      this.notificationRouter.isUploadActive = false;
+      this.eventRouter.isUploadActive = false;
     }
   }
 
   private assertCapability(name: CapabilityName): void {
-    if (!this.session.model.capabilities[name]) throw createUnsupportedError(name);
+    if (this.session.model.capabilities[name]) return;
+    throw new BandError('unsupported-operation', `Band lacks the capability: name=${name}`);
   }
 }

@@ -1,13 +1,13 @@
 import type { Clock } from '../../platform/clock';
 import type { Emitter } from '../../platform/emitter';
 import type { ErrorLog } from '../../platform/error-log';
-import { toBandError } from '../band-error';
+import { logBandError } from '../band-error';
 import type { BandEvent } from '../band-event';
 import type { BandModel } from '../band-models';
 import { compareFirmwareVersions } from '../firmware-version';
+import type { SessionTimers } from '../session-timers';
 import type { HuamiLink } from './huami-link';
 import type { HuamiProfile } from './huami-profiles';
-import type { SessionTimers } from './session-timers';
 
 const MI_BAND_2_FIRST_TEXT_FIRMWARE = '1.0.1.28';
 
@@ -39,7 +39,5 @@ export function runDetachedInSession(
   operationName: string,
   task: Promise<unknown>,
 ): void {
-  task.catch((error: unknown) => {
-    if (toBandError(error).code !== 'disconnected') session.errorLog.logError(operationName, error);
-  });
+  task.catch((error: unknown) => logBandError(session.errorLog, operationName, error));
 }

@@ -1,5 +1,5 @@
 import { encodeUint16, encodeUint32, joinBytes } from '../bytes';
-import { getWriteSize } from '../huami-common/gatt-profile';
+import { getWriteSize } from '../gatt-profile';
 import { computeFileCrc16, computeFileCrc32 } from '../upload/checksums';
 import { forEachChunk } from '../upload/file-reader';
 import { assertNotCancelled, beginCommit } from '../upload/upload-cancellation';

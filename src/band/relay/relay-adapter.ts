@@ -1,7 +1,7 @@
 import { Emitter } from '../../platform/emitter';
 import type { PhoneNotifications } from '../../platform/phone-notifications';
 import type { BandAdapter } from '../band-adapter';
-import { BandError } from '../band-error';
+import { createUnsupportedOperation } from '../band-error';
 import type { BandEvent } from '../band-event';
 import type { OutboundAlert } from '../outbound-alert';
 
@@ -12,13 +12,6 @@ const CALL_NOTIFICATION_ID = 'relay-call';
 
 // Android shows at most 24 or 50 notifications per app, depending on the release.
 const NOTIFICATION_SLOT_COUNT = 16;
-
-function createUnsupportedOperation(operationName: string): () => Promise<never> {
-  return () =>
-    Promise.reject(
-      new BandError('unsupported-operation', `Relay mode lacks operation=${operationName}`),
-    );
-}
 
 const resolveImmediately = () => Promise.resolve();
 

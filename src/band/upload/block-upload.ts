@@ -1,6 +1,6 @@
 import { BandError } from '../band-error';
 import { encodeUint16, encodeUint32, joinBytes, parseBytes } from '../bytes';
-import { getWriteSize } from '../huami-common/gatt-profile';
+import { getWriteSize } from '../gatt-profile';
 import { computeFileCrc32 } from './checksums';
 import { readExactBytes } from './file-reader';
 import { assertNotCancelled, beginCommit } from './upload-cancellation';

@@ -1,18 +1,19 @@
 import type { GattLink, WriteType } from '../../platform/bluetooth';
 import type { Clock } from '../../platform/clock';
 import type { Unsubscribe } from '../../platform/emitter';
-import { BandError, toBandError } from '../band-error';
+import { BandError, throwBandError } from '../band-error';
 import { joinBytes } from '../bytes';
+import { createHuamiUuid } from '../gatt-profile';
+import { requestPriority, writeCharacteristic } from '../gatt-requests';
 import { readFirmwareVersion } from '../huami-common/device-information';
-import { createVendorUuid } from '../huami-common/gatt-profile';
 import { ResponseWaiter } from '../response-waiter';
 import { UploadError, type UploadErrorCode } from './upload-error';
 
 export const TYPE_CODE_FIRMWARE = 0x00;
 export const COMMIT_TIMEOUT_MS = 120_000;
 
-const CONTROL_UUID = createVendorUuid('1531');
-const DATA_UUID = createVendorUuid('1532');
+const CONTROL_UUID = createHuamiUuid('1531');
+const DATA_UUID = createHuamiUuid('1532');
 
 const REPLY_TIMEOUT_MS = 30_000;
 const REPLY_PREFIX = 0x10;
@@ -50,11 +51,11 @@ export class UploadChannel {
     );
     // This read gives the subscription time to take effect.
     await readFirmwareVersion(this.link).catch(throwBandError);
-    await this.requestPriority('high');
+    await requestPriority(this.link, 'high');
     try {
       await procedure();
     } finally {
-      await this.requestPriority('balanced');
+      await requestPriority(this.link, 'balanced');
     }
   }
 
@@ -83,11 +84,11 @@ export class UploadChannel {
 
   writeCommand(opcode: number, parameters: Uint8Array = new Uint8Array()): Promise<void> {
     this.discardReply(opcode);
-    return this.write(CONTROL_UUID, joinBytes(opcode, parameters), 'with-response');
+    return this.writeBytes(CONTROL_UUID, joinBytes(opcode, parameters), 'with-response');
   }
 
   writeData(packet: Uint8Array): Promise<void> {
-    return this.write(DATA_UUID, packet, 'without-response');
+    return this.writeBytes(DATA_UUID, packet, 'without-response');
   }
 
   discardReply(opcode: number): void {
@@ -126,16 +127,8 @@ export class UploadChannel {
     this.responseWaiter.deliverMessage(opcode);
   }
 
-  /** No source records the write types of a Zepp OS band, so the declared type has precedence. */
-  private write(uuid: string, bytes: Uint8Array, expectedType: WriteType): Promise<void> {
-    const declaredTypes = this.link.getWriteTypes(uuid);
-    const writeType = declaredTypes.includes(expectedType) ? expectedType : declaredTypes[0];
-    return this.link.write(uuid, bytes, writeType ?? expectedType).catch(throwBandError);
-  }
-
-  /** The priority only affects speed, and a lost link fails the next write, so errors are ignored. */
-  private requestPriority(priority: 'balanced' | 'high'): Promise<void> {
-    return this.link.requestPriority(priority).catch(() => undefined);
+  private writeBytes(uuid: string, bytes: Uint8Array, preferredType: WriteType): Promise<void> {
+    return writeCharacteristic(this.link, uuid, bytes, preferredType).catch(throwBandError);
   }
 }
 
@@ -145,8 +138,4 @@ function assertSuccessStatus(opcode: number, [status = 0]: Uint8Array): void {
     STATUS_ERROR_CODES[status] ?? 'refused',
     `Band refused an upload command: opcode=${opcode}, status=${status}`,
   );
-}
-
-function throwBandError(error: unknown): never {
-  throw toBandError(error);
 }

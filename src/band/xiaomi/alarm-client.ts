@@ -1,6 +1,11 @@
 import { Mutex } from 'async-mutex';
 
-import type { AdapterState, BandAlarm, BandAlarmSlot } from '../band-adapter';
+import {
+  type AdapterState,
+  ALARM_SLOT_COUNT,
+  type BandAlarm,
+  type BandAlarmSlot,
+} from '../band-adapter';
 import { BandError } from '../band-error';
 import { assignSlots, loadSlotMap, saveSlotMap } from './alarm-slots';
 import {
@@ -13,7 +18,6 @@ import {
 import { encodeCommand } from './messages/envelope';
 import type { XiaomiConnection } from './xiaomi-connection';
 
-const SLOT_COUNT = 8;
 const SCHEDULE_KEYS = ['hour', 'minute', 'weekdayMask', 'isEnabled'] as const;
 
 function hasSameSchedule(stored: AlarmSettings | undefined, expected: AlarmSettings): boolean {
@@ -31,7 +35,7 @@ export class AlarmClient {
 
   async readAlarms(): Promise<BandAlarmSlot[]> {
     const slots = await this.mutex.runExclusive(() => this.readSlots());
-    return slots.slice(0, SLOT_COUNT).flatMap((alarm, slotIndex) => {
+    return slots.slice(0, ALARM_SLOT_COUNT).flatMap((alarm, slotIndex) => {
       if (!alarm) return [];
       const { hour, minute, weekdayMask, isEnabled, isSmart } = alarm;
       return { hasTime: true, slotIndex, hour, minute, weekdayMask, isEnabled, isSmart };
@@ -43,9 +47,11 @@ export class AlarmClient {
     return this.mutex.runExclusive(async () => {
       const storedAlarm = (await this.readSlots())[slotIndex];
       if (hasSameSchedule(storedAlarm, alarm) && storedAlarm?.isSmart === alarm.isSmart) return;
-      if (storedAlarm)
+      if (storedAlarm) {
         await this.connection.sendCommand(encodeEditAlarm({ ...storedAlarm, ...alarm }));
-      else await this.createAlarm(alarm);
+      } else {
+        await this.createAlarm(alarm);
+      }
       if (!hasSameSchedule((await this.readSlots())[slotIndex], alarm)) {
         throw new BandError('rejected', `Band did not store the alarm: slotIndex=${slotIndex}`);
       }

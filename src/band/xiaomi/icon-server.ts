@@ -1,6 +1,5 @@
 import type { IconRenderer } from '../../platform/icon-renderer';
-import type { OutboundAlert } from '../outbound-alert';
-import { renderAlertIcon } from '../render-alert-icon';
+import { type AlertIcon, renderAlertIcon } from '../render-alert-icon';
 import { encodeIcon } from './icon-encoder';
 import { encodeOfferIcon } from './messages/notification-messages';
 import type { Uploader } from './upload/uploader';
@@ -10,8 +9,6 @@ import type { XiaomiConnection } from './xiaomi-connection';
 const SYNTHETIC_PACKAGE_PREFIX = 'sbn.';
 const MAX_REGISTERED_ICON_COUNT = 32;
 const MAX_EDGE_PIXELS = 256;
-
-type AlertIcon = Pick<OutboundAlert, 'iconId' | 'packageId'>;
 
 /** The band caches one icon per package id, so each chosen icon has a synthetic id of its own. */
 export function getIconPackageId({ iconId, packageId }: AlertIcon): string {

@@ -8,7 +8,7 @@ import type {
   BandAlarmSlot,
   MusicInfo,
 } from '../band-adapter';
-import { BandError } from '../band-error';
+import { createUnsupportedOperation } from '../band-error';
 import type { BandBattery, BandEvent } from '../band-event';
 import type { AlertReference, OutboundAlert } from '../outbound-alert';
 import type { UploadControl, UploadPayload } from '../upload/upload-types';
@@ -34,6 +34,11 @@ import { XiaomiConnection } from './xiaomi-connection';
 /** Smart Band 8 and later. */
 export class XiaomiAdapter implements BandAdapter {
   readonly events = new Emitter<BandEvent>();
+  // The time zone of the band's own reminders is unconfirmed, so the phone schedules them.
+  readonly readReminders = createUnsupportedOperation('readReminders');
+  readonly setReminder = createUnsupportedOperation('setReminder');
+  readonly deleteReminder = createUnsupportedOperation('deleteReminder');
+
   private readonly eventMapper = new EventMapper();
   private readonly connection: XiaomiConnection;
   private readonly alarmClient: AlarmClient;
@@ -95,18 +100,6 @@ export class XiaomiAdapter implements BandAdapter {
 
   deleteAlarm(slotIndex: number): Promise<void> {
     return this.alarmClient.deleteAlarm(slotIndex);
-  }
-
-  readReminders(): Promise<never> {
-    return rejectReminderOperation();
-  }
-
-  setReminder(): Promise<never> {
-    return rejectReminderOperation();
-  }
-
-  deleteReminder(): Promise<never> {
-    return rejectReminderOperation();
   }
 
   async setMusicInfo(musicInfo: MusicInfo): Promise<void> {
@@ -190,9 +183,4 @@ export class XiaomiAdapter implements BandAdapter {
       this.context.errorLog.logError('xiaomi:emit-event', error);
     }
   }
-}
-
-/** The time zone of the band's own reminders is unconfirmed, so the phone schedules them. */
-function rejectReminderOperation(): Promise<never> {
-  return Promise.reject(new BandError('unsupported-operation', 'No nativeReminders capability'));
 }

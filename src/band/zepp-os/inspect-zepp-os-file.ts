@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { ReadableFile } from '../../platform/files';
 import { catchFormatError, FileFormatError } from '../upload/file-format-error';
+import { readJsonEntry } from '../upload/read-json-entry';
 import { TYPE_CODE_FIRMWARE } from '../upload/upload-channel';
 import type { FileInspector, InspectionContext, RecognizedFile } from '../upload/upload-types';
 import { isZipFile, openZipArchive, type ZipArchive } from '../upload/zip-archive';
@@ -9,7 +10,6 @@ import { isFirmwareContainer, openFirmwareContainer } from './files/firmware-con
 import { inspectFirmware } from './files/inspect-firmware';
 import { inspectWatchface } from './files/inspect-watchface';
 import { checkPlatforms, platformsSchema } from './files/platforms';
-import { readJsonEntry } from './files/read-json-entry';
 
 const TYPE_CODE_FIRMWARE_CONTAINER = 0xfd;
 

@@ -1,5 +1,5 @@
 import type { ErrorLog } from '../../platform/error-log';
-import { BandError, toBandError } from '../band-error';
+import { BandError, logBandError } from '../band-error';
 import { ByteReader } from '../bytes';
 import type { Huami2021Transport } from '../huami-2021/huami-2021-transport';
 import type { OutgoingMessage } from '../huami-2021/transport-message';
@@ -88,10 +88,8 @@ export class ServiceChannel {
     return this.sendCommand(codec, payload, [STATUS_SUCCESS, STATUS_NOT_FOUND]);
   }
 
-  /** Omits `disconnected`, because BandConnection already reports the loss of a link. */
   logFailure(operationName: string, error: unknown): void {
-    if (toBandError(error).code === 'disconnected') return;
-    this.errorLog.logError(`zepp-os:${operationName}`, error);
+    logBandError(this.errorLog, `zepp-os:${operationName}`, error);
   }
 
   private createMessage({ endpoint }: ServiceCodec, payload: Uint8Array): OutgoingMessage {

@@ -41,7 +41,7 @@ export class ZeppOsAdapter implements BandAdapter {
     // This read gives the subscription time to take effect.
     await readFirmwareVersion(this.link);
     await transport.authenticate(context.authKey, this.keyPair);
-    await services.link.negotiateMtu();
+    await services.link.raiseMtu();
     await services.channel.loadServiceList();
     await Promise.all([services.alerts.checkCapabilities(), services.icons.loadCapabilities()]);
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ALARM_SLOT_COUNT } from '../../band/band-adapter';
 import type { LocalTime } from '../../scheduler/local-time';
 import { serializeTimeOfDay } from '../../scheduler/time-of-day';
 import { Banner } from '../../ui/banner';
@@ -7,7 +8,6 @@ import { Button } from '../../ui/button';
 import { TimePicker } from '../../ui/date-time-pickers';
 import { ConfirmSheet, Sheet } from '../../ui/sheet';
 import { useSnackbar } from '../../ui/snackbar';
-import { ALARM_SLOT_COUNT } from './alarm';
 import type { AlarmStore } from './alarm-store';
 
 const DEFAULT_TIME = { hour: 7, minute: 0 };

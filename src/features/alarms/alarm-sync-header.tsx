@@ -1,12 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
+import { ALARM_SLOT_COUNT } from '../../band/band-adapter';
 import type { BandConnection } from '../../band/band-connection';
 import { Banner } from '../../ui/banner';
 import { CapabilityNotice } from '../../ui/capability-notice';
 import { SectionHeader } from '../../ui/section-header';
 import type { Tone } from '../../ui/theme';
-import { ALARM_SLOT_COUNT } from './alarm';
 import type { AlarmStore, AlarmSyncStatus } from './alarm-store';
 
 const STATUS_TONES: Record<AlarmSyncStatus, Tone> = {

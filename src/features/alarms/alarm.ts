@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import type { BandAlarm } from '../../band/band-adapter';
+import { ALARM_SLOT_COUNT, type BandAlarm } from '../../band/band-adapter';
 import type { TimeZone } from '../../platform/clock';
 import { addDays, getWeekdayIndex, toEpochMs, toLocalDateTime } from '../../scheduler/local-time';
 import { parseTimeOfDay, serializeTimeOfDay, timeOfDaySchema } from '../../scheduler/time-of-day';
 import { hasWeekday, weekdayMaskSchema } from '../../scheduler/weekdays';
 import type { CollectionDefinition } from '../../storage/record-definition';
 
-export const ALARM_SLOT_COUNT = 8;
 export const ALARM_SLOT_INDEXES = Array.from({ length: ALARM_SLOT_COUNT }, (_, index) => index);
 export const MAX_SMART_WINDOW_MINUTES = 30;
 

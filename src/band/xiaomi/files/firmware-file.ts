@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import type { ReadableFile } from '../../../platform/files';
 import type { BandModel, BandModelId } from '../../band-models';
-import { decodeUtf8, encodeUtf8 } from '../../bytes';
+import { encodeUtf8 } from '../../bytes';
 import { FileFormatError } from '../../upload/file-format-error';
 import { findBytes, sliceFile } from '../../upload/file-reader';
+import { readJsonEntry } from '../../upload/read-json-entry';
 import type { RecognizedFile } from '../../upload/upload-types';
 import type { ZipArchive } from '../../upload/zip-archive';
 import { LOCAL_HEADER_SIGNATURE } from '../../upload/zip-directory';
@@ -14,7 +15,6 @@ export const SYSTEM_IMAGE_NAME = 'vela_ap.bin';
 
 const MIN_FIRMWARE_BYTES = 1_000_000;
 const MANIFEST_NAME = 'ota.json';
-const MAX_MANIFEST_BYTES = 1024 * 1024;
 
 const MODEL_IDS_BY_PRODUCT_CODE = new Map<string, BandModelId>([
   ['m66', 'smart-band-8'],
@@ -79,15 +79,9 @@ async function hasTwoZipEntries(file: ReadableFile): Promise<boolean> {
 }
 
 async function readManifest(archive: ZipArchive): Promise<FirmwareMetadata> {
-  const entry = archive.findEntry(MANIFEST_NAME);
-  if (!entry) return { productText: '', versionText: '' };
-  const text = decodeUtf8(await archive.readEntry(entry, MAX_MANIFEST_BYTES));
-  try {
-    const manifest = manifestSchema.parse(JSON.parse(text));
-    return { productText: manifest.magic_string, versionText: manifest.sw_version };
-  } catch (error) {
-    throw new FileFormatError('unknown-format', `${MANIFEST_NAME} is malformed`, { cause: error });
-  }
+  if (!archive.findEntry(MANIFEST_NAME)) return { productText: '', versionText: '' };
+  const manifest = await readJsonEntry(archive, MANIFEST_NAME, manifestSchema);
+  return { productText: manifest.magic_string, versionText: manifest.sw_version };
 }
 
 function describeFirmware(

@@ -1,5 +1,6 @@
 import type { GattLink } from '../../../platform/bluetooth';
-import { createStandardUuid, DEFAULT_MTU, getWriteSize } from '../../huami-common/gatt-profile';
+import { createStandardUuid, DEFAULT_MTU, getWriteSize } from '../../gatt-profile';
+import { negotiateMtu } from '../../gatt-requests';
 
 export const V1_UUIDS = {
   fromBand: createStandardUuid('0051'),
@@ -26,7 +27,7 @@ export class GattPort {
    * operation that waits in Android's queue until the subscriptions have taken effect.
    */
   async negotiateMtu(): Promise<void> {
-    this.maxWriteBytes = getWriteSize(await this.link.requestMtu(REQUESTED_MTU));
+    this.maxWriteBytes = getWriteSize(await negotiateMtu(this.link, REQUESTED_MTU));
   }
 
   writePacket(uuid: string, packet: Uint8Array): Promise<void> {

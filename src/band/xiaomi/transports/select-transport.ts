@@ -1,5 +1,6 @@
 import type { GattLink, RfcommLink } from '../../../platform/bluetooth';
 import { BandError, toBandError } from '../../band-error';
+import { requestPriority } from '../../gatt-requests';
 import { BleV1Transport } from './ble-v1-transport';
 import { createGattStream, createRfcommStream } from './byte-stream';
 import { GattPort, V1_UUIDS, V2_UUIDS } from './gatt-port';
@@ -28,7 +29,7 @@ export function createGattDriver(link: GattLink): LinkDriver {
   const hasCharacteristics = (...uuids: string[]) =>
     uuids.every((uuid) => link.hasCharacteristic(uuid));
   return {
-    requestPriority: (priority) => link.requestPriority(priority),
+    requestPriority: (priority) => requestPriority(link, priority),
     selectTransport(host) {
       if (hasCharacteristics(V1_UUIDS.fromBand, V1_UUIDS.toBand, V1_UUIDS.activity)) {
         return new BleV1Transport(new GattPort(link), host);

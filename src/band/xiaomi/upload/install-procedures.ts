@@ -26,8 +26,9 @@ interface Installation {
 export async function installPayload(installation: Installation): Promise<void> {
   const { kind, version, watchfaceId } = installation.payload;
   if (kind === 'firmware' && version !== null) return installFirmware(installation, version);
-  if (kind === 'watchface' && watchfaceId !== null)
+  if (kind === 'watchface' && watchfaceId !== null) {
     return installWatchface(installation, watchfaceId);
+  }
   throw new UploadError('unsupported-file', `Payload cannot be installed: kind=${kind}`);
 }
 

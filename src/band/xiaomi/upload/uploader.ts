@@ -56,13 +56,13 @@ export class Uploader {
         const description = { uploadType: typeCode, md5, sizeBytes: file.sizeBytes };
         await driver.requestPriority('high');
         await this.runTransfer(
-          { source: file, description, control: commitOnce(control), resumedSize: 'whole' },
+          { source: file, description, control: createRetryControl(control), resumedSize: 'whole' },
           (transfer) => installPayload({ connection, transfer, payload, md5 }),
         );
       } catch (error) {
         throw error instanceof UploadError ? error : toBandError(error);
       } finally {
-        connection.runDetached('restore-priority', driver.requestPriority('balanced'));
+        await driver.requestPriority('balanced');
       }
     });
   }
@@ -96,7 +96,7 @@ async function computeFileMd5(file: ReadableFile, control: UploadControl): Promi
 }
 
 /** Reports the start of the commit once, even if a repeated transfer reaches it again. */
-function commitOnce(control: UploadControl): UploadControl {
+function createRetryControl(control: UploadControl): UploadControl {
   let isCommitStarted = false;
   return {
     isCancelled: () => !isCommitStarted && control.isCancelled(),

@@ -1,5 +1,4 @@
 import type { ByteReader } from '../../bytes';
-import { ZEPP_OS_PRODUCTS } from '../zepp-os-products';
 import type { ServiceCodec } from './service-codec';
 
 const OPCODE_REPORT = 0x02;
@@ -9,19 +8,10 @@ const FIELD_OPAQUE = 0x01;
 const FIELD_SERIAL_NUMBER = 0x02;
 const FIELD_HARDWARE_VERSION = 0x04;
 const FIELD_FIRMWARE_VERSION = 0x08;
-const FIELD_PNP_ID = 0x10;
-
-const PNP_VENDOR_BYTES = 3;
 
 export const DEVICE_INFO_REQUEST = Uint8Array.of(0x01);
 
-interface ProductIdentity {
-  productId: number;
-  productVersion: number;
-  sourceId: number | null;
-}
-
-interface DeviceInfoMessage extends Partial<ProductIdentity> {
+interface DeviceInfoMessage {
   type: 'device-info';
   serialNumber: string | null;
   hardwareVersion: string | null;
@@ -41,20 +31,10 @@ export const DEVICE_INFO_CODEC: ServiceCodec<DeviceInfoMessage> = {
       serialNumber: fieldMask & FIELD_SERIAL_NUMBER ? reader.readCString() : null,
       hardwareVersion: fieldMask & FIELD_HARDWARE_VERSION ? readVersion(reader) : null,
       firmwareVersion: fieldMask & FIELD_FIRMWARE_VERSION ? readVersion(reader) : null,
-      ...(fieldMask & FIELD_PNP_ID ? readPnpId(reader) : {}),
     };
   },
 };
 
 function readVersion(reader: ByteReader): string {
   return reader.readCString().replace(/^V/, '');
-}
-
-function readPnpId(reader: ByteReader): ProductIdentity {
-  reader.skipBytes(PNP_VENDOR_BYTES);
-  const productId = reader.readUint16();
-  const productVersion = reader.readUint16();
-  const product = ZEPP_OS_PRODUCTS.find((candidate) => candidate.productId === productId);
-  const sourceId = product?.sourceIdsByProductVersion[productVersion] ?? null;
-  return { productId, productVersion, sourceId };
 }

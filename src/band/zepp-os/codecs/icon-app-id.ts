@@ -1,12 +1,10 @@
 import { ALERT_ICON_IDS } from '../../alert-icons';
-import type { OutboundAlert } from '../../outbound-alert';
+import type { AlertIcon } from '../../render-alert-icon';
 
 // The band caches one image per appId. Increment the version when the symbols' artwork changes.
 const SYMBOL_APP_ID_PREFIX = 'smartband.icon.v1.';
 
 const PACKAGE_ID_PATTERN = /^[\w.]{1,255}$/;
-
-type AlertIcon = Pick<OutboundAlert, 'iconId' | 'packageId'>;
 
 /** The result identifies the image, so an icon request can be served without stored state. */
 export function encodeIconAppId({ iconId, packageId }: AlertIcon): string {

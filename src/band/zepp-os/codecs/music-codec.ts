@@ -2,6 +2,7 @@ import type { NowPlaying } from '../../../platform/media-control';
 import type { MusicKey } from '../../band-event';
 import { joinBytes } from '../../bytes';
 import { encodeTrack, encodeVolume } from '../../huami-common/music-encoder';
+import { MUSIC_KEYS_BY_CODE } from '../../huami-common/music-keys';
 import type { ServiceCodec } from './service-codec';
 
 const OPCODE_UPDATE = 0x03;
@@ -10,15 +11,6 @@ const OPCODE_BUTTON = 0x05;
 
 const SCREEN_OPENED = 0x01;
 const SCREEN_CLOSED = 0x02;
-
-const MUSIC_KEYS: Readonly<Record<number, MusicKey>> = {
-  0x00: 'play',
-  0x01: 'pause',
-  0x03: 'next',
-  0x04: 'previous',
-  0x05: 'volumeUp',
-  0x06: 'volumeDown',
-};
 
 export type MusicMessage =
   { type: 'music-screen'; isOpen: boolean } | { type: 'music-button'; key: MusicKey };
@@ -30,7 +22,7 @@ export const MUSIC_CODEC: ServiceCodec<MusicMessage> = {
     if (opcode === OPCODE_SCREEN && (code === SCREEN_OPENED || code === SCREEN_CLOSED)) {
       return { type: 'music-screen', isOpen: code === SCREEN_OPENED };
     }
-    const key = MUSIC_KEYS[code];
+    const key = MUSIC_KEYS_BY_CODE[code];
     return opcode === OPCODE_BUTTON && key ? { type: 'music-button', key } : undefined;
   },
 };

@@ -4,10 +4,10 @@ import type { ReadableFile } from '../../../platform/files';
 import type { BandModelId } from '../../band-models';
 import { decodeUtf8, encodeCString } from '../../bytes';
 import { findBytes } from '../../upload/file-reader';
+import { findJsonEntry } from '../../upload/read-json-entry';
 import type { InspectionContext, RecognizedFile, UploadPayload } from '../../upload/upload-types';
 import type { ZipArchive } from '../../upload/zip-archive';
 import { ZEPP_OS_PRODUCTS } from '../zepp-os-products';
-import { findJsonEntry } from './read-json-entry';
 
 /** In order of precedence. */
 const IMAGE_ENTRY_NAMES = ['META/firmware.bin', 'META/firmware_sign.bin', 'firmware.bin'];

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import type { ReadableFile } from '../../../platform/files';
 import type { BandModelId } from '../../band-models';
 import { truncateToLength } from '../../text-truncation';
+import { readJsonEntry } from '../../upload/read-json-entry';
 import type { RecognizedFile } from '../../upload/upload-types';
 import type { ZipArchive } from '../../upload/zip-archive';
 import { checkPlatforms, platformsSchema } from './platforms';
-import { readJsonEntry } from './read-json-entry';
 
 const TYPE_CODE_WATCHFACE = 0x08;
 const MAX_LABEL_LENGTH = 64;

@@ -1,5 +1,5 @@
 import type { Emitter } from '../../../platform/emitter';
-import type { BandAlarm, BandAlarmSlot } from '../../band-adapter';
+import { ALARM_SLOT_COUNT, type BandAlarm, type BandAlarmSlot } from '../../band-adapter';
 import type { BandEvent } from '../../band-event';
 import {
   ALARM_CODEC,
@@ -8,9 +8,6 @@ import {
   encodeAlarmDeletion,
 } from '../codecs/alarm-codec';
 import type { ServiceChannel } from '../service-channel';
-
-// The band has two more slots, which the app leaves to alarms that are created on the band.
-const MANAGED_SLOT_COUNT = 8;
 
 export class AlarmService {
   constructor(
@@ -28,7 +25,7 @@ export class AlarmService {
   async readAlarms(): Promise<BandAlarmSlot[]> {
     const list = await this.channel.sendRequest(ALARM_CODEC, ALARM_LIST_REQUEST, 'alarm-list');
     return list.alarms
-      .filter(({ slotIndex }) => slotIndex < MANAGED_SLOT_COUNT)
+      .filter(({ slotIndex }) => slotIndex < ALARM_SLOT_COUNT)
       .map((alarm) => ({ ...alarm, hasTime: true }));
   }
 

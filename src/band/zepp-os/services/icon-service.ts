@@ -4,7 +4,7 @@ import type { Clock } from '../../../platform/clock';
 import type { IconRenderer } from '../../../platform/icon-renderer';
 import { awaitWithTimeout } from '../../../scheduler/timers';
 import { BandError } from '../../band-error';
-import { encodeRgb565 } from '../../bytes';
+import { encodeRgb565 } from '../../pixel-encoding';
 import { renderAlertIcon } from '../../render-alert-icon';
 import {
   encodeTransferBlocks,

@@ -1,6 +1,7 @@
 import type { GattLink } from '../../../platform/bluetooth';
+import { DEFAULT_MTU, PREFERRED_MTU } from '../../gatt-profile';
+import { negotiateMtu } from '../../gatt-requests';
 import type { Huami2021Transport } from '../../huami-2021/huami-2021-transport';
-import { DEFAULT_MTU, PREFERRED_MTU } from '../../huami-common/gatt-profile';
 import { LINK_CODEC, PING_RESPONSE } from '../codecs/link-codec';
 import type { ServiceChannel } from '../service-channel';
 
@@ -18,8 +19,8 @@ export class LinkService {
     });
   }
 
-  async negotiateMtu(): Promise<void> {
-    this.mtu = await this.link.requestMtu(PREFERRED_MTU);
+  async raiseMtu(): Promise<void> {
+    this.mtu = await negotiateMtu(this.link, PREFERRED_MTU);
     this.transport.setMtu(this.mtu);
   }
 }

@@ -5,6 +5,7 @@ import type { Emitter } from '../../../platform/emitter';
 import type { MusicInfo } from '../../band-adapter';
 import type { BandEvent } from '../../band-event';
 import { MUSIC_SCREEN_DELAY_MS } from '../../huami-common/music-encoder';
+import { SessionTimers } from '../../session-timers';
 import {
   encodeTrackUpdate,
   encodeVolumeUpdate,
@@ -15,27 +16,28 @@ import type { ServiceChannel } from '../service-channel';
 
 export class MusicService {
   private readonly mutex = new Mutex();
-  private screenDelay: Promise<void> = Promise.resolve();
-  private endScreenDelay: (() => void) | null = null;
+  private readonly timers: SessionTimers;
+  private screenOpenedAtMs = -Infinity;
 
   constructor(
     private readonly channel: ServiceChannel,
-    private readonly clock: Pick<Clock, 'startTimer'>,
+    private readonly clock: Pick<Clock, 'getUptimeMs' | 'startTimer'>,
     private readonly events: Emitter<BandEvent>,
   ) {
+    this.timers = new SessionTimers(clock);
     channel.subscribe(MUSIC_CODEC, (message) => this.handleMessage(message));
   }
 
   setMusicInfo({ nowPlaying, volumePercent }: MusicInfo): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      await this.screenDelay;
+      await this.timers.waitForRemainingDelay(this.screenOpenedAtMs, MUSIC_SCREEN_DELAY_MS);
       await this.channel.sendMessage(MUSIC_CODEC, encodeTrackUpdate(nowPlaying));
       await this.channel.sendMessage(MUSIC_CODEC, encodeVolumeUpdate(volumePercent));
     });
   }
 
   dispose(): void {
-    this.endScreenDelay?.();
+    this.timers.dispose();
   }
 
   private handleMessage(message: MusicMessage): void {
@@ -43,18 +45,7 @@ export class MusicService {
       this.events.emit({ type: 'musicKey', key: message.key });
       return;
     }
-    if (message.isOpen) this.startScreenDelay();
+    if (message.isOpen) this.screenOpenedAtMs = this.clock.getUptimeMs();
     this.events.emit({ type: 'musicScreen', isOpen: message.isOpen });
-  }
-
-  private startScreenDelay(): void {
-    this.endScreenDelay?.();
-    this.screenDelay = new Promise((resolve) => {
-      const cancelTimer = this.clock.startTimer(MUSIC_SCREEN_DELAY_MS, resolve);
-      this.endScreenDelay = () => {
-        cancelTimer();
-        resolve();
-      };
-    });
   }
 }

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import { decodeUtf8 } from '../../bytes';
-import { FileFormatError } from '../../upload/file-format-error';
-import type { ZipArchive } from '../../upload/zip-archive';
+import { decodeUtf8 } from '../bytes';
+import { FileFormatError } from './file-format-error';
+import type { ZipArchive } from './zip-archive';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 

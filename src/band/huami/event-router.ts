@@ -1,4 +1,4 @@
-import { DEFAULT_MTU } from '../huami-common/gatt-profile';
+import { DEFAULT_MTU } from '../gatt-profile';
 import type { AlarmReader } from './alarm-reader';
 import type { BandFinder } from './band-finder';
 import { decodeBattery, decodeDeviceEvent, type DeviceEvent } from './event-decoder';
@@ -7,7 +7,7 @@ import { type HuamiSession, runDetachedInSession } from './huami-session';
 export const FIND_PHONE_ACK = Uint8Array.of(0x06, 0x14, 0x00, 0x00);
 
 /** Decodes the band's GATT notifications, and passes each one to the part that it concerns. */
-export class NotificationRouter {
+export class EventRouter {
   musicScreenOpenedAtMs = -Infinity;
   /** Nothing else may be written during an upload, not even an acknowledgement. */
   isUploadActive = false;
@@ -48,7 +48,8 @@ export class NotificationRouter {
       return;
     }
     if (event.type === 'findPhone' && event.isActive) this.acknowledgeFindPhone();
-    if (event.type === 'musicScreen' && event.isOpen) this.musicScreenOpenedAtMs = clock.getNowMs();
+    if (event.type === 'musicScreen' && event.isOpen)
+      this.musicScreenOpenedAtMs = clock.getUptimeMs();
     events.emit(event);
   }
 

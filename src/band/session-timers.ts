@@ -1,13 +1,13 @@
-import type { Clock } from '../../platform/clock';
-import { Emitter, type Subscribable } from '../../platform/emitter';
-import { BandError } from '../band-error';
+import type { Clock } from '../platform/clock';
+import { Emitter, type Subscribable } from '../platform/emitter';
+import { BandError } from './band-error';
 
 /** Delays that end with the session, so that none holds a wake lock after the link has closed. */
 export class SessionTimers {
   private readonly disposals = new Emitter();
   private isDisposed = false;
 
-  constructor(private readonly clock: Pick<Clock, 'getNowMs' | 'startTimer'>) {}
+  constructor(private readonly clock: Pick<Clock, 'getUptimeMs' | 'startTimer'>) {}
 
   /** Resolves early if `interruptions` emits. Rejects with `disconnected` after `dispose`. */
   async waitForDelay(delayMs: number, interruptions?: Subscribable<void>): Promise<void> {
@@ -21,9 +21,9 @@ export class SessionTimers {
     this.assertActive();
   }
 
-  /** Waits at most `delayMs`, even if the system time was set back after `startedAtMs`. */
+  /** `startedAtMs` is an uptime, so a change of the system time has no effect on the delay. */
   async waitForRemainingDelay(startedAtMs: number, delayMs: number): Promise<void> {
-    const remainingMs = Math.min(startedAtMs + delayMs - this.clock.getNowMs(), delayMs);
+    const remainingMs = startedAtMs + delayMs - this.clock.getUptimeMs();
     if (remainingMs > 0) await this.waitForDelay(remainingMs);
   }
 

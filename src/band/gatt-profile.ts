@@ -10,7 +10,7 @@ export function createStandardUuid(shortUuid: string): string {
 }
 
 /** `shortUuid` is four lower-case hex digits. */
-export function createVendorUuid(shortUuid: string): string {
+export function createHuamiUuid(shortUuid: string): string {
   return `0000${shortUuid}-0000-3512-2118-0009af100700`;
 }
 
