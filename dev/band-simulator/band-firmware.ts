@@ -29,6 +29,7 @@ export interface BandHardware {
   readonly isOfficialAppConnected: boolean;
   firmwareVersion: string;
   getNowMs(): number;
+  getUptimeMs(): number;
   getRandomBytes(byteCount: number): Uint8Array;
   /** The band's own timer: it holds no wake lock and survives the death of the app's process. */
   startTimer(delayMs: number, callback: () => void): CancelTimer;

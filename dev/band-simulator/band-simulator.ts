@@ -81,6 +81,10 @@ export class BandSimulator implements BandHardware {
     return this.clock.getNowMs();
   }
 
+  getUptimeMs(): number {
+    return this.clock.getUptimeMs();
+  }
+
   getRandomBytes(byteCount: number): Uint8Array {
     return this.random.getRandomBytes(byteCount);
   }

@@ -2,7 +2,7 @@ import type { AlertIconId } from '../../../src/band/alert-icons';
 import { compareFirmwareVersions } from '../../../src/band/firmware-version';
 import type { BandHardware } from '../band-firmware';
 import type { ReceivedAlert } from '../band-state';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import { getGeneration } from './generation';
 import type { SimulatedVibration } from './simulated-vibration';
 
@@ -34,6 +34,7 @@ export class SimulatedAlerts {
   private readonly generation: number;
   /** On a Mi Band 2, the alert whose icon has been shown and whose text may follow. */
   private alertAwaitingText: ReceivedAlert | undefined;
+  private iconShownAtMs = 0;
 
   constructor(
     private readonly hardware: BandHardware,
@@ -145,14 +146,15 @@ export class SimulatedAlerts {
     state.endCall();
     state.showAlert({ iconId });
     this.alertAwaitingText = state.receivedAlerts.at(-1);
+    this.iconShownAtMs = this.hardware.getUptimeMs();
   }
 
   /** The icon and its text are recorded as one alert. */
   private showDelayedText(text: string): void {
     const alert = this.alertAwaitingText;
     if (!alert) throw new Error('Text without a preceding icon');
-    const elapsedMs = this.hardware.getNowMs() - alert.receivedAtMs;
-    if (elapsedMs >= 0 && elapsedMs < MI_BAND_2_ICON_DISPLAY_MS) {
+    const elapsedMs = this.hardware.getUptimeMs() - this.iconShownAtMs;
+    if (elapsedMs < MI_BAND_2_ICON_DISPLAY_MS) {
       throw new Error(`Text arrived while the icon was shown: elapsedMs=${elapsedMs}`);
     }
     this.hardware.state.endCall();

@@ -1,3 +1,4 @@
+import { createPairedContext } from '../../../test/create-test-context';
 import { createPairedHuamiContext } from '../../../test/huami-test-context';
 import { ALERT_ICON_IDS, ALERT_ICONS } from '../alert-icons';
 
@@ -159,4 +160,15 @@ test('Mi Band 2 firmware without text support rings and stops through alert leve
   expect(context.listWrites('alert-level').map(({ bytes }) => bytes[0])).toEqual([
     0x02, 0xff, 0x00,
   ]);
+});
+
+test('a Mi Band 2 shows the text although the clock is set forward during the icon', async () => {
+  const context = await createPairedContext({ modelId: 'mi-band-2' });
+  context.services.alertQueue.enqueueAlert({ kind: 'message', title: 'Maya' });
+  await context.advanceClock();
+
+  context.platform.clock.setSystemTime(context.nowMs + 60_000);
+  await context.advanceClock(10_000);
+
+  expect(context.band.state.receivedAlerts).toMatchObject([{ title: 'Maya' }]);
 });

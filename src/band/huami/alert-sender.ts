@@ -41,14 +41,14 @@ export class AlertSender {
     const { clock, link, timers } = this.session;
     await timers.waitForRemainingDelay(this.textShownAtMs, TEXT_DISPLAY_MS);
     await this.callScreen.runAfterCall(() => this.writeIcon(icon));
-    const iconShownAtMs = clock.getNowMs();
+    const iconShownAtMs = clock.getUptimeMs();
     await this.callScreen.runAfterCall(() => this.vibrationPlayer.playPulses(pulses));
     await timers.waitForRemainingDelay(iconShownAtMs, ICON_DISPLAY_MS);
 
     if (text === '' || !canShowText(this.session)) return;
     const textAlert = encodeTextAlert('sms', text, 'icon-then-text');
     await this.callScreen.runAfterCall(() => link.write('new-alert', textAlert));
-    this.textShownAtMs = clock.getNowMs();
+    this.textShownAtMs = clock.getUptimeMs();
   }
 
   private async sendOrdinaryAlert(alert: OutboundAlert, pulses: VibrationPulse[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { AlertQueue } from '../../alerts/alert-queue';
+import { isDelivered } from '../../alerts/queued-alert';
 import type { BandConnection } from '../../band/band-connection';
 import { Emitter } from '../../platform/emitter';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
@@ -57,8 +58,9 @@ export class CallAlerts {
     scheduler.registerHandler(CALL_DEADLINE[0], () => this.advanceCalls());
     bandConnection.connections.subscribe(() => this.repeatLostEnding());
     alertQueue.outcomes.subscribe(({ alert, outcome }) => {
-      const isDelivered = outcome === 'sent' || outcome === 'relayed';
-      if (alert.kind === 'callEnded' && isDelivered && !this.isRinging) this.bandCall.reset();
+      if (alert.kind === 'call') this.bandCall.update({ callId: alert.id });
+      if (alert.kind === 'callEnded' && isDelivered(outcome) && !this.isRinging)
+        this.bandCall.reset();
     });
   }
 
@@ -139,8 +141,9 @@ export class CallAlerts {
 
   private stopRinging({ id, notification, status }: ActiveCall): void {
     const { alertQueue, alertDispatcher } = this.options;
-    // After a kill, the alert can be in the queue although the status is still `waiting`.
-    if (status === 'ringing' || alertQueue.isWaiting(id)) {
+    // After a kill, the alert can be queued or sent although the status is still `waiting`.
+    const hasAlert = alertQueue.isWaiting(id) || this.bandCall.get().callId === id;
+    if (status === 'ringing' || hasAlert) {
       this.enqueueEnding(id);
     } else if (status === 'waiting') {
       alertDispatcher.reportDrop(notification, 'endedEarly', id);

@@ -250,6 +250,22 @@ describe('a lost call ending', () => {
     expect(listBandAlerts(context)).toEqual(['call: Mum', 'callEnded']);
   });
 
+  test.each([1, 2, 3, 4, 5, 6, 7, 8, 9])(
+    'is sent after a kill at write %i and a clock set back',
+    async (writeCount) => {
+      const { clock, keyValueStorage, notificationListener } = context.platform;
+      keyValueStorage.remainingWritesBeforeKill = writeCount;
+      await postCall();
+      clock.setSystemTime(context.nowMs - MINUTE_MS);
+      await context.restartProcess();
+
+      notificationListener.removeNotification(CALL_NOTIFICATION_KEY);
+      await context.advanceClock(1_000);
+
+      expect(context.band.state.ringingCall).toBeNull();
+    },
+  );
+
   test('is sent after the record of the call was damaged', async () => {
     await setCallState('ringing');
     const calls = context.platform.keyValueStorage.stores.get('active-calls');

@@ -168,3 +168,15 @@ test('a slot that one damaged list omits is still cleared when its reminder is d
 
   expect(listAlertKinds(context)).toEqual([]);
 });
+
+test('the phone sends the alert when the clock was set past a slot during a downtime', async () => {
+  const context = await createReminderContext({}, BAND_OPTIONS);
+  await context.advanceClock(31 * MINUTE_MS);
+  await context.platform.process.terminate();
+
+  context.platform.clock.setSystemTime(DUE_AT_MS + 5 * MINUTE_MS);
+  await context.restartProcess();
+  await context.advanceClock(HOUR_MS);
+
+  expect(listAlertKinds(context)).toEqual(['notification']);
+});

@@ -7,6 +7,7 @@ import type { BandAdapter, BandReminder } from '../../band/band-adapter';
 import type { BandConnection } from '../../band/band-connection';
 import type { BandSync } from '../../band/band-sync';
 import { runWithWakeLock } from '../../platform/background-runtime';
+import type { Subscribable } from '../../platform/emitter';
 import { runDetached } from '../../platform/error-log';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { coalesceRuns } from '../../scheduler/coalesce-runs';
@@ -43,6 +44,7 @@ interface NativeReminderSyncOptions {
   bandSync: BandSync;
   bandTextStore: BandTextStore;
   reminderSchedule: ReminderSchedule;
+  timeAdjustments: Subscribable<number>;
 }
 
 /** The band stores only the start of a title. */
@@ -57,7 +59,6 @@ function isSameReminder(slot: OwnedSlot, bandReminder: BandReminder): boolean {
 /** Keeps the nearest occurrences in the band's free reminder slots, so they fire out of range. */
 export class NativeReminderSync {
   private readonly ownedSlots: RecordCollection<OwnedSlot>;
-  private timeZoneId: string;
   private isSyncPending = false;
   private isReleasingSlots = false;
   private readonly syncBand = coalesceRuns(async () => {
@@ -78,11 +79,8 @@ export class NativeReminderSync {
     });
     const startSync = () => runDetached(platform.errorLog, TASK_NAME, this.syncBand());
     bandSync.addSyncStep(TASK_NAME, this.syncBand);
-    this.timeZoneId = platform.clock.getTimeZoneId();
-    platform.clock.timeChanges.subscribe(() => {
-      this.handleTimeChange();
-      startSync();
-    });
+    options.timeAdjustments.subscribe((offsetMs) => this.handleAdjustment(offsetMs));
+    platform.clock.timeChanges.subscribe(startSync);
     reaction(() => reminderSchedule.upcomingOccurrences, startSync, { equals: compareStructural });
   }
 
@@ -114,15 +112,14 @@ export class NativeReminderSync {
   }
 
   /**
-   * A band skips a reminder that its clock is set past. After the phone's clock is set, a slot
-   * therefore counts again only once a sync has found it still ahead.
+   * A band skips a reminder that its clock is set past. After the phone's clock is set, a slot that
+   * has not fired therefore counts again only once a sync has found it still ahead.
    */
-  private handleTimeChange(): void {
-    const previousTimeZoneId = this.timeZoneId;
-    this.timeZoneId = this.options.platform.clock.getTimeZoneId();
-    if (this.timeZoneId !== previousTimeZoneId) return;
-    for (const slot of this.ownedSlots.getAll())
-      this.ownedSlots.put({ ...slot, isConfirmed: false });
+  private handleAdjustment(offsetMs: number): void {
+    const bandTimeMs = this.options.platform.clock.getNowMs() - offsetMs;
+    for (const slot of this.ownedSlots.getAll()) {
+      if (slot.scheduledAt > bandTimeMs) this.ownedSlots.put({ ...slot, isConfirmed: false });
+    }
   }
 
   private async syncSlots(adapter: BandAdapter): Promise<void> {
