@@ -231,3 +231,12 @@ describe('on a band that reports no alarm times', () => {
     expect(listAlarmTimes(context).band).toEqual([...Array(7).fill('05:30'), '06:45']);
   });
 });
+
+test('an alarm that one damaged reply omits is kept', async () => {
+  const context = await createAlarmContext('mi-band-2');
+  jest.spyOn(context.services.bandConnection.adapter, 'readAlarms').mockResolvedValueOnce([]);
+
+  await context.awaitTask(context.services.alarmStore.retrySync());
+
+  expect(listAlarmTimes(context)).toEqual({ phone: ['06:45'], band: ['06:45'] });
+});

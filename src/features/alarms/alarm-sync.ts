@@ -96,7 +96,7 @@ export class AlarmSync {
   }
 
   private async syncSlots(adapter: BandAdapter): Promise<void> {
-    this.mergeSlots(await adapter.readAlarms());
+    this.mergeSlots(await this.readSlots(adapter));
     const writes = this.listUnsyncedSlots().filter(({ isForeign }) => !isForeign);
     if (writes.length === 0) return;
     for (const { slotIndex, content } of writes) {
@@ -104,6 +104,19 @@ export class AlarmSync {
       await (content ? adapter.setAlarm(content) : adapter.deleteAlarm(slotIndex));
     }
     this.verifyWrites(writes, await adapter.readAlarms());
+  }
+
+  /** Most replies have no checksum, so a change on the band is imported only if it is read twice. */
+  private async readSlots(adapter: BandAdapter): Promise<BandAlarmSlot[]> {
+    const bandSlots = await adapter.readAlarms();
+    const isUnchanged = ALARM_SLOT_INDEXES.every((slotIndex) => {
+      const { base } = this.slotStates.getState(slotIndex);
+      const content = resolveSlotContent(findSlot(bandSlots, slotIndex), base);
+      if (this.slotStates.isForeign(slotIndex)) return content === 'unknown';
+      return isSameContent(content, base);
+    });
+    if (isUnchanged || compareStructural(bandSlots, await adapter.readAlarms())) return bandSlots;
+    throw new BandError('protocol-error', 'Two consecutive alarm reads differ');
   }
 
   private verifyWrites(writes: UnsyncedSlot[], bandSlots: BandAlarmSlot[]): void {
