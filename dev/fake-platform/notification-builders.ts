@@ -12,6 +12,7 @@ export function buildNotification(overrides: Partial<RawNotification> = {}): Raw
     isCurrentUser: true,
     flags: 0,
     groupKey: null,
+    groupAlertBehavior: 0,
     category: null,
     channelId: 'default',
     channelName: null,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../band/outbound-alert';
 import { truncateToLength } from '../band/text-truncation';
-import { cleanText } from './clean-text';
+import { cleanLine, cleanText } from './clean-text';
 
 export const DEFAULT_TEXT_TEMPLATE = '{title}: {body}';
 export const MAX_TEMPLATE_LENGTH = 120;
@@ -40,7 +40,7 @@ export function formatAlert(textTemplate: string, values: TemplateValues): Alert
 /** Cleans both fields and cuts them to the limits of an OutboundAlert. */
 export function limitAlertText({ title, body }: AlertText): AlertText {
   return {
-    title: truncateToLength(cleanText(title).replaceAll('\n', ' '), MAX_TITLE_LENGTH),
+    title: truncateToLength(cleanLine(title), MAX_TITLE_LENGTH),
     body: truncateToLength(cleanText(body), MAX_BODY_LENGTH),
   };
 }

@@ -41,6 +41,8 @@ export const rawNotificationSchema = z.object({
   flags: z.int(),
   /** Android's visual grouping, unrelated to group chats. */
   groupKey: nullableText,
+  /** Which notifications of the group make a sound: 0 all, 1 the summary, 2 the children. */
+  groupAlertBehavior: z.int(),
   category: nullableText,
   channelId: nullableText,
   channelName: nullableText,

@@ -40,3 +40,12 @@ const MESSAGING_KINDS: readonly NotificationKind[] = ['message', 'email', 'call'
 export function isMessagingKind(kind: NotificationKind): boolean {
   return MESSAGING_KINDS.includes(kind);
 }
+
+/** The title to show in place of hidden text. `title` itself can hold part of the message. */
+export function getRedactedTitle({
+  chatName,
+  senderName,
+  appLabel,
+}: ClassifiedNotification): string {
+  return chatName ?? senderName ?? appLabel;
+}

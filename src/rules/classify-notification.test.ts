@@ -33,6 +33,7 @@ test.each([
   ['a ringing call with a custom layout', ringingCall, 'call'],
   ['a CallStyle call with no category', { callType: 1 }, 'call'],
   ['an insistent timer', { category: 'alarm', flags: insistent }, 'alarm'],
+  ['a medication reminder with the alarm category', { category: 'alarm' }, 'content'],
   ['a silent route', { category: 'navigation', importance: 2, flags: ongoing }, 'navigation'],
   ['a group summary', { flags: groupSummary }, 'summary'],
   ['a local-only e-mail', { category: 'email', flags: localOnly }, 'content'],

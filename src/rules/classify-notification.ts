@@ -6,6 +6,7 @@ import { describeNotification, readText } from './describe-notification';
 import { type NotificationContent, readContent } from './notification-content';
 
 const IMPORTANCE_LOW = 2;
+const GROUP_ALERT_CHILDREN = 2;
 const ONGOING_FLAGS = NOTIFICATION_FLAGS.ongoing | NOTIFICATION_FLAGS.foregroundService;
 
 // Some of its releases give directions no category.
@@ -64,16 +65,29 @@ function classifyContent(raw: RawNotification, base: ClassifiedNotification): Cl
 function findDropCode(raw: RawNotification, content: NotificationContent): StepCode | null {
   const isConversation = content.layout === 'conversation';
   if (raw.isSuspended) return 'suspended';
-  if (raw.hasMediaSession || raw.category === 'transport' || raw.template?.includes('Media')) {
-    return 'media';
-  }
-  if (raw.progressMax > 0 || raw.isProgressIndeterminate || raw.category === 'progress') {
-    return 'progress';
-  }
+  if (isMedia(raw)) return 'media';
+  if (isProgress(raw)) return 'progress';
   if (hasAnyFlag(raw, ONGOING_FLAGS) && !isConversation) return 'ongoing';
+  if (isAlarmStatus(raw)) return 'ongoing';
   if (isSilent(raw)) return 'silent';
   if (content.items.length === 0) return isConversation ? 'ownReply' : 'empty';
+  // Such a summary keeps its audible channel when the owner silences the chat that it repeats.
+  if (isGroupSummary(raw) && raw.groupAlertBehavior === GROUP_ALERT_CHILDREN) return 'summary';
   return null;
+}
+
+function isMedia({ hasMediaSession, category, template }: RawNotification): boolean {
+  return hasMediaSession || category === 'transport' || (template ?? '').includes('Media');
+}
+
+function isProgress(raw: RawNotification): boolean {
+  if (raw.progressMax > 0 || raw.isProgressIndeterminate) return true;
+  return raw.category === 'progress' || (raw.template ?? '').endsWith('ProgressStyle');
+}
+
+/** An upcoming or snoozed alarm. Reminder apps use the category too, but not the local-only flag. */
+function isAlarmStatus(raw: RawNotification): boolean {
+  return raw.category === 'alarm' && hasAnyFlag(raw, NOTIFICATION_FLAGS.localOnly);
 }
 
 function isNavigation(raw: RawNotification): boolean {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { SECOND_MS } from '../scheduler/durations';
 import { type ClassifiedNotification, isMessagingKind } from './classified-notification';
-import { computeFingerprint, getSourceKey } from './fingerprint';
+import { computeUpdateFingerprint, identifyItems, listLineAliases } from './identify-items';
 import type { ContentItem, NotificationContent } from './notification-content';
+import { getSourceKey } from './source-key';
 
 /** Updates to a notification within this time after its alert do not alert at once. */
 export const DUPLICATE_WINDOW_MS = 5 * SECOND_MS;
@@ -12,7 +13,6 @@ export const DUPLICATE_WINDOW_MS = 5 * SECOND_MS;
 const MAX_FIRST_BATCH_SPAN_MS = 30 * SECOND_MS;
 const MAX_FINGERPRINT_COUNT = 64;
 const MAX_SOURCE_KEY_COUNT = 8;
-const LINE_SEPARATORS = /[\s:,\-–—•·|]/g;
 
 /** What is remembered about one notification key. It holds no text. */
 export const keyStateSchema = z.object({
@@ -20,7 +20,8 @@ export const keyStateSchema = z.object({
   /** Increases with each post that has new content. */
   revision: z.int(),
   fingerprints: z.array(z.number()),
-  latestTextFingerprint: z.number(),
+  /** The result of `computeUpdateFingerprint` for its latest new item. */
+  updateFingerprint: z.number(),
   /** The `sourceKey` values of its recent alerts. */
   sourceKeys: z.array(z.string()),
   /** When it appeared on the phone, after its last removal. */
@@ -48,11 +49,6 @@ interface SeenContent {
   appFingerprints: readonly number[];
 }
 
-interface IdentifiedItem extends ContentItem {
-  fingerprint: number;
-  appFingerprint: number;
-}
-
 /** Selects the items of `content` that have not been seen, and returns the state to remember. */
 export function deduplicateContent(
   content: NotificationContent,
@@ -78,7 +74,7 @@ export function deduplicateContent(
     ...(content.layout === 'plain' ? listLineAliases(latestItem, shownAtMs) : []),
     ...items.map((item) => item.fingerprint),
   ]);
-  if (isShown && content.layout === 'plain' && isUpdate(content, latestItem, state, nowMs)) {
+  if (isShown && unseenItems.length === 1 && isUpdate(content, latestItem, state, nowMs)) {
     return { type: 'update', state: { ...state, fingerprints, removedAtMs: null } };
   }
 
@@ -97,7 +93,7 @@ export function deduplicateContent(
       key: content.notification.key,
       revision: (state?.revision ?? 0) + 1,
       fingerprints,
-      latestTextFingerprint: computeFingerprint(latestItem.text),
+      updateFingerprint: computeUpdateFingerprint(content, latestItem),
       sourceKeys: appendUnique(state?.sourceKeys ?? [], MAX_SOURCE_KEY_COUNT, sourceKeys),
       shownAtMs,
       dueAtMs: getDueAtMs(state, nowMs),
@@ -122,56 +118,20 @@ function getDueAtMs(state: KeyState | undefined, nowMs: number): number {
   return nowMs < state.dueAtMs ? state.dueAtMs : state.dueAtMs + DUPLICATE_WINDOW_MS;
 }
 
-/** Whether a changed notification without a message list is only a newer version of itself. */
+/** Whether the unseen `item` is only a newer version of the one that alerted last. */
 function isUpdate(
-  { isAlertOnce, notification }: NotificationContent,
+  content: NotificationContent,
   item: ContentItem,
   state: KeyState,
   nowMs: number,
 ): boolean {
+  const { layout, isAlertOnce, notification } = content;
+  if (layout === 'lines') return false;
   const isInWindow = getDueAtMs(state, nowMs) > nowMs;
-  const isSameText = computeFingerprint(item.text) === state.latestTextFingerprint;
-  if (isSameText) return isInWindow || isAlertOnce;
+  const isSameItem = computeUpdateFingerprint(content, item) === state.updateFingerprint;
+  if (layout === 'conversation') return isSameItem && isInWindow;
+  // A person or a doorbell repeats a text. An equal sender, subject and preview is the same e-mail.
+  if (isSameItem) return isInWindow || isAlertOnce || notification.kind === 'email';
   if (isInWindow) return notification.kind !== 'message';
   return isAlertOnce && !isMessagingKind(notification.kind);
-}
-
-/**
- * Under one key, an item is its text and timestamp; the sender is left out, since an app may first
- * show a number and then the name. Across keys, the sender and chat count too. Items that have no
- * timestamp of their own are the same only until the notification is removed.
- */
-function identifyItems(
-  { layout, items }: NotificationContent,
-  shownAtMs: number,
-): IdentifiedItem[] {
-  return items.map((item, index) => {
-    const { text, notification } = item;
-    const timestamp = item.timestamp || shownAtMs;
-    const occurrenceIndex = items
-      .slice(0, index)
-      .filter((other) => other.text === text && other.timestamp === item.timestamp).length;
-    // A key starts with the Android user, which separates a work profile from the personal one.
-    const [userId = ''] = notification.key.split('|');
-    const { title, body } = notification;
-    return {
-      ...item,
-      fingerprint:
-        layout === 'lines'
-          ? computeLineFingerprint(text, shownAtMs, occurrenceIndex)
-          : computeFingerprint(text, timestamp, occurrenceIndex),
-      appFingerprint: computeFingerprint(userId, title, body, timestamp, occurrenceIndex),
-    };
-  });
-}
-
-function computeLineFingerprint(line: string, shownAtMs: number, occurrenceIndex: number): number {
-  return computeFingerprint('line', line.replace(LINE_SEPARATORS, ''), shownAtMs, occurrenceIndex);
-}
-
-/** The lines by which an app may list this item once a second one joins the notification. */
-function listLineAliases({ notification }: ContentItem, shownAtMs: number): number[] {
-  const [subject = ''] = notification.body.split('\n');
-  const lines = [subject, notification.title + subject];
-  return lines.map((line) => computeLineFingerprint(line, shownAtMs, 0));
 }

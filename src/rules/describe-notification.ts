@@ -50,16 +50,19 @@ export function findReplyAction(raw: RawNotification): RawNotificationAction | u
 export function describeNotification(raw: RawNotification): ClassifiedNotification {
   const kind = getContentKind(raw);
   const title = readText(raw.title);
+  const body = readBody(raw) || (title ? '' : readText(raw.tickerText));
+  // A title without a body is the message itself, not a name.
+  const senderName = title && body && (kind === 'message' || kind === 'email') ? title : null;
   return {
     key: raw.key,
     packageId: raw.packageId,
     appLabel: readText(raw.appLabel) || raw.packageId,
     kind,
     title,
-    body: readBody(raw) || (title ? '' : readText(raw.tickerText)),
-    senderName: title && (kind === 'message' || kind === 'email') ? title : null,
+    body,
+    senderName,
     phoneNumber: raw.people.length === 1 ? readPhoneNumber(raw.people[0]?.uri) : null,
-    chatName: title && kind === 'message' ? title : null,
+    chatName: kind === 'message' ? senderName : null,
     isGroup: raw.isGroupConversation === true,
     isCellular: false,
     hasReplyAction: findReplyAction(raw) !== undefined,

@@ -110,7 +110,7 @@ function findExemption(
 }
 
 /** An exception lifts only the mute with `muteCode`. */
-function findException(
+export function findException(
   muteCode: StepCode,
   notification: ClassifiedNotification,
   appRule: AppRule | null,

@@ -1,7 +1,7 @@
 import type { RawNotification } from '../platform/raw-notification';
 import { describeNotification } from './describe-notification';
-import { getSourceKey } from './fingerprint';
 import { readContent } from './notification-content';
+import { getSourceKey } from './source-key';
 
 /** Finds the notification that caused an alert, provided that it still shows the same chat. */
 export function findLiveSource(

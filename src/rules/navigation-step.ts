@@ -20,6 +20,8 @@ const DISTANCE = new RegExp(
   `(\\d{1,5}(?:[.,]\\d{1,3})?) ?(${Object.keys(METERS_PER_UNIT).join('|')})(?![a-zа-я\\u0621-\\u064A])`,
   'gi',
 );
+const NUMBER_BEFORE_WORD = /\d{1,5}(?:[.,]\d{1,3})?(?= ?[^\s\d.,])/;
+const TIME_OF_DAY = /\d{1,2}:\d\d/g;
 const EASTERN_ARABIC_DIGIT = /[\u0660-\u0669\u06F0-\u06F9]/g;
 const THOUSANDS_SEPARATOR = /[.,](?=\d{3})/;
 const SEGMENT_SEPARATOR = /[\n•·]| [-–—] /;
@@ -42,21 +44,25 @@ export function readNavigationStep({
   const text = `${title}\n${body}`
     .replace(EASTERN_ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
     .replaceAll('\u066B', '.');
-  const instructionSegments = text
-    .replace(DISTANCE, '')
+  const distanceMeters = findDistanceMeters(text);
+  // With a unit that is spelled out or unknown, the distance is the first number before a word.
+  const instructionText =
+    distanceMeters === null ? text.replace(NUMBER_BEFORE_WORD, '0') : text.replace(DISTANCE, '');
+  const instructionSegments = instructionText
+    .replace(TIME_OF_DAY, '0')
     .split(SEGMENT_SEPARATOR)
     .map((segment) => segment.trim())
     .filter((segment) => !isMeasurement(segment));
   return {
     instructionFingerprint: computeFingerprint(...instructionSegments),
-    distanceMeters: findDistanceMeters(text),
+    distanceMeters,
   };
 }
 
-/** True if `segment` holds only numbers, each with at most one word after it, such as "19 min". */
+/** True if `segment` holds only numbers, each with at most one unit: "19 min", not "5th Avenue". */
 function isMeasurement(segment: string): boolean {
   const words = segment.split(' ').filter(Boolean);
-  return words.every((word, index) => /^\d/.test(word) || /^\d/.test(words[index - 1] ?? ''));
+  return words.every((word, index) => /^\d/.test(word) || /\d$/.test(words[index - 1] ?? ''));
 }
 
 function findDistanceMeters(text: string): number | null {

@@ -1,8 +1,7 @@
 import { type DecisionEvent, STEP_STAGES } from './alert-decision';
 import type { AppRule } from './app-rule';
 import type { NotificationKind } from './classified-notification';
-import { listAppRuleMutes } from './evaluate-mutes';
-import { includesName } from './text-matching';
+import { findException, listAppRuleMutes } from './evaluate-mutes';
 
 type DecidedNotification = Pick<DecisionEvent, 'notification' | 'decision'>;
 
@@ -41,8 +40,7 @@ function isMuted(
   elapsedSinceAlertMs: number,
 ): boolean {
   if (decision.steps.some(({ code }) => code === 'vip' || code === 'mention')) return false;
-  const isChatAllowed = includesName(appRule.allowedChats, notification.chatName);
   return listAppRuleMutes(notification, appRule, elapsedSinceAlertMs).some(
-    ({ code }) => code !== 'group' || !isChatAllowed,
+    ({ code }) => findException(code, notification, appRule) === null,
   );
 }

@@ -1,12 +1,17 @@
-import { cleanText } from '../alerts/clean-text';
+import { cleanLine } from '../alerts/clean-text';
 
 // Chinese, Japanese, Korean and Thai join a name to the text around it.
 const UNSPACED_SCRIPT = /[\u0E00-\u0E7F\u3040-\u30FF\u3400-\u9FFF\uAC00-\uD7AF]/;
 const WORD_CHARACTER = /[0-9a-z\u00C0-\u05FF\u0620-\u06D3\u0900-\u0963\u1E00-\u1FFF]/;
 
+// The Turkish dot on an i and the Greek accent each exist in only one letter case.
+const CASE_DEPENDENT_MARK = /(i)\u0307|([α-ω])\u0301/g;
+
 /** The form in which names and keywords are compared: without case, spacing or width variants. */
 export function normalizeText(text: string): string {
-  return cleanText(text).normalize('NFKC').toLowerCase().replaceAll('\n', ' ');
+  // The conversion to upper case maps ß to SS, and the dotless ı to I.
+  const lowerCaseText = cleanLine(text).normalize('NFKD').toUpperCase().toLowerCase();
+  return lowerCaseText.replace(CASE_DEPENDENT_MARK, '$1$2').replaceAll('ς', 'σ').normalize('NFC');
 }
 
 /** Returns the first of `keywords` that occurs anywhere in `text`. */

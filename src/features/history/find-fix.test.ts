@@ -33,20 +33,28 @@ describe.each([
   { ruleFields: { muteGroups: true, muteKeywords: ['sale'] }, code: 'allowSimilar' },
   { ruleFields: { isEnabled: false, muteGroups: true }, code: 'allowSimilar' },
 ])('for a message muted by $ruleFields', ({ ruleFields, code }) => {
-  test(`the fix ${code} delivers the next message`, async () => {
+  test(`the fix is ${code}`, async () => {
+    const context = await createContext(ruleFields);
+
+    const { entry } = await receiveGroupMessage(context);
+
+    expect(findFix(entry, context.services).code).toBe(code);
+  });
+
+  test('the fix delivers the next message', async () => {
     const context = await createContext(ruleFields);
     const fix = findFix((await receiveGroupMessage(context)).entry, context.services);
 
     fix.applyFix();
 
-    expect(fix.code).toBe(code);
     expect((await receiveGroupMessage(context)).status).toBe('sent');
   });
 
   test('undoFix restores the rule', async () => {
     const context = await createContext(ruleFields);
+    const { entry } = await receiveGroupMessage(context);
     const expectedRules = context.services.appRulesStore.getAllRules();
-    const fix = findFix((await receiveGroupMessage(context)).entry, context.services);
+    const fix = findFix(entry, context.services);
 
     fix.applyFix();
     fix.undoFix();

@@ -74,8 +74,8 @@ export class HistoryLog {
     return untracked(() => {
       const { firstSequenceNumber, nextSequenceNumber } = this.getBounds();
       const entries: HistoryEntry[] = [];
-      for (let number = nextSequenceNumber - 1; number >= firstSequenceNumber; number -= 1) {
-        const slot = this.getSlot(number);
+      for (let offset = 1; offset <= nextSequenceNumber - firstSequenceNumber; offset += 1) {
+        const slot = this.getSlot(nextSequenceNumber - offset);
         if (slot && slot.recordedAt < startMs) break;
         if (slot && !this.isExpired(slot.recordedAt)) entries.push(slot.entry);
       }

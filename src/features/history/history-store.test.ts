@@ -177,6 +177,15 @@ describe('with keepsMessageText off', () => {
     expect(readStoredEntries(context)).not.toContain('secret');
   });
 
+  test('a message that has only a title is stored without it', async () => {
+    const context = await createPairedContext();
+    context.services.historyStore.setKeepsMessageText(false);
+
+    postNotification(context, { category: 'msg', title: 'secret' });
+
+    expect(readStoredEntries(context)).not.toContain('secret');
+  });
+
   test('the title and text of a stored entry are removed', async () => {
     const context = await createPairedContext();
     postNotification(context, { title: 'secret title', text: 'secret body' });

@@ -5,7 +5,7 @@ import type { DeliveredAlerts } from '../../alerts/delivered-alerts';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
-import { getSourceKey } from '../../rules/fingerprint';
+import { getSourceKey } from '../../rules/source-key';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
 import type { Scheduler } from '../../scheduler/scheduler';
 import type { Database } from '../../storage/database';

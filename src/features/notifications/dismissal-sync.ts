@@ -39,8 +39,9 @@ export class DismissalSync {
       this.dismissOnBand(sourceKey);
     }
     duplicateFilter.markRemoved(key);
-    // An app that recreates this notification would otherwise lose the message as a duplicate.
-    if (alertQueue.waitingCount < waitingCount) duplicateFilter.forgetLatestItem(key, packageId);
+    // An app that recreates this notification would otherwise lose the messages as duplicates.
+    const droppedCount = waitingCount - alertQueue.waitingCount;
+    if (droppedCount > 0) duplicateFilter.markItemsUnseen(key, packageId, droppedCount);
   }
 
   private dismissOnBand(sourceKey: string): void {

@@ -74,12 +74,12 @@ export class DuplicateFilter {
     if (state) this.saveState({ ...state, removedAtMs: this.clock.getNowMs() });
   }
 
-  /** Lets the latest item of `key` alert again, because its alert never reached the band. */
-  forgetLatestItem(key: string, packageId: string): void {
+  /** Lets the last `itemCount` items of `key` alert again, because they never reached the band. */
+  markItemsUnseen(key: string, packageId: string, itemCount: number): void {
     const state = this.getState(key);
     if (!state) return;
-    const fingerprints = state.fingerprints.slice(0, -1);
-    this.saveState({ ...state, fingerprints, latestTextFingerprint: 0 });
+    const fingerprints = state.fingerprints.slice(0, -itemCount);
+    this.saveState({ ...state, fingerprints, updateFingerprint: 0 });
     this.appContents.remove(packageId);
   }
 

@@ -17,8 +17,13 @@ import type { ContentForwarder } from './content-forwarder';
 const SUMMARY_DEADLINE_KIND = 'group-summary';
 const CHILD_TIMEOUT_MS = 1_500;
 const MAX_CHILD_COUNT = 256;
+const MAX_HELD_POST_COUNT = 16;
 
-const heldSummarySchema = z.object({ groupKey: z.string(), content: notificationContentSchema });
+const heldSummarySchema = z.object({
+  groupKey: z.string(),
+  /** Its posts, oldest first. In an app without children, each can be another message. */
+  contents: z.array(notificationContentSchema),
+});
 
 interface GroupChild {
   groupKey: string;
@@ -62,12 +67,14 @@ export class SummaryFilter {
       alertDispatcher.reportDrop(content.notification, 'summary');
       return;
     }
-    // In an app without children, a summary with other text is the next message.
-    const heldContent = this.heldSummaries.get(groupKey)?.content;
-    if (heldContent?.notification.body !== content.notification.body) this.releaseSummary(groupKey);
-    const dueAtMs = platform.clock.getNowMs() + CHILD_TIMEOUT_MS;
+    const heldContents = this.heldSummaries.get(groupKey)?.contents ?? [];
+    const dueAtMs =
+      scheduler.getDueAtMs(SUMMARY_DEADLINE_KIND, groupKey) ??
+      platform.clock.getNowMs() + CHILD_TIMEOUT_MS;
     scheduler.setDeadline(SUMMARY_DEADLINE_KIND, groupKey, dueAtMs);
-    this.heldSummaries.put({ groupKey, content });
+    const contents = [...heldContents, content];
+    this.heldSummaries.put({ groupKey, contents });
+    if (contents.length >= MAX_HELD_POST_COUNT) this.releaseSummary(groupKey);
   }
 
   /** Does nothing unless `raw` is a child. A silent child leaves the alert to its summary. */
@@ -86,7 +93,7 @@ export class SummaryFilter {
     if (child) child.removedAtMs = this.options.platform.clock.getNowMs();
     const summary = this.heldSummaries
       .getAll()
-      .find((held) => held.content.notification.key === key);
+      .find((held) => held.contents.some(({ notification }) => notification.key === key));
     if (summary) this.dropSummary(summary.groupKey, 'endedEarly');
   }
 
@@ -104,7 +111,7 @@ export class SummaryFilter {
   private releaseSummary(groupKey: string): void {
     const summary = this.heldSummaries.get(groupKey);
     if (!summary) return;
-    this.options.contentForwarder.forwardContent(summary.content);
+    for (const content of summary.contents) this.options.contentForwarder.forwardContent(content);
     this.heldSummaries.remove(groupKey);
   }
 
@@ -113,6 +120,8 @@ export class SummaryFilter {
     if (!summary) return;
     this.heldSummaries.remove(groupKey);
     this.options.scheduler.cancelDeadline(SUMMARY_DEADLINE_KIND, groupKey);
-    this.options.alertDispatcher.reportDrop(summary.content.notification, code);
+    for (const { notification } of summary.contents) {
+      this.options.alertDispatcher.reportDrop(notification, code);
+    }
   }
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { makeObservable, observable, reaction, runInAction } from 'mobx';
 import { z } from 'zod';
 
-import { cleanText } from '../../alerts/clean-text';
+import { cleanLine } from '../../alerts/clean-text';
 import type { BandConnection } from '../../band/band-connection';
 import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
@@ -17,11 +17,7 @@ export const MAX_REPLY_LENGTH = 60;
 
 const DEFAULT_REPLY_IDS = ['ok', 'yes', 'no', 'onMyWay', 'callLater', 'thanks'] as const;
 
-export const replyTextSchema = z
-  .string()
-  .overwrite((text) => cleanText(text).replaceAll('\n', ' '))
-  .min(1)
-  .max(MAX_REPLY_LENGTH);
+export const replyTextSchema = z.string().overwrite(cleanLine).min(1).max(MAX_REPLY_LENGTH);
 
 const quickReplySchema = z.object({ id: z.string().min(1), text: replyTextSchema });
 

@@ -89,6 +89,7 @@ test.each([
 test.each([
   ['is gone', () => context.platform.notificationListener.removeNotification(KEY)],
   ['shows another chat', () => postMessage({ senderName: 'Boss' })],
+  ['shows a group with the same name', () => postMessage({ senderName: 'Ben', groupName: 'Maya' })],
   ['has no reply action', () => postMessage({ actions: [] })],
 ])('a reply is unavailable if the notification %s', async (_, changeNotification) => {
   await postMessage();
@@ -98,4 +99,13 @@ test.each([
 
   expect(context.platform.notificationListener.sentReplies).toEqual([]);
   expect(context.band.state.receivedAlerts.at(-1).title).toBe('Reply unavailable');
+});
+
+test('a reply is not sent if a notification without a chat name shows another text', async () => {
+  await postMessage({ messages: [], title: 'Messages', text: 'Maya: Lunch?' });
+  await postMessage({ messages: [], title: 'Messages', text: 'Boss: Where are you?' });
+
+  await replyToFirstAlert();
+
+  expect(context.platform.notificationListener.sentReplies).toEqual([]);
 });
