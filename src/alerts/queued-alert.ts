@@ -49,6 +49,11 @@ export function getExpiryMs(alert: QueuedAlert): number {
   return alert.createdAt + (LIFETIMES_MS[alert.kind] ?? DEFAULT_LIFETIME_MS);
 }
 
+/** False for `summarized`, because the band did not show the alert itself. */
+export function isDelivered(outcome: DeliveryOutcome): boolean {
+  return outcome === 'sent' || outcome === 'relayed';
+}
+
 export function isCallAlert(alert: Pick<QueuedAlert, 'kind'>): boolean {
   return alert.kind === 'call' || alert.kind === 'callEnded';
 }

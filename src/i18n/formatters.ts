@@ -38,7 +38,7 @@ interface FormatterOptions {
   t: TFunction;
 }
 
-/** Dates, times and durations as the owner's phone writes them. */
+/** Dates, times, durations and numbers as the owner's phone writes them. */
 export class Formatters {
   readonly locale: string;
   readonly uses24HourClock: boolean;
@@ -102,6 +102,11 @@ export class Formatters {
         .filter((weekdayIndex) => hasWeekday(weekdayMask, weekdayIndex))
         .map((weekdayIndex) => this.formatWeekday(weekdayIndex, 'short')),
     );
+  }
+
+  formatNumber(value: number, maximumFractionDigits: number): string {
+    const options = { maximumFractionDigits, numberingSystem: 'latn' };
+    return new Intl.NumberFormat(this.locale, options).format(value);
   }
 
   formatList(items: readonly string[]): string {

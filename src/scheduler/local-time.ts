@@ -25,8 +25,13 @@ export const UTC: TimeZone = { getUtcOffsetMs: () => 0 };
 // No zone changes its offset twice within this interval.
 const OFFSET_PROBE_INTERVAL_MS = 7 * DAY_MS;
 
+/** The instant whose date and time in UTC are those of `epochMs` in `timeZone`. */
+export function toWallClockMs(epochMs: number, timeZone: TimeZone): number {
+  return epochMs + timeZone.getUtcOffsetMs(epochMs);
+}
+
 export function toLocalDateTime(epochMs: number, timeZone: TimeZone): LocalDateTime {
-  const shiftedDate = new Date(epochMs + timeZone.getUtcOffsetMs(epochMs));
+  const shiftedDate = new Date(toWallClockMs(epochMs, timeZone));
   return {
     year: shiftedDate.getUTCFullYear(),
     month: shiftedDate.getUTCMonth() + 1,
@@ -51,7 +56,7 @@ export function toEpochMs(date: LocalDate, time: LocalTime, timeZone: TimeZone):
   const earlierMs = wallClockMs - Math.max(...offsetsMs);
   const laterMs = wallClockMs - Math.min(...offsetsMs);
   const matchingMs = [earlierMs, laterMs].find(
-    (epochMs) => epochMs + timeZone.getUtcOffsetMs(epochMs) === wallClockMs,
+    (epochMs) => toWallClockMs(epochMs, timeZone) === wallClockMs,
   );
   return matchingMs ?? bisectOffsetChange(earlierMs, laterMs, timeZone);
 }

@@ -2,6 +2,7 @@ import { action, computed, makeObservable, observableRef } from 'mobx';
 
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { toWallClockMs } from '../../scheduler/local-time';
 import type { Database } from '../../storage/database';
 import { ReplacementJournal } from '../../storage/replacement-journal';
 import { BUTTON_BINDINGS } from '../button-actions/binding-store';
@@ -62,7 +63,7 @@ export class BackupStore {
   async shareBackup(includesWebActions: boolean): Promise<'shared' | 'too-large' | 'failed'> {
     const { clock, errorLog, files } = this.options.platform;
     const createdAtMs = clock.getNowMs();
-    const localTime = new Date(createdAtMs + clock.getUtcOffsetMs(createdAtMs)).toISOString();
+    const localTime = new Date(toWallClockMs(createdAtMs, clock)).toISOString();
     try {
       const backup = createBackup(this.options.database, { createdAtMs, includesWebActions });
       await files.shareTextFile({

@@ -1,9 +1,8 @@
-import type { IconName } from '../../ui/icon';
-import type { Tone } from '../../ui/theme';
+import type { BadgeAppearance } from '../../ui/icon-badge';
 import type { BackupCategory } from './backup-registry';
 
 /** A category's title is `navigation.<category>`. */
-export const CATEGORY_APPEARANCES: Record<BackupCategory, { icon: IconName; tone: Tone }> = {
+export const CATEGORY_APPEARANCES: Record<BackupCategory, BadgeAppearance> = {
   apps: { icon: 'apps', tone: 'blue' },
   contacts: { icon: 'account-heart-outline', tone: 'red' },
   reminders: { icon: 'bell-ring-outline', tone: 'amber' },

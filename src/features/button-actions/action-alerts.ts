@@ -1,5 +1,5 @@
 import type { AlertQueue } from '../../alerts/alert-queue';
-import type { AlertRequest, QueuedAlert } from '../../alerts/queued-alert';
+import { type AlertRequest, isDelivered, type QueuedAlert } from '../../alerts/queued-alert';
 import type { BandConnection } from '../../band/band-connection';
 import type { AlertKind } from '../../band/outbound-alert';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
@@ -42,8 +42,7 @@ export class ActionAlerts {
 
   constructor(private readonly options: ActionAlertsOptions) {
     options.alertQueue.outcomes.subscribe(({ alert, outcome }) => {
-      const isDelivered = outcome === 'sent' || outcome === 'relayed';
-      if (isDelivered && isResendable(alert)) this.lastAlert = alert;
+      if (isDelivered(outcome) && isResendable(alert)) this.lastAlert = alert;
     });
   }
 

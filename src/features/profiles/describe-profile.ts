@@ -9,13 +9,10 @@ import type { ProfileStore } from './profile-store';
 
 /** `200 m` or `1.5 km`. */
 export function formatDistance(meters: number, formatters: Formatters, t: Translate): string {
-  const numberFormat = new Intl.NumberFormat(formatters.locale, {
-    maximumFractionDigits: meters >= 1_000 && meters < 10_000 ? 1 : 0,
-    numberingSystem: 'latn',
-  });
-  return meters < 1_000
-    ? t('profiles.distance.meters', { value: numberFormat.format(meters) })
-    : t('profiles.distance.kilometers', { value: numberFormat.format(meters / 1_000) });
+  if (meters < 1_000)
+    return t('profiles.distance.meters', { value: formatters.formatNumber(meters, 0) });
+  const value = formatters.formatNumber(meters / 1_000, meters < 10_000 ? 1 : 0);
+  return t('profiles.distance.kilometers', { value });
 }
 
 /** The weekday is named only for a boundary that is at least 24 hours ahead. */

@@ -2,6 +2,7 @@ import { action, makeObservable } from 'mobx';
 import { z } from 'zod';
 
 import type { AlertQueue } from '../../alerts/alert-queue';
+import { isDelivered } from '../../alerts/queued-alert';
 import type { BandConnection } from '../../band/band-connection';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
 import type { Localization } from '../../i18n/localization';
@@ -55,7 +56,7 @@ export class CountdownStore {
     this.registerHandler(END_DEADLINE[0], (dueAtMs) => this.announceEnd(dueAtMs));
     this.registerHandler(DELIVERY_DEADLINE[0], () => this.ringPhone());
     alertQueue.outcomes.subscribe(({ alert, outcome }) => {
-      if (alert.sourceKey === SOURCE_KEY && (outcome === 'sent' || outcome === 'relayed')) {
+      if (alert.sourceKey === SOURCE_KEY && isDelivered(outcome)) {
         scheduler.cancelDeadline(...DELIVERY_DEADLINE);
       }
     });

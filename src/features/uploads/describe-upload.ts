@@ -23,8 +23,7 @@ export function describeSize(sizeBytes: number, { t, formatters }: TextContext):
   if (sizeBytes < MEGABYTE) {
     return t('uploads.size.kilobytes', { value: Math.ceil(sizeBytes / KILOBYTE) });
   }
-  const options = { maximumFractionDigits: 1, numberingSystem: 'latn' };
-  const value = new Intl.NumberFormat(formatters.locale, options).format(sizeBytes / MEGABYTE);
+  const value = formatters.formatNumber(sizeBytes / MEGABYTE, 1);
   return t('uploads.size.megabytes', { value });
 }
 
