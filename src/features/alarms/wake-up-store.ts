@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Clock } from '../../platform/clock';
 import { MINUTE_MS } from '../../scheduler/durations';
-import { toEpochMs, toLocalDateTime, UTC } from '../../scheduler/local-time';
+import { toEpochMs, toLocalDateTime, toWallClockMs, UTC } from '../../scheduler/local-time';
 import type { Scheduler } from '../../scheduler/scheduler';
 import { timeOfDaySchema } from '../../scheduler/time-of-day';
 import { weekdayMaskSchema, WORKDAYS_MASK } from '../../scheduler/weekdays';
@@ -62,9 +62,10 @@ export class WakeUpStore {
       const { isEnabled, weekdayMask, rampMinutes } = this.settings;
       if (!isEnabled) return;
       wakeSessionStore.startSession('wakeUp', dueAtMs, rampMinutes * MINUTE_MS);
-      this.lastRing.update({ wallClockMs: this.toWallClockMs(dueAtMs) });
+      // In the other order, a kill between these writes would repeat a one-time wake-up a day later.
       if (weekdayMask === 0) this.updateSettings({ isEnabled: false });
-      else this.scheduleRing();
+      this.lastRing.update({ wallClockMs: toWallClockMs(dueAtMs, this.clock) });
+      this.scheduleRing();
     });
   }
 
@@ -101,17 +102,13 @@ export class WakeUpStore {
 
   private scheduleRing(): void {
     const ringMs = this.findNextWakeUpMs(this.clock.getNowMs());
-    const wallClockMs = this.settings.isEnabled ? this.toWallClockMs(ringMs) : null;
+    const wallClockMs = this.settings.isEnabled ? toWallClockMs(ringMs, this.clock) : null;
     if (wallClockMs !== this.nextRing.get().wallClockMs) this.nextRing.update({ wallClockMs });
     if (this.settings.isEnabled) this.scheduler.setDeadline(...DEADLINE, ringMs);
     else this.scheduler.cancelDeadline(...DEADLINE);
   }
 
   private hasRung(ringMs: number): boolean {
-    return this.toWallClockMs(ringMs) === this.lastRing.get().wallClockMs;
-  }
-
-  private toWallClockMs(epochMs: number): number {
-    return epochMs + this.clock.getUtcOffsetMs(epochMs);
+    return toWallClockMs(ringMs, this.clock) === this.lastRing.get().wallClockMs;
   }
 }
