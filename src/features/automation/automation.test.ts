@@ -198,6 +198,16 @@ test('pause lasts for the given minutes', async () => {
   expect(context.services.pauseStore.pausedUntilMs).toBe(context.nowMs + 1_800_000);
 });
 
+test('an alert command is not muted by a pause', async () => {
+  const context = await createEnabledContext();
+  context.services.pauseStore.pauseAlerts(null);
+
+  sendCommand(context, { command: 'alert', title: 'Oven', text: 'Ready' });
+  await context.advanceClock(5_000);
+
+  expect(listBandAlerts(context)).toEqual(['Oven: Ready']);
+});
+
 test('resume ends a pause', async () => {
   const context = await createEnabledContext();
   context.services.pauseStore.pauseAlerts(null);

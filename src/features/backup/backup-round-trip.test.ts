@@ -12,32 +12,32 @@ import { GESTURES } from '../button-actions/gesture';
 import { QUICK_REPLIES, replyTextSchema } from '../quick-replies/quick-replies-store';
 import { THEME_PREFERENCES } from '../settings/appearance-settings';
 
-const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.string());
-const visibleText = anyText.filter((text) => text.trim() !== '');
-const recordId = fc.constantFrom('a', 'b', 'c', 'constructor', '__proto__');
-const arrayOf = (fields) =>
+const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.string());
+const nonBlankTextArbitrary = textArbitrary.filter((text) => text.trim() !== '');
+const recordIdArbitrary = fc.constantFrom('a', 'b', 'c', 'constructor', '__proto__');
+const createRecordsArbitrary = (fields) =>
   fc.array(fc.record(fields, { noNullPrototype: true }), { maxLength: 4 });
 
 const setupArbitrary = fc.record({
-  apps: arrayOf({
-    packageId: recordId,
-    label: anyText,
+  apps: createRecordsArbitrary({
+    packageId: recordIdArbitrary,
+    label: textArbitrary,
     isMessagingApp: fc.boolean(),
-    muteKeywords: fc.array(visibleText),
-    mutedChats: fc.array(anyText),
+    muteKeywords: fc.array(nonBlankTextArbitrary),
+    mutedChats: fc.array(textArbitrary),
   }),
-  contacts: arrayOf({
-    contactId: recordId,
-    displayName: anyText,
+  contacts: createRecordsArbitrary({
+    contactId: recordIdArbitrary,
+    displayName: textArbitrary,
     phoneNumbers: fc.subarray(['+12025550143', '112']),
   }),
-  reminders: arrayOf({
-    id: recordId,
-    title: visibleText,
+  reminders: createRecordsArbitrary({
+    id: recordIdArbitrary,
+    title: nonBlankTextArbitrary,
     isEnabled: fc.boolean(),
     repeatRule: fc.constantFrom({ type: 'none' }, { type: 'weekly', weekdayMask: 5 }),
   }),
-  alarms: arrayOf({
+  alarms: createRecordsArbitrary({
     slotIndex: fc.nat(7),
     time: fc.constantFrom('00:00', '07:30', '23:59'),
     weekdayMask: fc.nat(127),
@@ -45,22 +45,26 @@ const setupArbitrary = fc.record({
     smartWindowMinutes: fc.nat(30),
     usesBandSmartWake: fc.boolean(),
   }),
-  profiles: arrayOf({ id: recordId, name: visibleText, priority: fc.integer() }),
-  bindings: arrayOf({
+  profiles: createRecordsArbitrary({
+    id: recordIdArbitrary,
+    name: nonBlankTextArbitrary,
+    priority: fc.integer(),
+  }),
+  bindings: createRecordsArbitrary({
     gesture: fc.constantFrom(...GESTURES),
     isEnabled: fc.boolean(),
     action: fc.oneof(
       fc.constant({ type: 'findPhone' }),
-      anyText.map((body) => buildHttpAction({ body })),
+      textArbitrary.map((body) => buildHttpAction({ body })),
     ),
   }),
   replies: fc.option(
-    arrayOf({
+    createRecordsArbitrary({
       id: fc.uuid(),
-      text: anyText.filter((text) => replyTextSchema.safeParse(text).success),
+      text: textArbitrary.filter((text) => replyTextSchema.safeParse(text).success),
     }),
   ),
-  ownerNames: fc.array(visibleText),
+  ownerNames: fc.array(nonBlankTextArbitrary),
   theme: fc.constantFrom(...THEME_PREFERENCES),
   keepsMessageText: fc.boolean(),
 });

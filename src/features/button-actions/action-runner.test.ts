@@ -146,31 +146,52 @@ test('no photo is taken if the app leaves the foreground during the countdown', 
   expect(context.platform.camera.savedPhotoCount).toBe(0);
 });
 
+test('a selfie binding requires the camera and overlay permissions', () => {
+  bindAction(context, 'musicNext', SELFIE);
+
+  expect(context.services.actionPermissionsStore.requiredPermissions).toEqual([
+    'camera',
+    'overlay',
+  ]);
+});
+
 test('a companion association removes overlay from the required permissions', async () => {
   const { actionPermissionsStore } = context.services;
   bindAction(context, 'musicNext', SELFIE);
-  expect(actionPermissionsStore.requiredPermissions).toEqual(['camera', 'overlay']);
 
   await actionPermissionsStore.requestAssociation(context.band.address);
 
   expect(actionPermissionsStore.requiredPermissions).toEqual(['camera']);
 });
 
-test('findPhone toggles the ring', async () => {
+test('findPhone starts the ring', async () => {
   await runAction({ type: 'findPhone' });
+
   expect(context.services.findPhoneStore.isActive).toBe(true);
+});
+
+test('a second findPhone stops the ring', async () => {
+  await runAction({ type: 'findPhone' });
 
   await runAction({ type: 'findPhone' });
+
   expect(context.services.findPhoneStore.isActive).toBe(false);
 });
 
-test('switchProfile toggles between its profile and automatic selection', async () => {
+test('switchProfile selects its profile', async () => {
   addManualProfile();
 
   await runAction({ type: 'switchProfile', profileId: 'gym' });
+
   expect(context.services.profileStore.activeProfile.name).toBe('Gym');
+});
+
+test('a second switchProfile returns to automatic selection', async () => {
+  addManualProfile();
+  await runAction({ type: 'switchProfile', profileId: 'gym' });
 
   await runAction({ type: 'switchProfile', profileId: 'gym' });
+
   expect(context.services.profileStore.manualOverride).toBeNull();
 });
 
@@ -180,13 +201,19 @@ test('switchProfile fails for a deleted profile', async () => {
   expect(listBandAlerts(context)).toEqual(['Failed: Profile was deleted']);
 });
 
-test('pauseAlerts toggles a pause of its length', async () => {
+test('pauseAlerts starts a pause of its length', async () => {
   const startMs = context.nowMs;
 
   await runAction({ type: 'pauseAlerts', pauseMinutes: 30 });
+
   expect(context.services.pauseStore.pausedUntilMs).toBe(startMs + 1_800_000);
+});
+
+test('a second pauseAlerts ends the pause', async () => {
+  await runAction({ type: 'pauseAlerts', pauseMinutes: 30 });
 
   await runAction({ type: 'pauseAlerts', pauseMinutes: 30 });
+
   expect(context.services.pauseStore.isPaused).toBe(false);
 });
 

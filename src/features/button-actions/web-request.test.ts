@@ -24,7 +24,7 @@ async function runRequest(fields = {}) {
 }
 
 /** Resolves when the server holds the request, which it never answers. */
-async function startUnansweredRequest() {
+async function startPendingRequest() {
   const arrival = new Promise((resolve) => (server.sendResponse = resolve));
   const result = startRequest();
   await arrival;
@@ -61,7 +61,7 @@ test('a refused connection shows Failed, and History keeps the cause', async () 
 });
 
 test('a request with no response fails with a timeout after 10 s', async () => {
-  const { result } = await startUnansweredRequest();
+  const { result } = await startPendingRequest();
 
   await context.advanceClock(9_999);
   expect(getHistoryEntry()).toBeUndefined();
@@ -75,7 +75,7 @@ test('a request with no response fails with a timeout after 10 s', async () => {
 
 test('a wake lock is held only while the request is pending', async () => {
   const { heldWakeLocks } = context.platform.backgroundRuntime;
-  const { result } = await startUnansweredRequest();
+  const { result } = await startPendingRequest();
   expect([...heldWakeLocks]).toEqual([{ tag: 'button-action' }]);
 
   await context.advanceClock(20_000);

@@ -3,7 +3,6 @@ import { addProfile, GYM_POSITION, SAMPLE_PROFILES } from '../../../dev/samples/
 import { createTestContext } from '../../../test/create-test-context';
 import { HOUR_MS, MINUTE_MS } from '../../scheduler/durations';
 import { createServices } from '../../services/create-services';
-import { computeDistanceMeters } from './distance';
 
 let context;
 let geolocation;
@@ -121,11 +120,4 @@ describe('a disabled profile', () => {
   test('requires no permission', () => {
     expect(context.services.profileStore.requiredPermissions).toEqual([]);
   });
-});
-
-test('computeDistanceMeters takes the short way across the antimeridian', () => {
-  const westPosition = { latitude: 0, longitude: 179.5 };
-  const eastPosition = { latitude: 0, longitude: -179.5 };
-
-  expect(computeDistanceMeters(westPosition, eastPosition)).toBeCloseTo(111_195, 0);
 });

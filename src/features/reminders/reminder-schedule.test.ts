@@ -31,6 +31,15 @@ test('a reminder that is switched off does not alert', async () => {
   expect(listShownAlerts(context)).toEqual([]);
 });
 
+test('a reminder is not muted by a pause', async () => {
+  const context = await createReminderContext();
+  context.services.pauseStore.pauseAlerts(null);
+
+  await context.advanceClock(HOUR_MS);
+
+  expect(listShownAlerts(context)).toEqual([FIRST_ALERT]);
+});
+
 test('a deleted reminder does not alert', async () => {
   const context = await createReminderContext();
 

@@ -1,6 +1,6 @@
 import { TOOL_SETTINGS } from './tool-settings';
 
-function isValid(changes) {
+function areSettingsValid(changes) {
   return TOOL_SETTINGS.schema.safeParse({ ...TOOL_SETTINGS.defaultValue, ...changes }).success;
 }
 
@@ -12,11 +12,13 @@ test.each([
   { name: 'timerIntervalMinutes', min: 1, max: 60 },
   { name: 'countdownSeconds', min: 1, max: 86_400 },
 ])('$name is limited to $min through $max', ({ name, min, max }) => {
-  const acceptedValues = [min - 1, min, max, max + 1].filter((value) => isValid({ [name]: value }));
+  const acceptedValues = [min - 1, min, max, max + 1].filter((value) =>
+    areSettingsValid({ [name]: value }),
+  );
 
   expect(acceptedValues).toEqual([min, max]);
 });
 
 test('lowBatteryPercent must be less than highBatteryPercent', () => {
-  expect(isValid({ lowBatteryPercent: 50, highBatteryPercent: 50 })).toBe(false);
+  expect(areSettingsValid({ lowBatteryPercent: 50, highBatteryPercent: 50 })).toBe(false);
 });
