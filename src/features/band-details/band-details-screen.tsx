@@ -32,7 +32,7 @@ export const BandDetailsScreen = observer(function BandDetailsScreen(
 
   const forgetBand = () => {
     setIsForgetSheetVisible(false);
-    runDetached(platform.errorLog, 'forget-band', bandConnection.forgetBand());
+    runDetached(platform.errorLog, 'forget-band', pairingStore.forgetBand());
     showSnackbar(t('bandDetails.forget.done', { model: model.displayName }));
   };
   const reconnectButton = state !== 'connected' && (
