@@ -7,7 +7,6 @@ export class FakeActivityLauncher implements ActivityLauncher {
   readonly openedRoutePaths: string[] = [];
   isForeground = false;
   isAssociated = false;
-  acceptsAssociation = true;
   hasVoiceAssistant = true;
   voiceAssistantStartCount = 0;
 
@@ -20,7 +19,7 @@ export class FakeActivityLauncher implements ActivityLauncher {
   }
 
   async requestCompanionAssociation(): Promise<boolean> {
-    this.isAssociated = this.acceptsAssociation;
+    this.isAssociated = true;
     return this.isAssociated;
   }
 

@@ -10,14 +10,10 @@ export class FakeBackgroundRuntime implements BackgroundRuntime {
   readonly reconcileTriggers: Emitter<ReconcileTrigger>;
   /** Locks never time out here, so a missing release is visible. */
   readonly heldWakeLocks = new Set<{ tag: string }>();
-  isDeliveringEvents = false;
 
   constructor(process: FakeProcess) {
     this.reconcileTriggers = process.createEmitter();
-    process.terminations.subscribe(() => {
-      this.heldWakeLocks.clear();
-      this.isDeliveringEvents = false;
-    });
+    process.terminations.subscribe(() => this.heldWakeLocks.clear());
   }
 
   acquireWakeLock(tag: string): ReleaseWakeLock {
@@ -29,6 +25,6 @@ export class FakeBackgroundRuntime implements BackgroundRuntime {
   }
 
   startEventDelivery(): void {
-    this.isDeliveringEvents = true;
+    // The fakes queue no events.
   }
 }

@@ -3,7 +3,7 @@ import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 import { deriveSharedPoint, generateKeyPair } from '../../../src/band/huami-2021/ecdh';
 import { encryptAes } from '../../../src/band/huami-2021/message-cipher';
 import type { BandHardware } from '../band-firmware';
-import { PayloadParser } from './payload-parser';
+import { PayloadParser } from '../payload-parser';
 
 const COMMAND_EXCHANGE_KEYS = 0x04;
 const COMMAND_PROVE_KEYS = 0x05;

@@ -2,13 +2,13 @@ import { ecb } from '@noble/ciphers/aes.js';
 import { buf as computeSignedCrc32 } from 'crc-32';
 
 import type { BandHardware, CharacteristicProperties, GattPort } from '../band-firmware';
-import { toVendorUuid } from '../huami-common/uuids';
-import { buildPayload, toLittleEndian } from './build-payload';
-import { PayloadParser } from './payload-parser';
+import { buildPayload, toLittleEndian } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
+import { toHuamiUuid } from '../uuids';
 import { SimulatedHandshake, type SimulatedSession } from './simulated-handshake';
 
-const WRITE_UUID = toVendorUuid('0016');
-const NOTIFY_UUID = toVendorUuid('0017');
+const WRITE_UUID = toHuamiUuid('0016');
+const NOTIFY_UUID = toHuamiUuid('0017');
 const HANDSHAKE_ENDPOINT = 0x0082;
 
 const FLAG_FIRST = 0x01;

@@ -1,6 +1,6 @@
 import type { VibrationPulse } from '../../../src/band/vibration-pattern';
 import type { BandState } from '../band-state';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 
 const PULSE_BYTES = 4;
 const MAX_PATTERN_DURATION_MS = 10_000;

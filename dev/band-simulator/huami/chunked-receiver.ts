@@ -1,5 +1,5 @@
-import { buildPayload } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
 
 const POSITION_MASK = 0xc0;
 const FIRST_POSITIONS = [0x00, 0xc0];

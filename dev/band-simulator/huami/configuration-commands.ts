@@ -1,7 +1,7 @@
 import type { BandHardware } from '../band-firmware';
 import type { BandState } from '../band-state';
-import { buildPayload } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
 import { getGeneration } from './generation';
 
 const COMMANDS = {

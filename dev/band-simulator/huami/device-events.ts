@@ -1,14 +1,5 @@
-import type { MusicKey } from '../../../src/band/band-event';
 import type { BandInput } from '../band-firmware';
-
-const MUSIC_KEY_CODES: Record<MusicKey, number> = {
-  play: 0x00,
-  pause: 0x01,
-  next: 0x03,
-  previous: 0x04,
-  volumeUp: 0x05,
-  volumeDown: 0x06,
-};
+import { MUSIC_KEY_CODES } from '../huami-common/music-keys';
 
 /** Returns the bytes that a band of `generation` notifies for `input`, or null if it sends none. */
 export function buildDeviceEvent(input: BandInput, generation: number): number[] | null {

@@ -1,14 +1,14 @@
 import type { CharacteristicProperties } from '../band-firmware';
-import { toStandardUuid, toVendorUuid } from '../huami-common/uuids';
 import { UPLOAD_CHARACTERISTICS } from '../upload/upload-profile';
+import { toHuamiUuid, toStandardUuid } from '../uuids';
 
 export const UUIDS = {
-  auth: toVendorUuid('0009'),
-  configuration: toVendorUuid('0003'),
-  battery: toVendorUuid('0006'),
-  stepCount: toVendorUuid('0007'),
-  deviceEvent: toVendorUuid('0010'),
-  chunked: toVendorUuid('0020'),
+  auth: toHuamiUuid('0009'),
+  configuration: toHuamiUuid('0003'),
+  battery: toHuamiUuid('0006'),
+  stepCount: toHuamiUuid('0007'),
+  deviceEvent: toHuamiUuid('0010'),
+  chunked: toHuamiUuid('0020'),
   alertLevel: toStandardUuid('2a06'),
   hardwareRevision: toStandardUuid('2a27'),
   softwareRevision: toStandardUuid('2a28'),

@@ -1,14 +1,14 @@
 import { compareFirmwareVersions } from '../../../src/band/firmware-version';
 import { BluetoothError } from '../../../src/platform/bluetooth';
 import type { BandHardware, BandInput, GattPort, GattSession } from '../band-firmware';
-import { buildPayload } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload } from '../build-payload';
 import {
   type SimulatedMessage,
   SimulatedTransport,
   TRANSPORT_CHARACTERISTICS,
 } from '../huami-2021/simulated-transport';
 import { applyMusicPayload } from '../huami-common/payload-parsers';
+import { PayloadParser } from '../payload-parser';
 import { BlockUploadReceiver } from '../upload/block-upload-receiver';
 import { UPLOAD_CONTROL_UUID, UPLOAD_DATA_UUID } from '../upload/upload-profile';
 import type { UploadReceiver } from '../upload/upload-receiver';

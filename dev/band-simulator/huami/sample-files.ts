@@ -2,7 +2,7 @@ import { hex } from '@scure/base';
 
 import { BAND_MODELS, type BandModelId } from '../../../src/band/band-models';
 import type { UploadKind } from '../../../src/band/upload/upload-types';
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
+import { buildPayload, toLittleEndian } from '../build-payload';
 import { SIMULATED_MODELS } from '../simulated-models';
 import { computeCrc16 } from './crc16';
 import { getGeneration } from './generation';

@@ -2,8 +2,8 @@ import { ecb } from '@noble/ciphers/aes.js';
 import { equalBytes } from '@noble/ciphers/utils.js';
 
 import type { BandHardware } from '../band-firmware';
-import { buildPayload } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
 import { getGeneration } from './generation';
 
 const STATUS_SUCCESS = 0x01;

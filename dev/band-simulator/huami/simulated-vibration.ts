@@ -1,8 +1,8 @@
 import type { VibrationPulse } from '../../../src/band/vibration-pattern';
 import type { CancelTimer } from '../../../src/platform/clock';
 import type { BandHardware } from '../band-firmware';
-import { PayloadParser } from '../huami-2021/payload-parser';
 import { parsePulsePairs } from '../huami-common/payload-parsers';
+import { PayloadParser } from '../payload-parser';
 import { getGeneration } from './generation';
 
 const PATTERN_CATEGORIES = { app: 0x00, call: 0x01, sms: 0x02 };

@@ -1,4 +1,4 @@
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import { UPLOAD_STATUS } from '../upload/upload-profile';
 import { UploadReceiver, type UploadReceiverOptions } from '../upload/upload-receiver';
 import { computeCrc16 } from './crc16';

@@ -1,5 +1,5 @@
-import { toLittleEndian } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { toLittleEndian } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
 import { UPLOAD_STATUS } from './upload-profile';
 import { UploadReceiver, type UploadReceiverOptions } from './upload-receiver';
 

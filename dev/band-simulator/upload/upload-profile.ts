@@ -1,8 +1,8 @@
 import type { CharacteristicProperties } from '../band-firmware';
-import { toVendorUuid } from '../huami-common/uuids';
+import { toHuamiUuid } from '../uuids';
 
-export const UPLOAD_CONTROL_UUID = toVendorUuid('1531');
-export const UPLOAD_DATA_UUID = toVendorUuid('1532');
+export const UPLOAD_CONTROL_UUID = toHuamiUuid('1531');
+export const UPLOAD_DATA_UUID = toHuamiUuid('1532');
 
 export const UPLOAD_CHARACTERISTICS: Record<string, CharacteristicProperties> = {
   [UPLOAD_CONTROL_UUID]: { writeType: 'with-response', canNotify: true },

@@ -1,7 +1,7 @@
 import { buf as computeSignedCrc32 } from 'crc-32';
 
 import type { BandHardware, GattPort } from '../band-firmware';
-import { buildPayload, type PayloadField } from '../huami-2021/build-payload';
+import { buildPayload, type PayloadField } from '../build-payload';
 import { UPLOAD_CONTROL_UUID, UPLOAD_STATUS } from './upload-profile';
 
 const MIN_BATTERY_PERCENT = 10;

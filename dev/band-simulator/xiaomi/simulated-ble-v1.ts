@@ -4,8 +4,8 @@ import { hex } from '@scure/base';
 import { encryptCcm, type SessionKeys } from '../../../src/band/xiaomi/session-cipher';
 import type { CancelTimer } from '../../../src/platform/clock';
 import type { BandHardware, CharacteristicProperties, GattPort } from '../band-firmware';
-import { PayloadParser } from '../huami-2021/payload-parser';
-import { toStandardUuid } from '../huami-common/uuids';
+import { PayloadParser } from '../payload-parser';
+import { toStandardUuid } from '../uuids';
 import type { BandTransport, TransportClient } from './band-transport';
 import { V1Decryptor } from './v1-decryptor';
 

@@ -2,7 +2,7 @@ import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 
 import { encryptCcm, type SessionKeys } from '../../../src/band/xiaomi/session-cipher';
 import type { RfcommPort } from '../band-firmware';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import type { BandTransport, TransportClient } from './band-transport';
 import { V1Decryptor } from './v1-decryptor';
 

@@ -4,7 +4,7 @@ import { hex } from '@scure/base';
 import { applyCtr, type SessionKeys } from '../../../src/band/xiaomi/session-cipher';
 import type { CancelTimer } from '../../../src/platform/clock';
 import type { BandHardware } from '../band-firmware';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import type { BandTransport, TransportClient } from './band-transport';
 
 export const V2_PREAMBLE = Uint8Array.of(0xa5, 0xa5);
@@ -22,8 +22,9 @@ function computeCrc16Arc(bytes: Uint8Array): number {
   let crc = 0;
   for (const byte of bytes) {
     crc ^= byte;
-    for (let shiftCount = 0; shiftCount < 8; shiftCount += 1)
+    for (let shiftCount = 0; shiftCount < 8; shiftCount += 1) {
       crc = (crc >> 1) ^ ((crc & 1) * 0xa001);
+    }
   }
   return crc;
 }

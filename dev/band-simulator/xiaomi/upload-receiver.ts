@@ -2,7 +2,7 @@ import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 import { md5 } from '@noble/hashes/legacy.js';
 import { buf as computeCrc32 } from 'crc-32';
 
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 
 const STREAM_HEADER_BYTES = 22;
 const CRC_BYTES = 4;

@@ -1,5 +1,5 @@
 import { decryptCcm } from '../../../src/band/xiaomi/session-cipher';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import type { TransportClient } from './band-transport';
 
 /** Decrypts for both v1 transports, and rejects a bad tag or a reused counter. */
@@ -14,16 +14,16 @@ export class V1Decryptor {
     if (counter <= this.lastCounter) {
       throw new Error(`counter must exceed ${this.lastCounter}, received ${counter}`);
     }
-    const plaintext = this.decrypt(counter, parser.readBytes());
+    const plaintext = this.decryptWithCounter(counter, parser.readBytes());
     this.lastCounter = counter;
     return plaintext;
   }
 
   decryptUploadPart(ciphertext: Uint8Array): Uint8Array {
-    return this.decrypt(0, ciphertext);
+    return this.decryptWithCounter(0, ciphertext);
   }
 
-  private decrypt(counter: number, ciphertext: Uint8Array): Uint8Array {
+  private decryptWithCounter(counter: number, ciphertext: Uint8Array): Uint8Array {
     const plaintext = decryptCcm(this.client.requireKeys().phone, counter, ciphertext);
     if (!plaintext) throw new Error(`CCM tag mismatch: counter=${counter}`);
     return plaintext;

@@ -10,7 +10,7 @@ import type {
   RfcommPort,
   RfcommSession,
 } from '../band-firmware';
-import { toStandardUuid } from '../huami-common/uuids';
+import { toStandardUuid } from '../uuids';
 import type { BandTransport } from './band-transport';
 import type { BandMemory } from './command-context';
 import { MessageSession } from './message-session';

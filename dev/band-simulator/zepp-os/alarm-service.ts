@@ -1,12 +1,12 @@
 import type { BandAlarm } from '../../../src/band/band-adapter';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import type { PayloadParser } from '../payload-parser';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
 const MAX_SLOT_INDEX = 9;
 const FLAG_SMART = 0x01;
 const FLAG_ENABLED = 0x04;
 
-export function createAlarmService({ hardware, send }: ServiceContext): SimulatedService {
+export function createAlarmService({ hardware, sendMessage }: ServiceContext): SimulatedService {
   const { alarms, writeCounts } = hardware.state;
 
   function setAlarm(parser: PayloadParser) {
@@ -23,24 +23,24 @@ export function createAlarmService({ hardware, send }: ServiceContext): Simulate
     parser.expectZeros(5);
     alarms.set(alarm.slotIndex, alarm);
     writeCounts.alarm += 1;
-    send(0x04, STATUS_SUCCESS);
+    sendMessage(0x04, STATUS_SUCCESS);
   }
 
   function deleteAlarm(parser: PayloadParser) {
     parser.expectBytes(0x01);
     alarms.delete(parser.readUint8(MAX_SLOT_INDEX));
     writeCounts.alarm += 1;
-    send(0x06, STATUS_SUCCESS);
+    sendMessage(0x06, STATUS_SUCCESS);
   }
 
   function sendList() {
-    send(0x0a, alarms.size, ...[...alarms.values()].map(buildRecord));
+    sendMessage(0x0a, alarms.size, ...[...alarms.values()].map(buildRecord));
   }
 
   return {
     commands: { 0x03: setAlarm, 0x05: deleteAlarm, 0x09: sendList },
     handleInput(input) {
-      if (input.type === 'reportAlarmEdit') send(0x0f);
+      if (input.type === 'reportAlarmEdit') sendMessage(0x0f);
     },
   };
 }

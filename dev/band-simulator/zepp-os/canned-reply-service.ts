@@ -1,11 +1,14 @@
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload, toLittleEndian } from '../build-payload';
+import type { PayloadParser } from '../payload-parser';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
 const MAX_REPLY_COUNT = 16;
 const MAX_REPLY_BYTES = 255;
 
-export function createCannedReplyService({ hardware, send }: ServiceContext): SimulatedService {
+export function createCannedReplyService({
+  hardware,
+  sendMessage,
+}: ServiceContext): SimulatedService {
   const { state } = hardware;
   let textsById = new Map(state.quickReplies.entries());
 
@@ -16,7 +19,7 @@ export function createCannedReplyService({ hardware, send }: ServiceContext): Si
       const textBytes = new TextEncoder().encode(text);
       return buildPayload(toLittleEndian(id, 4), toLittleEndian(textBytes.length, 2), textBytes);
     });
-    send(0x04, toLittleEndian(records.length, 2), ...records);
+    sendMessage(0x04, toLittleEndian(records.length, 2), ...records);
   }
 
   function storeReply(parser: PayloadParser) {
@@ -28,14 +31,14 @@ export function createCannedReplyService({ hardware, send }: ServiceContext): Si
     textsById.set(id, parser.readText(byteCount));
     state.quickReplies = [...textsById.values()];
     state.writeCounts.reply += 1;
-    send(0x06, STATUS_SUCCESS);
+    sendMessage(0x06, STATUS_SUCCESS);
   }
 
   function deleteReply(parser: PayloadParser) {
     textsById.delete(parser.readUint32());
     state.quickReplies = [...textsById.values()];
     state.writeCounts.reply += 1;
-    send(0x08, STATUS_SUCCESS);
+    sendMessage(0x08, STATUS_SUCCESS);
   }
 
   return {

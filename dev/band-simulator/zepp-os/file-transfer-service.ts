@@ -1,7 +1,7 @@
 import { buf as computeSignedCrc32 } from 'crc-32';
 
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload, toLittleEndian } from '../build-payload';
+import { PayloadParser } from '../payload-parser';
 import type { ServiceContext, SimulatedService } from './simulated-service';
 
 export const ICON_FORMAT = 0x08;
@@ -24,11 +24,14 @@ interface Transfer {
   blocks: Uint8Array[];
 }
 
-export function createFileTransferService({ memory, send }: ServiceContext): SimulatedService {
+export function createFileTransferService({
+  memory,
+  sendMessage,
+}: ServiceContext): SimulatedService {
   let transfer: Transfer | null = null;
 
   function sendCapabilities() {
-    send(0x02, SERVICE_VERSION, toLittleEndian(BLOCK_SIZE, 2));
+    sendMessage(0x02, SERVICE_VERSION, toLittleEndian(BLOCK_SIZE, 2));
   }
 
   function openTransfer(parser: PayloadParser) {
@@ -45,7 +48,7 @@ export function createFileTransferService({ memory, send }: ServiceContext): Sim
       crc32: parser.readUint32(),
       blocks: [],
     };
-    send(0x04, id, STATUS_SUCCESS, new Uint8Array(4));
+    sendMessage(0x04, id, STATUS_SUCCESS, new Uint8Array(4));
   }
 
   function receiveBlock(parser: PayloadParser) {
@@ -59,7 +62,7 @@ export function createFileTransferService({ memory, send }: ServiceContext): Sim
       memory.iconAppIds.add(transfer.appId);
       transfer = null;
     }
-    send(0x11, id, STATUS_SUCCESS);
+    sendMessage(0x11, id, STATUS_SUCCESS);
   }
 
   return { commands: { 0x01: sendCapabilities, 0x03: openTransfer, 0x10: receiveBlock } };

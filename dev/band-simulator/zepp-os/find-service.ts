@@ -1,25 +1,25 @@
 import type { CancelTimer } from '../../../src/platform/clock';
 import type { BandInput } from '../band-firmware';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import type { PayloadParser } from '../payload-parser';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
 // Version 1 plays its pattern once per request.
 const SERVICE_VERSION = 1;
 const PATTERN_DURATION_MS = 10_000;
 
-export function createFindService({ hardware, send }: ServiceContext): SimulatedService {
+export function createFindService({ hardware, sendMessage }: ServiceContext): SimulatedService {
   const { state } = hardware;
   let cancelPatternTimer: CancelTimer | null = null;
 
   function sendCapabilities() {
-    send(0x02, STATUS_SUCCESS, SERVICE_VERSION);
+    sendMessage(0x02, STATUS_SUCCESS, SERVICE_VERSION);
   }
 
   function startSignal() {
     cancelPatternTimer?.();
     cancelPatternTimer = hardware.startTimer(PATTERN_DURATION_MS, stopSignal);
     state.isFindBandActive = true;
-    send(0x04);
+    sendMessage(0x04);
   }
 
   function stopSignal() {
@@ -32,8 +32,8 @@ export function createFindService({ hardware, send }: ServiceContext): Simulated
   }
 
   function handleInput(input: BandInput) {
-    if (input.type === 'stopFindBand') send(0x07);
-    if (input.type === 'setFindPhone') send(input.isActive ? 0x11 : 0x13);
+    if (input.type === 'stopFindBand') sendMessage(0x07);
+    if (input.type === 'setFindPhone') sendMessage(input.isActive ? 0x11 : 0x13);
   }
 
   return {

@@ -2,7 +2,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { z } from 'zod';
 
 import type { BandHardware } from '../band-firmware';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { PayloadParser } from '../payload-parser';
 import type { FlashMemory } from './flash-memory';
 
 const TYPE_FIRMWARE = 0x00;

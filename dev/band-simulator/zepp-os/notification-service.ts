@@ -1,7 +1,7 @@
 import { ALERT_ICON_IDS, type AlertIconId } from '../../../src/band/alert-icons';
 import type { BandInput } from '../band-firmware';
-import { toLittleEndian } from '../huami-2021/build-payload';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import { toLittleEndian } from '../build-payload';
+import type { PayloadParser } from '../payload-parser';
 import { ICON_FORMAT, ICON_SIDE_PIXELS } from './file-transfer-service';
 import type { ServiceContext, SimulatedService } from './simulated-service';
 
@@ -21,13 +21,13 @@ type Header = ReturnType<typeof readHeader>;
 type Notification = Header & ReturnType<typeof readContent>;
 
 export function createNotificationService(context: ServiceContext): SimulatedService {
-  const { hardware, memory, send } = context;
+  const { hardware, memory, sendMessage } = context;
   const { state } = hardware;
   /** By id. These wait for their icon, and are lost with the link. */
   const withheldNotifications = new Map<number, Notification>();
 
   function sendCapabilities() {
-    send(0x02, SERVICE_VERSION);
+    sendMessage(0x02, SERVICE_VERSION);
   }
 
   function handleUpdate(parser: PayloadParser) {
@@ -68,7 +68,7 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
   function requestIcon(appId: string) {
     if (appId === '') throw new Error('appId must not be empty');
     const side = toLittleEndian(ICON_SIDE_PIXELS, 2);
-    send(0x10, appId, ICON_FORMAT, side, side);
+    sendMessage(0x10, appId, ICON_FORMAT, side, side);
   }
 
   function handleIconDelivered(parser: PayloadParser) {
@@ -81,10 +81,12 @@ export function createNotificationService(context: ServiceContext): SimulatedSer
   }
 
   function handleInput(input: BandInput) {
-    if (input.type === 'rejectCall') send(0x05, 0x01);
-    if (input.type === 'silenceCall') send(0x05, 0x02);
-    if (input.type === 'dismissAlert') send(0x05, 0x03, toLittleEndian(input.notificationId, 4));
-    if (input.type === 'sendReply') send(0x04, toLittleEndian(input.notificationId, 4), input.text);
+    if (input.type === 'rejectCall') sendMessage(0x05, 0x01);
+    if (input.type === 'silenceCall') sendMessage(0x05, 0x02);
+    if (input.type === 'dismissAlert')
+      sendMessage(0x05, 0x03, toLittleEndian(input.notificationId, 4));
+    if (input.type === 'sendReply')
+      sendMessage(0x04, toLittleEndian(input.notificationId, 4), input.text);
   }
 
   return {

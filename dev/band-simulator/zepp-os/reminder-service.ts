@@ -1,5 +1,5 @@
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload, toLittleEndian } from '../build-payload';
+import type { PayloadParser } from '../payload-parser';
 import {
   type ServiceContext,
   type SimulatedService,
@@ -16,20 +16,20 @@ const FLAGS_ONCE = toLittleEndian(0x0009, 4);
 export function createReminderService({
   hardware,
   memory,
-  send,
+  sendMessage,
 }: ServiceContext): SimulatedService {
   const { reminders, writeCounts } = hardware.state;
   const { reminderSchedule } = memory;
 
   function sendCapabilities() {
-    send(0x02, SERVICE_VERSION, SLOT_COUNT);
+    sendMessage(0x02, SERVICE_VERSION, SLOT_COUNT);
   }
 
   function sendList() {
     const records = [...reminders.values()].map(({ slotIndex, scheduledAt, title }) =>
       buildPayload(slotIndex, FLAGS_ONCE, toLittleEndian(scheduledAt / 1000, 4), 0x00, title),
     );
-    send(0x04, records.length, 0x00, ...records);
+    sendMessage(0x04, records.length, 0x00, ...records);
   }
 
   function createReminder(parser: PayloadParser) {
@@ -39,7 +39,7 @@ export function createReminderService({
     }
     reminderSchedule.storeReminder(reminder);
     writeCounts.reminder += 1;
-    send(0x06, STATUS_SUCCESS);
+    sendMessage(0x06, STATUS_SUCCESS);
   }
 
   function updateReminder(parser: PayloadParser) {
@@ -47,13 +47,13 @@ export function createReminderService({
     const isOccupied = reminders.has(reminder.slotIndex);
     if (isOccupied) reminderSchedule.storeReminder(reminder);
     writeCounts.reminder += 1;
-    send(0x08, isOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
+    sendMessage(0x08, isOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
   }
 
   function deleteReminder(parser: PayloadParser) {
     const wasOccupied = reminderSchedule.deleteReminder(parser.readUint8());
     writeCounts.reminder += 1;
-    send(0x0a, wasOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
+    sendMessage(0x0a, wasOccupied ? STATUS_SUCCESS : STATUS_NOT_FOUND);
   }
 
   return {

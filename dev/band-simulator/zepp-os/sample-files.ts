@@ -2,7 +2,7 @@ import { buf as computeSignedCrc32 } from 'crc-32';
 import { strToU8, zipSync } from 'fflate';
 
 import { FakeSecureRandom } from '../../fake-platform/fake-secure-random';
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
+import { buildPayload, toLittleEndian } from '../build-payload';
 
 // These files have a valid structure and meaningless content. Never upload one to a real band.
 

@@ -1,5 +1,5 @@
 import type { BandModelId } from '../../../src/band/band-models';
-import { buildPayload, toLittleEndian } from '../huami-2021/build-payload';
+import { buildPayload, toLittleEndian } from '../build-payload';
 import { createAlarmService } from './alarm-service';
 import { createCannedReplyService } from './canned-reply-service';
 import { createFileTransferService } from './file-transfer-service';
@@ -49,12 +49,12 @@ export function listServices(modelId: BandModelId): ServiceDefinition[] {
   return modelId === 'amazfit-band-7' ? AMAZFIT_SERVICES : COMMON_SERVICES;
 }
 
-function createServiceListService({ hardware, send }: ServiceContext): SimulatedService {
+function createServiceListService({ hardware, sendMessage }: ServiceContext): SimulatedService {
   function sendList() {
     const records = listServices(hardware.model.id).map(({ endpoint, isEncrypted }) =>
       buildPayload(toLittleEndian(endpoint, 2), Number(isEncrypted)),
     );
-    send(0x04, toLittleEndian(records.length, 2), ...records);
+    sendMessage(0x04, toLittleEndian(records.length, 2), ...records);
   }
 
   return { commands: { 0x03: sendList } };

@@ -1,6 +1,6 @@
 import type { BandHardware, BandInput } from '../band-firmware';
-import type { PayloadField } from '../huami-2021/build-payload';
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import type { PayloadField } from '../build-payload';
+import type { PayloadParser } from '../payload-parser';
 import type { FlashMemory } from './flash-memory';
 
 export const STATUS_SUCCESS = 0x01;
@@ -11,7 +11,7 @@ export interface ServiceContext {
   memory: FlashMemory;
   getMtu: () => number;
   /** Sends one message on the service's own endpoint. */
-  send: (...fields: PayloadField[]) => void;
+  sendMessage: (...fields: PayloadField[]) => void;
 }
 
 /** The band's side of one endpoint, for one link. */

@@ -1,16 +1,16 @@
-import type { PayloadParser } from '../huami-2021/payload-parser';
+import type { PayloadParser } from '../payload-parser';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
 export function createTimeService(context: ServiceContext): SimulatedService {
   function setTime(parser: PayloadParser) {
     applyTimeValue(context, parser);
-    context.send(0x06, STATUS_SUCCESS);
+    context.sendMessage(0x06, STATUS_SUCCESS);
   }
 
   // The instant and the shift are not recorded.
   function setNextTransition(parser: PayloadParser) {
     parser.readBytes(6);
-    context.send(0x08, STATUS_SUCCESS);
+    context.sendMessage(0x08, STATUS_SUCCESS);
   }
 
   return { commands: { 0x05: setTime, 0x07: setNextTransition } };

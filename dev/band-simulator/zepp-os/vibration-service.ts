@@ -1,12 +1,12 @@
-import type { PayloadParser } from '../huami-2021/payload-parser';
 import { parsePulsePairs } from '../huami-common/payload-parsers';
+import type { PayloadParser } from '../payload-parser';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
 const MAX_CATEGORY = 0x09;
 const BYTES_PER_PULSE = 4;
 
 export function createVibrationService(context: ServiceContext): SimulatedService {
-  const { hardware, memory, send } = context;
+  const { hardware, memory, sendMessage } = context;
 
   function setPattern(parser: PayloadParser) {
     const category = parser.readUint8(MAX_CATEGORY);
@@ -17,7 +17,7 @@ export function createVibrationService(context: ServiceContext): SimulatedServic
     if (isCustom) memory.patternsByCategory.set(category, pulses);
     else memory.patternsByCategory.delete(category);
     if (shouldPlay) hardware.state.playPulses(pulses);
-    send(0x04, STATUS_SUCCESS);
+    sendMessage(0x04, STATUS_SUCCESS);
   }
 
   return { commands: { 0x03: setPattern } };

@@ -5,20 +5,20 @@ import type {
   GattPort,
   GattSession,
 } from '../band-firmware';
-import { buildPayload } from '../huami-2021/build-payload';
-import { PayloadParser } from '../huami-2021/payload-parser';
+import { buildPayload } from '../build-payload';
 import {
   type SimulatedMessage,
   SimulatedTransport,
   TRANSPORT_CHARACTERISTICS,
 } from '../huami-2021/simulated-transport';
-import { toStandardUuid } from '../huami-common/uuids';
+import { PayloadParser } from '../payload-parser';
 import { BlockUploadReceiver } from '../upload/block-upload-receiver';
 import {
   UPLOAD_CHARACTERISTICS,
   UPLOAD_CONTROL_UUID,
   UPLOAD_DATA_UUID,
 } from '../upload/upload-profile';
+import { toStandardUuid } from '../uuids';
 import type { FlashMemory } from './flash-memory';
 import { installFile } from './install-file';
 import { listServices } from './service-table';
@@ -63,7 +63,7 @@ export class ZeppOsSession implements GattSession {
         hardware,
         memory,
         getMtu: () => port.getMtu(),
-        send: (...fields) =>
+        sendMessage: (...fields) =>
           this.transport.sendMessage({ endpoint, isEncrypted, payload: buildPayload(...fields) }),
       });
       this.services.set(endpoint, { ...service, isEncrypted });

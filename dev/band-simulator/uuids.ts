@@ -2,6 +2,6 @@ export function toStandardUuid(shortUuid: string): string {
   return `0000${shortUuid}-0000-1000-8000-00805f9b34fb`;
 }
 
-export function toVendorUuid(shortUuid: string): string {
+export function toHuamiUuid(shortUuid: string): string {
   return `0000${shortUuid}-0000-3512-2118-0009af100700`;
 }
