@@ -1,20 +1,6 @@
 import { CHARACTERISTIC_UUIDS } from '../src/band/huami/characteristics';
+import { buildOutboundAlert } from './build-outbound-alert';
 import { createTestContext } from './create-test-context';
-
-function buildAlert(overrides) {
-  return {
-    kind: 'message',
-    iconId: 'app',
-    fallbackIconId: 'app',
-    title: 'Maya',
-    body: 'Lunch?',
-    appName: 'Chat',
-    packageId: null,
-    vibration: [250],
-    repeatCount: 1,
-    ...overrides,
-  };
-}
 
 /** An unpaired context that records link operations and band events, and reaches the adapter. */
 export function createHuamiContext(modelId, firmwareVersion?) {
@@ -26,7 +12,7 @@ export function createHuamiContext(modelId, firmwareVersion?) {
   band.operations.subscribe((operation) => operations.push(operation));
   services.bandConnection.events.subscribe((event) => events.push(event));
   const getAdapter = () => services.bandConnection.adapter;
-  const startAlert = (overrides = {}) => getAdapter().sendAlert(buildAlert(overrides));
+  const startAlert = (overrides = {}) => getAdapter().sendAlert(buildOutboundAlert(overrides));
 
   return Object.assign(context, {
     operations,

@@ -1,4 +1,5 @@
 import { BandSession } from '../src/band/band-session';
+import { buildOutboundAlert } from './build-outbound-alert';
 import { createTestPlatform } from './create-test-context';
 
 const TRANSPORT_SETUPS = {
@@ -17,7 +18,6 @@ export class XiaomiTestSession {
   /** Every link operation. `connect` clears this and `events`. */
   operations = [];
   adapterState = new Map();
-  cachedFirmwareVersion = null;
   /** Runs before the handshake. */
   onLinkOpened = () => {};
 
@@ -27,7 +27,6 @@ export class XiaomiTestSession {
     this.clock = this.platform.clock;
     this.band = this.platform.bluetooth.band;
     this.band.firmwareVersion = firmwareVersion ?? this.band.firmwareVersion;
-    this.authKey = this.band.authKey;
   }
 
   awaitTask(task) {
@@ -35,15 +34,16 @@ export class XiaomiTestSession {
   }
 
   async authenticate() {
-    const { band, platform, adapterState, cachedFirmwareVersion: firmwareVersion } = this;
+    const { band, platform, adapterState } = this;
+    const { address: macAddress, firmwareVersion } = band;
     const session = new BandSession({
       platform,
-      band: { modelId: band.model.id, macAddress: band.address, mode: 'direct', firmwareVersion },
+      band: { modelId: band.model.id, macAddress, mode: 'direct', firmwareVersion },
       adapterState: {
         getValue: (key) => adapterState.get(key),
         setValue: (key, value) => adapterState.set(key, value),
       },
-      loadAuthKey: async () => this.authKey,
+      loadAuthKey: async () => band.authKey,
       onLinkOpened: () => this.onLinkOpened(band.link),
       onEvent: (event) => {
         this.events.push(event);
@@ -68,7 +68,7 @@ export class XiaomiTestSession {
   }
 
   sendAlert(overrides = {}) {
-    return this.awaitTask(this.adapter.sendAlert(buildAlert(overrides)));
+    return this.awaitTask(this.adapter.sendAlert(buildOutboundAlert(overrides)));
   }
 
   /** Calls `callback` just before the band handles the link operation with this index. */
@@ -82,23 +82,4 @@ export class XiaomiTestSession {
 
 export function connectXiaomiSession(transportName, overrides) {
   return new XiaomiTestSession(transportName, overrides).connect();
-}
-
-function buildAlert(overrides) {
-  return {
-    kind: 'message',
-    notificationId: 7,
-    iconId: 'app',
-    fallbackIconId: 'app',
-    packageId: 'org.example.chat',
-    appName: 'Chat',
-    title: 'Maya',
-    body: 'Lunch?',
-    phoneNumber: null,
-    canReply: false,
-    vibration: [250],
-    repeatCount: 1,
-    createdAt: Date.UTC(2027, 0, 12),
-    ...overrides,
-  };
 }

@@ -22,6 +22,12 @@ describe.each(SETUPS)('$title', ({ modelId, firmware }) => {
     return context.awaitTask(task(context.services.bandConnection.adapter));
   }
 
+  function pairWithWrongKey() {
+    const { address: macAddress, name } = context.band;
+    const request = { macAddress, name, modelId, mode: 'direct', authKey: new Uint8Array(16) };
+    return context.awaitTask(context.services.bandConnection.pairBand(request));
+  }
+
   function getReceivedText() {
     return context.band.state.receivedAlerts.map(({ title, body }) => `${title} ${body}`).join();
   }
@@ -46,15 +52,14 @@ describe.each(SETUPS)('$title', ({ modelId, firmware }) => {
     });
   });
 
-  test('pairing with a wrong key fails with wrong-key and stores no band', async () => {
-    const { bandConnection } = context.services;
-    const { address: macAddress, name } = context.band;
-    const request = { macAddress, name, modelId, mode: 'direct', authKey: new Uint8Array(16) };
+  test('pairing with a wrong key fails with wrong-key', async () => {
+    await expect(pairWithWrongKey()).rejects.toMatchObject({ code: 'wrong-key' });
+  });
 
-    await expect(context.awaitTask(bandConnection.pairBand(request))).rejects.toMatchObject({
-      code: 'wrong-key',
-    });
-    expect(bandConnection.band).toBeNull();
+  test('pairing with a wrong key stores no band', async () => {
+    await pairWithWrongKey().catch(() => undefined);
+
+    expect(context.services.bandConnection.band).toBeNull();
   });
 
   describe('when paired', () => {

@@ -119,8 +119,9 @@ export class BandConnection {
   /** Starts an attempt unless one is pending, the owner disconnected, or the key was refused. */
   ensureConnected(): void {
     const { band } = this;
-    if (!band || band.isDisconnectedByUser || this.pendingPairing || isKeyError(this.errorCode))
+    if (!band || band.isDisconnectedByUser || this.pendingPairing || isKeyError(this.errorCode)) {
       return;
+    }
     const blockingError = findBlockingError(band, this.options.platform);
     if (blockingError) {
       this.handleFailure(blockingError);

@@ -2,8 +2,8 @@ import { makeObservable, observable, runInAction } from 'mobx';
 
 import type { ErrorLog } from '../platform/error-log';
 import type { BandAdapter } from './band-adapter';
-import { BandError, toBandError } from './band-error';
 import type { BandConnection } from './band-connection';
+import { BandError, logBandError } from './band-error';
 
 type BandTask<Result = void> = (adapter: BandAdapter) => Promise<Result>;
 
@@ -52,7 +52,7 @@ export class BandSync {
       await task(adapter);
       return true;
     } catch (error) {
-      if (toBandError(error).code !== 'disconnected') this.errorLog.logError(`band:${name}`, error);
+      logBandError(this.errorLog, `band:${name}`, error);
       return false;
     }
   }

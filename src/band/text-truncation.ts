@@ -1,9 +1,9 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-const textEncoder = new TextEncoder();
+import { encodeUtf8 } from './bytes';
 
 export function getUtf8Length(text: string): number {
-  return textEncoder.encode(text).length;
+  return encodeUtf8(text).length;
 }
 
 /** Keeps the leading graphemes that fit in `maxLength` UTF-16 code units. */

@@ -57,11 +57,11 @@ test('generateKeyPair draws again when the private key is below 2^80', () => {
 });
 
 test.each([
-  { defect: 'is all zero', corrupt: (key) => key.fill(0) },
-  { defect: 'is off the curve', corrupt: (key) => key.fill(0x55, 0, 4) },
-  { defect: 'has a coordinate of 2^163 or more', corrupt: (key) => key.fill(0x01, 47) },
-])('deriveSharedPoint refuses a public key that $defect', ({ corrupt }) => {
-  const peerPublicKey = corrupt(createKeyPair(2).publicKey);
+  { defect: 'is all zero', corruptKey: (key) => key.fill(0) },
+  { defect: 'is off the curve', corruptKey: (key) => key.fill(0x55, 0, 4) },
+  { defect: 'has a coordinate of 2^163 or more', corruptKey: (key) => key.fill(0x01, 47) },
+])('deriveSharedPoint refuses a public key that $defect', ({ corruptKey }) => {
+  const peerPublicKey = corruptKey(createKeyPair(2).publicKey);
 
   expect(() => deriveSharedPoint(createKeyPair(1), peerPublicKey)).toThrow('not a valid B-163');
 });

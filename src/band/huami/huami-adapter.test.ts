@@ -82,11 +82,18 @@ test.each(['removeAlert', 'setQuickReplies', 'readReminders', 'setMusicInfo', 's
 );
 
 describe('readAlarms', () => {
-  test('reports times, and omits the slots above 7', async () => {
+  test('reports the time of an alarm', async () => {
     const context = await createPairedHuamiContext('mi-band-6');
-    context.band.state.alarms.set(7, buildAlarm(7)).set(8, buildAlarm(8));
+    context.band.state.alarms.set(7, buildAlarm(7));
 
     expect(await context.getAdapter().readAlarms()).toEqual([{ ...buildAlarm(7), hasTime: true }]);
+  });
+
+  test('omits the slots above 7', async () => {
+    const context = await createPairedHuamiContext('mi-band-6');
+    context.band.state.alarms.set(8, buildAlarm(8));
+
+    expect(await context.getAdapter().readAlarms()).toEqual([]);
   });
 
   test('reports slot states if the band does not answer the list query', async () => {

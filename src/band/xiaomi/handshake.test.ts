@@ -9,8 +9,10 @@ const AUTH_KEY = new Uint8Array(16).fill(1);
 const NONCE = new Uint8Array(16).fill(2);
 const { bandProof } = deriveSessionKeys(AUTH_KEY, NONCE, NONCE);
 const CHALLENGE = { kind: 'authChallenge', bandNonce: NONCE, bandProof };
+const ACCEPTANCE = { kind: 'authResult', isAccepted: true };
+const BOND_CONFIRMATION = { kind: 'bondConfirmation' };
 
-function runHandshake(messages, onConfirmationRequested) {
+function runHandshake(messages, onConfirmationRequested = () => {}) {
   const handshake = new Handshake({
     authKey: AUTH_KEY,
     phoneNonce: NONCE,
@@ -37,20 +39,22 @@ test.each([
 });
 
 test('an acceptance before a verified challenge is ignored', async () => {
-  const messages = [
-    { kind: 'authResult', isAccepted: true },
-    { ...CHALLENGE, bandProof: new Uint8Array(32) },
-  ];
+  const messages = [ACCEPTANCE, { ...CHALLENGE, bandProof: new Uint8Array(32) }];
 
   await expect(runHandshake(messages)).rejects.toMatchObject({ code: 'wrong-key' });
 });
 
 test('a proof mismatch is tolerated while the band waits for a tap', async () => {
-  const onConfirmationRequested = jest.fn();
-  const beforeTap = [{ kind: 'bondConfirmation' }, { ...CHALLENGE, bandProof: new Uint8Array(32) }];
-  const afterTap = [CHALLENGE, { kind: 'authResult', isAccepted: true }];
+  const beforeTap = [BOND_CONFIRMATION, { ...CHALLENGE, bandProof: new Uint8Array(32) }];
 
-  await runHandshake([...beforeTap, ...afterTap], onConfirmationRequested);
+  await expect(runHandshake([...beforeTap, CHALLENGE, ACCEPTANCE])).resolves.toBeUndefined();
+});
+
+test('a repeated request for a tap is reported once', async () => {
+  const onConfirmationRequested = jest.fn();
+  const messages = [BOND_CONFIRMATION, BOND_CONFIRMATION, CHALLENGE, ACCEPTANCE];
+
+  await runHandshake(messages, onConfirmationRequested);
 
   expect(onConfirmationRequested).toHaveBeenCalledTimes(1);
 });

@@ -140,8 +140,9 @@ test.each([
   const lengths = fc.oneof(fc.constant(bytes.length), fc.nat(bytes.length));
   const property = fc.asyncProperty(edits, lengths, async (byteEdits, length) => {
     const mutatedBytes = bytes.slice();
-    for (const [offset, value] of byteEdits)
+    for (const [offset, value] of byteEdits) {
       mutatedBytes[(offset + bytes.length) % bytes.length] = value;
+    }
 
     const inspection = await inspectBytes(mutatedBytes.subarray(0, length));
 

@@ -39,6 +39,12 @@ async function expectLongMessagesInBothDirections(session) {
   expect(session.band.state.protocolViolations).toEqual([]);
 }
 
+function dropLinkDuringRequest(session) {
+  session.band.faults.transformFrame = () => [];
+  session.band.startTimer(100, () => session.band.dropLink());
+  return session.awaitTask(session.adapter.readBattery());
+}
+
 function injectBytes({ link }, bytes) {
   if (link.send) link.send(bytes);
   else for (const uuid of Object.keys(link.session.characteristics)) link.notify(uuid, bytes);
@@ -138,14 +144,17 @@ describe.each(TRANSPORT_NAMES)('%s', (transportName) => {
     await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 80 });
   });
 
-  test('a lost link rejects a pending request and releases its timers', async () => {
+  test('a lost link rejects a pending request', async () => {
     const session = await connectXiaomiSession(transportName);
-    session.band.faults.transformFrame = () => [];
-    session.band.startTimer(100, () => session.band.dropLink());
 
-    const request = session.awaitTask(session.adapter.readBattery());
+    await expect(dropLinkDuringRequest(session)).rejects.toMatchObject({ code: 'disconnected' });
+  });
 
-    await expect(request).rejects.toMatchObject({ code: 'disconnected' });
+  test('a lost link releases the timers of a pending request', async () => {
+    const session = await connectXiaomiSession(transportName);
+
+    await dropLinkDuringRequest(session).catch(() => undefined);
+
     expect(session.clock.appTimerCount).toBe(0);
   });
 });

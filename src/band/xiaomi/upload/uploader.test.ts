@@ -80,7 +80,7 @@ describe.each(TRANSPORT_NAMES)('%s', (transportName) => {
     }
   });
 
-  test('a disconnection at any step installs nothing incomplete, and a retry completes', async () => {
+  test('a retry after a disconnection at any step leaves exactly one intact file', async () => {
     for (const operationIndex of await listOperationIndexes(transportName)) {
       const { session, state, uploadFile, compareInstalledFiles } =
         await createUpload(transportName);
@@ -155,9 +155,9 @@ describe.each(['SPP v1', 'SPP v2'])('interrupted firmware on %s', (transportName
   test.each([
     {
       expected: 'cancelled',
-      interrupt: ({ control }) => control.isCancelled.mockReturnValue(true),
+      interruptUpload: ({ control }) => control.isCancelled.mockReturnValue(true),
     },
-    { expected: 'disconnected', interrupt: ({ session }) => session.band.dropLink() },
+    { expected: 'disconnected', interruptUpload: ({ session }) => session.band.dropLink() },
   ])('is not installed if $expected at any step before the commit', async (row) => {
     const operationCount = await countOperationsBeforeCommit();
     expect(operationCount).toBeGreaterThan(3);
@@ -165,7 +165,7 @@ describe.each(['SPP v1', 'SPP v2'])('interrupted firmware on %s', (transportName
     for (let operationIndex = 0; operationIndex < operationCount; operationIndex += 1) {
       const upload = await createUpload(transportName);
       const { session, control, state } = upload;
-      session.runAtOperation(operationIndex, () => row.interrupt(upload));
+      session.runAtOperation(operationIndex, () => row.interruptUpload(upload));
 
       const task = session.awaitTask(session.adapter.uploadFile(payload, control));
 

@@ -1,3 +1,4 @@
+import { buildOutboundAlert } from '../../../../test/build-outbound-alert';
 import { connectZeppOsAdapter } from '../../../../test/connect-zepp-os-adapter';
 import { ALERT_ICON_IDS } from '../../alert-icons';
 
@@ -7,25 +8,8 @@ const VIBRATION_ENDPOINT = 0x18;
 let session;
 let state;
 
-function buildAlert(overrides = {}) {
-  return {
-    kind: 'message',
-    notificationId: 7,
-    iconId: 'app',
-    title: 'Maya',
-    body: 'Lunch? 🍜',
-    appName: 'Chat',
-    packageId: 'org.example.chat',
-    phoneNumber: null,
-    canReply: true,
-    vibration: [250],
-    repeatCount: 1,
-    ...overrides,
-  };
-}
-
 function sendAlert(overrides = {}) {
-  return session.awaitTask(session.adapter.sendAlert(buildAlert(overrides)));
+  return session.awaitTask(session.adapter.sendAlert(buildOutboundAlert(overrides)));
 }
 
 beforeEach(async () => {
@@ -42,9 +26,15 @@ test('sendAlert resolves only after the band has its icon and shows the alert', 
 
   await sendAlert();
 
-  expect(state.listedAlerts).toMatchObject([
-    { notificationId: 7, title: 'Maya', body: 'Lunch? 🍜', canReply: true },
-  ]);
+  expect(state.listedAlerts).toHaveLength(1);
+});
+
+test('the band receives the id, text and reply flag of an alert', async () => {
+  const fields = { notificationId: 9, title: 'Maya', body: 'Lunch? 🍜', canReply: true };
+
+  await sendAlert(fields);
+
+  expect(state.listedAlerts).toMatchObject([fields]);
 });
 
 test('the band shows each icon that an alert can choose', async () => {
@@ -104,7 +94,7 @@ test('a retry after a failed icon transfer shows the alert once', async () => {
 
 test('a call rings while another alert waits for its icon', async () => {
   session.platform.iconRenderer.renderIcon = () => new Promise(() => undefined);
-  session.adapter.sendAlert(buildAlert());
+  session.adapter.sendAlert(buildOutboundAlert());
   await session.clock.advanceTime(0);
   const startMs = session.clock.getNowMs();
 
@@ -122,7 +112,7 @@ test('the alert is shown even if the icon renderer never answers', async () => {
 });
 
 test('callEnded does not overtake a call whose pattern is being written', async () => {
-  const alerts = [buildAlert({ kind: 'call' }), buildAlert({ kind: 'callEnded' })];
+  const alerts = [buildOutboundAlert({ kind: 'call' }), buildOutboundAlert({ kind: 'callEnded' })];
 
   await session.awaitTask(Promise.all(alerts.map((alert) => session.adapter.sendAlert(alert))));
 
@@ -137,7 +127,9 @@ test('an unchanged pattern is written once', async () => {
 });
 
 test('concurrent alerts each play their own pattern', async () => {
-  const alerts = [300, 900].map((onMs) => buildAlert({ notificationId: onMs, vibration: [onMs] }));
+  const alerts = [300, 900].map((onMs) =>
+    buildOutboundAlert({ notificationId: onMs, vibration: [onMs] }),
+  );
 
   await session.awaitTask(Promise.all(alerts.map((alert) => session.adapter.sendAlert(alert))));
 
@@ -162,7 +154,7 @@ test('each wakePulse vibrates and shows nothing', async () => {
 test('removeAlert takes the alert off the band', async () => {
   await sendAlert();
 
-  await session.awaitTask(session.adapter.removeAlert(buildAlert()));
+  await session.awaitTask(session.adapter.removeAlert(buildOutboundAlert()));
 
   expect(state.listedAlerts).toEqual([]);
 });
