@@ -6,6 +6,7 @@ declare global {
     scenarioNames?: string[];
     /** Set when the scenario, if there is one, has been performed. */
     appHarness?: AppHarness;
+    loadScenario?: (name: string) => Promise<void>;
     simulateFontScale?: (fontScale: number) => void;
     startupError?: string;
   }

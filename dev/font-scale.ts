@@ -24,6 +24,7 @@ function getMaxFontScale(element: HTMLElement): number {
 
 function scaleText(fontScale: number): void {
   document.body.classList.remove('font-scaled');
+  if (fontScale === 1) return;
   const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
@@ -36,15 +37,21 @@ function scaleText(fontScale: number): void {
   document.body.classList.add('font-scaled');
 }
 
-/** Simulates Android's font size setting until the page is reloaded. */
-export function simulateFontScale(fontScale: number): void {
+/** Returns a function that simulates Android's font size setting. */
+export function createFontScaleSetter(): (fontScale: number) => void {
+  let currentScale = 1;
   document.head.insertAdjacentHTML('beforeend', `<style>${SCALED_TEXT_CSS}</style>`);
   // The browser's Dimensions has no setter, and reports a fontScale of 1 after each resize.
   Dimensions.addEventListener('change', (dimensions) => {
-    dimensions.window.fontScale = fontScale;
+    dimensions.window.fontScale = currentScale;
   });
-  window.visualViewport?.dispatchEvent(new Event('resize'));
-  const observer = new MutationObserver(() => scaleText(fontScale));
+  const observer = new MutationObserver(() => scaleText(currentScale));
   observer.observe(document.body, { childList: true, subtree: true });
-  scaleText(fontScale);
+
+  return (fontScale) => {
+    if (fontScale === currentScale) return;
+    currentScale = fontScale;
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+    scaleText(fontScale);
+  };
 }

@@ -38,7 +38,7 @@ function findSmallControls(exemptSelector: string): string[] {
 
 /** Returns axe's serious and critical findings, and each control that is smaller than 48 dp. */
 export async function auditPage(page: Page): Promise<string[]> {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return [
     ...(await page.evaluate(findAxeViolations, CALENDAR_ICON_SELECTOR)),
     ...(await page.evaluate(findSmallControls, CALENDAR_SELECTOR)),

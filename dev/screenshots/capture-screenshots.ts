@@ -1,11 +1,16 @@
 import { parseArgs } from 'node:util';
 
-import { type Browser, chromium, type Page } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 
 import type { LanguageCode } from '../../src/i18n/languages';
 import { auditPage } from './audit-page';
 import { getLaunchOptions, startDevServer } from './browser';
-import { collectConsoleProblems, listScenarioNames, openScenario } from './open-scenario';
+import {
+  collectConsoleProblems,
+  listScenarioNames,
+  openScenario,
+  switchScenario,
+} from './open-scenario';
 
 const LAYOUT_DELAY_MS = 350;
 
@@ -17,9 +22,10 @@ interface Variant {
   fontScale?: number;
 }
 
-// `large` is last, because its changes to the page are not undone.
+const DEFAULT_VARIANT: Variant = { width: 412, height: 860, colorScheme: 'light' };
+
 const VARIANTS: Record<string, Variant> = {
-  light: { width: 412, height: 860, colorScheme: 'light' },
+  light: DEFAULT_VARIANT,
   dark: { width: 360, height: 780, colorScheme: 'dark' },
   tall: { width: 412, height: 1_700, colorScheme: 'light' },
   german: { width: 360, height: 780, colorScheme: 'light', languageCode: 'de' },
@@ -40,30 +46,28 @@ const { values: options, positionals: namePrefixes } = parseArgs({
 const baseUrl = `http://localhost:${options.port}`;
 
 async function applyVariant(page: Page, variant: Variant): Promise<void> {
-  const { width, height, colorScheme, languageCode = null, fontScale } = variant;
-  await page.setViewportSize({ width, height });
+  const { width, height, colorScheme, languageCode = null, fontScale = 1 } = variant;
   await page.emulateMedia({ colorScheme });
+  // The browser's useColorScheme misses a change that coincides with another render.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.setViewportSize({ width, height });
   await page.evaluate(
     (code) => window.appHarness?.services.localization.setPreferredLanguage(code),
     languageCode,
   );
-  if (fontScale) await page.evaluate((scale) => window.simulateFontScale?.(scale), fontScale);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate((scale) => window.simulateFontScale?.(scale), fontScale);
 }
 
-/** Returns the scenario's errors and console problems. */
-async function captureScenario(browser: Browser, name: string): Promise<string[]> {
-  const page = await browser.newPage({
-    viewport: VARIANTS.light,
-    deviceScaleFactor: Number(options.scale),
-    reducedMotion: 'reduce',
-  });
-  const problems = collectConsoleProblems(page);
+/** Returns the scenario's error, or its accessibility problems. */
+async function captureScenario(page: Page, name: string): Promise<string[]> {
+  const problems: string[] = [];
   try {
-    await openScenario(page, baseUrl, name);
+    await applyVariant(page, DEFAULT_VARIANT);
+    await switchScenario(page, name);
     for (const [variantName, variant] of Object.entries(VARIANTS)) {
       if (!options.variants.split(',').includes(variantName)) continue;
       await applyVariant(page, variant);
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
       await page.screenshot({ path: `${options.output}/${name}.${variantName}.png` });
       const isAudited = options.audit && (variantName === 'light' || variantName === 'dark');
       if (isAudited) problems.push(...(await auditPage(page)));
@@ -71,7 +75,6 @@ async function captureScenario(browser: Browser, name: string): Promise<string[]
   } catch (error) {
     problems.push(String(error));
   }
-  await page.close();
   return problems;
 }
 
@@ -83,8 +86,16 @@ async function main(): Promise<void> {
   const browser = await chromium.launch(getLaunchOptions());
   const server = await startDevServer(Number(options.port));
   try {
-    for (const name of (await listScenarioNames(browser, baseUrl)).filter(isSelected)) {
-      const problems = new Set(await captureScenario(browser, name));
+    const page = await browser.newPage({
+      viewport: DEFAULT_VARIANT,
+      deviceScaleFactor: Number(options.scale),
+      reducedMotion: 'reduce',
+    });
+    const consoleProblems = collectConsoleProblems(page);
+    await openScenario(page, baseUrl, null);
+    for (const name of (await listScenarioNames(page)).filter(isSelected)) {
+      const scenarioProblems = await captureScenario(page, name);
+      const problems = new Set([...scenarioProblems, ...consoleProblems.splice(0)]);
       console.log([name, ...problems].join('\n  '));
       if (problems.size > 0) process.exitCode = 1;
     }

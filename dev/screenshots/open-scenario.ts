@@ -1,11 +1,15 @@
 import '../dev-window';
 
-import type { Browser, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 const LOAD_TIMEOUT_MS = 240_000;
 
 /** Opens the app without the control panel and with the clock paused. */
-export async function openScenario(page: Page, baseUrl: string, name: string | null) {
+export async function openScenario(
+  page: Page,
+  baseUrl: string,
+  name: string | null,
+): Promise<void> {
   const parameters = new URLSearchParams({ panel: 'off', clock: 'paused' });
   if (name !== null) parameters.set('scenario', name);
   // Keeps a source edit from reloading the page halfway through.
@@ -21,12 +25,13 @@ export async function openScenario(page: Page, baseUrl: string, name: string | n
   if (startupError) throw new Error(startupError);
 }
 
-export async function listScenarioNames(browser: Browser, baseUrl: string): Promise<string[]> {
-  const page = await browser.newPage();
-  await openScenario(page, baseUrl, null);
-  const names = await page.evaluate(() => window.scenarioNames ?? []);
-  await page.close();
-  return names;
+export function listScenarioNames(page: Page): Promise<string[]> {
+  return page.evaluate(() => window.scenarioNames ?? []);
+}
+
+/** Reuses the loaded page, since loading the bundle costs more than most scenarios do. */
+export async function switchScenario(page: Page, name: string): Promise<void> {
+  await page.evaluate((scenarioName) => window.loadScenario?.(scenarioName), name);
 }
 
 // React Native for Web prints these for props that third-party libraries pass.

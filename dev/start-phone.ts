@@ -1,25 +1,18 @@
 import './dev-window';
 
-import { registerRootComponent } from 'expo';
 import { router } from 'expo-router';
-import { autorun } from 'mobx';
-import { observer } from 'mobx-react-lite';
-import { View } from 'react-native';
 
-import { App } from '../src/root';
 import { AppHarness } from './app-harness';
 import { createFakePlatform } from './fake-platform/create-fake-platform';
-import { simulateFontScale } from './font-scale';
+import { createFontScaleSetter } from './font-scale';
+import { clearPhone, registerPhoneRoot, renderPhone } from './phone-root';
 import { setUpSampleFiles } from './samples/picker-samples';
 import { addSampleContent } from './samples/sample-content';
 import { ALL_SCENARIOS } from './scenarios/all-scenarios';
-import { performStep, waitForRender } from './scenarios/perform-step';
+import { performStep } from './scenarios/perform-step';
 import type { Scenario } from './scenarios/scenario';
 
 const CLOCK_TICK_MS = 100;
-
-// Android aligns text by the layout's direction; a browser does so by each text's own script.
-const RIGHT_TO_LEFT_CSS = ':where([dir=rtl] [dir=auto]) { direction: rtl; }';
 
 function flushTasks(): Promise<void> {
   return new Promise((resolve) => {
@@ -43,34 +36,11 @@ async function runClockInRealTime(harness: AppHarness): Promise<never> {
   }
 }
 
-async function renderApp({ platform, services }: AppHarness): Promise<void> {
-  document.head.insertAdjacentHTML('beforeend', `<style>${RIGHT_TO_LEFT_CSS}</style>`);
-  // Rendering ExpoRoot again remounts every screen, so a change of direction reuses this element.
-  const app = <App services={services} initialUrl={new URL(location.href)} />;
-  const getDirection = () => (platform.layoutDirection.isRightToLeft ? 'rtl' : 'ltr');
-  // A browser renders a Modal outside the root view.
-  autorun(() => document.body.setAttribute('dir', getDirection()));
-  registerRootComponent(
-    observer(function Phone() {
-      const directionProps = { dir: getDirection() };
-      return (
-        <View style={{ flex: 1 }} {...directionProps}>
-          {app}
-        </View>
-      );
-    }),
-  );
-  while (!document.querySelector('#root [role=heading], #root button')) await waitForRender();
-}
-
-/** Runs the app on fakes. Parameters: `scenario`, `language`, `fontScale` and `clock=paused`. */
-export async function startPhone(parameters: URLSearchParams): Promise<void> {
-  window.scenarioNames = ALL_SCENARIOS.map(({ name }) => name);
-  window.simulateFontScale = simulateFontScale;
-  if (parameters.has('fontScale')) simulateFontScale(Number(parameters.get('fontScale')));
-  const scenario = findScenario(parameters.get('scenario'));
+/** Replaces the running app with a fresh install, and performs the scenario on it. */
+async function loadScenario(name: string | null, languageTag: string | null): Promise<AppHarness> {
+  await clearPhone();
+  const scenario = findScenario(name);
   const platform = createFakePlatform({ ...scenario, flushTasks, httpAdapter: 'xhr' });
-  const languageTag = parameters.get('language');
   if (languageTag) platform.phoneInfo.localeSettings.languageTags = [languageTag];
   if (!scenario) platform.permissions.grantedNames.clear();
   platform.activityLauncher.isForeground = true;
@@ -83,12 +53,27 @@ export async function startPhone(parameters: URLSearchParams): Promise<void> {
   await harness.advanceClock();
   const route = typeof scenario?.route === 'function' ? scenario.route(harness) : scenario?.route;
   history.replaceState(null, '', route ?? '/');
-  await renderApp(harness);
+  await renderPhone(harness);
   await harness.advanceClock();
   for (const step of scenario?.getSteps?.(harness.services.localization.t, harness) ?? []) {
     await performStep(step, harness);
   }
 
   window.appHarness = harness;
+  return harness;
+}
+
+/** Runs the app on fakes. Parameters: `scenario`, `language`, `fontScale` and `clock=paused`. */
+export async function startPhone(parameters: URLSearchParams): Promise<void> {
+  const languageTag = parameters.get('language');
+  window.scenarioNames = ALL_SCENARIOS.map(({ name }) => name);
+  window.loadScenario = async (name) => {
+    await loadScenario(name, languageTag);
+  };
+  window.simulateFontScale = createFontScaleSetter();
+  window.simulateFontScale(Number(parameters.get('fontScale') ?? 1));
+  registerPhoneRoot();
+
+  const harness = await loadScenario(parameters.get('scenario'), languageTag);
   if (parameters.get('clock') !== 'paused') await runClockInRealTime(harness);
 }
