@@ -1,7 +1,8 @@
 import 'expo-router/testing-library';
 
-// Reanimated's own mock lacks these hooks.
+// Reanimated's own mock lacks these exports.
 Object.assign(jest.requireMock('react-native-reanimated'), {
+  LayoutAnimationConfig: ({ children }) => children,
   useAnimatedRef: () => jest.fn(),
   useReducedMotion: () => false,
   useComposedEventHandler: () => jest.fn(),
