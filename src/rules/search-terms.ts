@@ -4,12 +4,12 @@ import { normalizeText } from './text-matching';
 const DIACRITICS = /[\u0300-\u036F]|[\u064B-\u0655]/g;
 
 /**
- * The form in which a search field compares text: without case or diacritics, and with the Turkish
- * dotless i and the typographic apostrophe mapped to their ASCII forms.
+ * The form in which a search field compares text: without case or diacritics, and with the
+ * typographic apostrophe mapped to its ASCII form.
  */
 export function toSearchText(text: string): string {
   const plainText = normalizeText(text).normalize('NFD').replace(DIACRITICS, '');
-  return plainText.replaceAll('ı', 'i').replaceAll('’', "'");
+  return plainText.replaceAll('’', "'");
 }
 
 /** The words of `query`, in the form of `toSearchText`. */

@@ -9,8 +9,8 @@ import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
 import type { NowPlaying } from '../../platform/media-control';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { coalesceRuns } from '../../scheduler/coalesce-runs';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import type { BindingStore } from './binding-store';
 import { buildActionsTrack } from './music-display';
 

@@ -4,9 +4,9 @@ import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandConnection } from '../../band/band-connection';
 import type { Translate } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import type { Database } from '../../storage/database';
 import type { RecordValue } from '../../storage/record-value';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import type { ActiveCall } from './active-call';
 import type { CallAlerts } from './call-alerts';
 

@@ -1,12 +1,12 @@
 import type { Translate } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import type { CallState } from '../../platform/telephony';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
 import { getCallPhase } from '../../rules/classify-call';
 import { getDndState } from '../../rules/describe-notification';
 import { SECOND_MS } from '../../scheduler/durations';
 import type { AlertDispatcher } from '../notifications/alert-dispatcher';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import { type ActiveCall, isStopped } from './active-call';
 import type { CallAlerts } from './call-alerts';
 

@@ -4,12 +4,12 @@ import { z } from 'zod';
 import type { BandConnection } from '../../band/band-connection';
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { Scheduler } from '../../scheduler/scheduler';
 import type { Database } from '../../storage/database';
 import type { RecordValue } from '../../storage/record-value';
 import { getConnectionStatus } from '../home/connection-status';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import { showStatusNotification } from '../tools/status-notification';
 
 /** Gives the listener's watchdog and the band's reconnection time to recover first. */

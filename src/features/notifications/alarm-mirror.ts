@@ -4,6 +4,7 @@ import type { AlertQueue } from '../../alerts/alert-queue';
 import type { DeliveredAlerts } from '../../alerts/delivered-alerts';
 import { VIBRATION_PRESETS } from '../../band/vibration-pattern';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import type { ClassifiedNotification } from '../../rules/classified-notification';
 import { getSourceKey } from '../../rules/source-key';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
@@ -11,7 +12,6 @@ import type { Scheduler } from '../../scheduler/scheduler';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { AlertDispatcher } from './alert-dispatcher';
-import { runBackgroundTask } from './run-background-task';
 
 const PULSE_DEADLINE_KIND = 'alarm-mirror';
 const PULSE_INTERVAL_MS = 10 * SECOND_MS;

@@ -2,11 +2,11 @@ import type { AlertQueue } from '../../alerts/alert-queue';
 import type { DeliveredAlerts } from '../../alerts/delivered-alerts';
 import type { BandConnection } from '../../band/band-connection';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { findLiveSource } from '../../rules/find-live-source';
 import type { ForwardingSettings } from '../../rules/forwarding-settings';
 import type { RecordValue } from '../../storage/record-value';
 import type { DuplicateFilter } from './duplicate-filter';
-import { runBackgroundTask } from './run-background-task';
 
 interface DismissalSyncOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'notificationListener'>;

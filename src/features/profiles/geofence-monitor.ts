@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { Emitter } from '../../platform/emitter';
 import type { Geofence, GeofenceTransition } from '../../platform/geolocation';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { RecordValue } from '../../storage/record-value';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import { coordinatesSchema, type ProfileGeofence, radiusMetersSchema } from './profile';
 

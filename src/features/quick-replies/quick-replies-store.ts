@@ -7,10 +7,10 @@ import type { BandConnection } from '../../band/band-connection';
 import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import type { Database } from '../../storage/database';
 import type { ValueDefinition } from '../../storage/record-definition';
 import type { RecordValue } from '../../storage/record-value';
-import { runBackgroundTask } from '../notifications/run-background-task';
 
 export const MAX_REPLY_COUNT = 16;
 export const MAX_REPLY_LENGTH = 60;

@@ -3,9 +3,9 @@ import type { DeliveredAlerts } from '../../alerts/delivered-alerts';
 import type { BandConnection } from '../../band/band-connection';
 import type { Translate } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { findReplyAction } from '../../rules/describe-notification';
 import { findLiveSource } from '../../rules/find-live-source';
-import { runBackgroundTask } from '../notifications/run-background-task';
 
 interface ReplySenderOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'notificationListener'>;

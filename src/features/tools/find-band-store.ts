@@ -7,10 +7,10 @@ import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
 import type { CancelTimer } from '../../platform/clock';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { SECOND_MS } from '../../scheduler/durations';
 import type { Database } from '../../storage/database';
 import type { RecordValue } from '../../storage/record-value';
-import { runBackgroundTask } from '../notifications/run-background-task';
 
 export const FIND_BAND_DURATION_MS = 30 * SECOND_MS;
 

@@ -4,9 +4,9 @@ import type { BandConnection } from '../../band/band-connection';
 import type { BandSync } from '../../band/band-sync';
 import type { Localization } from '../../i18n/localization';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { WakeSessionStore } from '../alarms/wake-session-store';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import type { PhoneRingStore } from './phone-ring-store';
 
 const RING_DURATION_MS = 2 * MINUTE_MS;

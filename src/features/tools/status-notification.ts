@@ -1,7 +1,7 @@
 import type { Translate } from '../../i18n/localization';
 import type { PhoneNotification } from '../../platform/phone-notifications';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { runBackgroundTask } from '../notifications/run-background-task';
+import { runBackgroundTask } from '../../platform/run-background-task';
 
 /** Posts a notification with the phone's default sound. */
 export function showStatusNotification(

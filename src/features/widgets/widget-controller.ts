@@ -1,9 +1,9 @@
 import { compareStructural, reaction } from 'mobx';
 
 import type { BandConnection } from '../../band/band-connection';
+import { runBackgroundTask } from '../../platform/run-background-task';
 import type { WidgetContent } from '../../platform/widgets';
 import { type ConnectionStatus, getConnectionStatus } from '../home/connection-status';
-import { runBackgroundTask } from '../notifications/run-background-task';
 import { listShortcuts, type ShortcutServices } from './widget-shortcuts';
 
 interface WidgetControllerOptions extends ShortcutServices {

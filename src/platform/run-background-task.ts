@@ -1,7 +1,7 @@
-import { runWithWakeLock } from '../../platform/background-runtime';
-import { runDetached } from '../../platform/error-log';
-import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { SECOND_MS } from '../../scheduler/durations';
+import { runWithWakeLock } from './background-runtime';
+import { runDetached } from './error-log';
+import type { PlatformAdapters } from './platform-adapters';
+import { SECOND_MS } from '../scheduler/durations';
 
 const WAKE_LOCK_MS = 30 * SECOND_MS;
 
