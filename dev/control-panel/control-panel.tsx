@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { FormattersContext } from '../../src/i18n/formatters-context';
-import { ChoiceChips } from '../../src/ui/chip';
 import { HapticsContext } from '../../src/ui/haptics-context';
 import { Text } from '../../src/ui/text';
 import { SPACING } from '../../src/ui/theme';
 import { NextStepHint } from './next-step-hint';
 import type { PanelProps, PanelSection } from './panel-section';
+import { SectionTabs } from './section-tabs';
 import { SimulatedBandView } from './simulated-band-view';
 
 const sectionModules = require.context('./sections', false, /\.section\.tsx$/);
@@ -34,13 +35,14 @@ export function ControlPanel({ harness }: PanelProps) {
               <Text variant="screenTitle" role="heading">
                 Simulator
               </Text>
-              <ChoiceChips
-                label="Simulator controls"
-                options={SECTIONS.map((value) => ({ value, label: value.title }))}
-                value={section}
-                onChange={setSection}
-              />
-              {section && <section.Component harness={harness} />}
+              <SectionTabs sections={SECTIONS} selectedSection={section} onSelect={setSection} />
+              {section && (
+                <LayoutAnimationConfig key={section.title} skipEntering skipExiting>
+                  <View style={styles.section}>
+                    <section.Component harness={harness} />
+                  </View>
+                </LayoutAnimationConfig>
+              )}
             </View>
           </View>
         </HapticsContext>
@@ -51,6 +53,7 @@ export function ControlPanel({ harness }: PanelProps) {
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 24 },
+  section: { gap: SPACING.gap },
   bandColumn: { flexGrow: 1, flexBasis: 300, gap: SPACING.gap },
   controlColumn: { flexGrow: 100, flexShrink: 1, flexBasis: 340, gap: SPACING.gap },
 });

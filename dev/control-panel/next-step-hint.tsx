@@ -1,7 +1,9 @@
 import { hex } from '@scure/base';
 
+import { PERMISSION_NAMES } from '../../src/platform/permissions';
 import { Banner } from '../../src/ui/banner';
 import { postSampleMessage } from '../samples/sample-notifications';
+import { applyPairing } from './apply-pairing';
 import type { PanelProps } from './panel-section';
 
 /** Leads a newcomer from onboarding to the first alert. */
@@ -10,12 +12,19 @@ export function NextStepHint({ harness }: PanelProps) {
 
   if (!services.bandConnection.band) {
     const authKeyHex = hex.encode(band.authKey);
+    const skipSetup = async () => {
+      for (const name of PERMISSION_NAMES) platform.permissions.setGranted(name, true);
+      services.onboardingStore.completeOnboarding();
+      await applyPairing(harness, 'direct');
+      platform.activityLauncher.openRoute('/');
+    };
     return (
       <Banner
         icon="numeric-1-circle"
         title="Pair this band"
         message={`Follow the steps on the phone and pick “${band.name}”. If it asks for the auth key, press Paste: the key is on the phone's clipboard.`}
-        action={
+        action={{ label: 'Skip the setup', onPress: () => void skipSetup() }}
+        secondaryAction={
           platform.clipboard.text === authKeyHex
             ? undefined
             : { label: 'Copy the key', onPress: () => void platform.clipboard.copyText(authKeyHex) }

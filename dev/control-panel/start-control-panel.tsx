@@ -4,6 +4,8 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useReducer, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Banner } from '../../src/ui/banner';
+import { LoadingState } from '../../src/ui/empty-state';
 import { LIGHT_THEME, useTheme } from '../../src/ui/theme';
 import { ThemeProvider } from '../../src/ui/theme-provider';
 import { useAppFonts } from '../../src/ui/use-app-fonts';
@@ -12,6 +14,19 @@ import { ControlPanel } from './control-panel';
 // The fakes live in the iframe and are not observable, so the panel polls them.
 const POLL_INTERVAL_MS = 200;
 const PHONE_URL = location.href;
+
+function PanelContent({ appHarness, startupError }: Pick<Window, 'appHarness' | 'startupError'>) {
+  if (appHarness) return <ControlPanel harness={appHarness} />;
+  if (!startupError) return <LoadingState label="Starting the simulated phone…" />;
+  return (
+    <Banner
+      tone="red"
+      title="The simulated phone did not start"
+      message={startupError}
+      action={{ label: 'Start from a fresh install', onPress: () => location.assign('/') }}
+    />
+  );
+}
 
 function DevPage() {
   const { colors } = useTheme();
@@ -22,7 +37,7 @@ function DevPage() {
     const interval = setInterval(requestRender, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
   }, []);
-  const harness = iframe?.contentWindow?.appHarness;
+  const phoneWindow = iframe?.contentWindow;
 
   return (
     <ScrollView style={{ backgroundColor: colors.background }} contentContainerStyle={styles.page}>
@@ -34,7 +49,12 @@ function DevPage() {
           style={{ width: 392, height: phoneHeight, border: 0 }}
         />
       </View>
-      <View style={styles.panel}>{harness && <ControlPanel harness={harness} />}</View>
+      <View style={styles.panel}>
+        <PanelContent
+          appHarness={phoneWindow?.appHarness}
+          startupError={phoneWindow?.startupError}
+        />
+      </View>
     </ScrollView>
   );
 }

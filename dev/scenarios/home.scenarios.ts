@@ -1,3 +1,4 @@
+import { listRequiredPermissions } from '../../src/features/home/required-permissions';
 import { MINUTE_MS } from '../../src/scheduler/durations';
 import type { AppHarness } from '../app-harness';
 import { addSampleAlarms } from '../samples/sample-alarms';
@@ -13,6 +14,12 @@ async function setUpTypicalDay(harness: AppHarness): Promise<void> {
   addSampleProfiles(harness);
   addSampleReminders(harness);
   addSampleAlarms(harness);
+}
+
+function skipSetup({ services, platform }: AppHarness): void {
+  services.onboardingStore.completeOnboarding();
+  platform.permissions.grantedNames.clear();
+  services.reconciler.reconcileState();
 }
 
 export const scenarios: Scenario[] = [
@@ -42,13 +49,22 @@ export const scenarios: Scenario[] = [
       harness.services.bandConnection.reconnect();
     },
   },
+  { name: 'home-unpaired', route: '/', setUp: skipSetup },
   {
-    name: 'home-unpaired',
+    name: 'home-permissions-sheet',
     route: '/',
-    setUp: ({ services, platform }) => {
-      services.onboardingStore.completeOnboarding();
-      platform.permissions.grantedNames.clear();
-      services.reconciler.reconcileState();
+    setUp: skipSetup,
+    getSteps: (t, { services }) => [
+      { press: t('home.morePermissions', { count: listRequiredPermissions(services).length - 1 }) },
+    ],
+  },
+  {
+    name: 'home-bluetooth-off',
+    route: '/',
+    setUp: async (harness) => {
+      await harness.pairBand();
+      harness.platform.bluetooth.setEnabled(false);
+      await harness.advanceClock(MINUTE_MS);
     },
   },
   {

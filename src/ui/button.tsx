@@ -4,6 +4,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface ButtonAction {
   label: string;
@@ -33,6 +34,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const { colors, tones } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, container } = tones[tone];
   const { color, backgroundColor } = {
     filled: { color: colors.onPrimary, backgroundColor: foreground },
@@ -50,7 +52,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={20} color={color} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={color} />}
+      {!isLoading && !hasLargeText && icon && <Icon name={icon} size={20} color={color} />}
       <Text variant="rowTitle" isCentered style={[styles.label, { color }]}>
         {label}
       </Text>

@@ -3,11 +3,17 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { HERO_GRADIENTS, HERO_THEME, RADII, ThemeContext } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 import { useIsRightToLeft } from './use-is-right-to-left';
+import { useHasLargeText } from './use-has-large-text';
 
 interface HeroCardProps {
   /** Drawn at the card's end, from its top edge to its bottom edge: usually a BandIllustration. */
   illustration?: ReactNode;
+  /** Omits the illustration with large text, which needs the full width. */
+  isIllustrationDecorative?: boolean;
+  /** With large text, a decorative illustration is omitted and the content gets its width. */
+  isIllustrationDecorative?: boolean;
   /** Grey in place of green. */
   isInactive?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -17,7 +23,9 @@ interface HeroCardProps {
 
 /** The dark gradient card. Components inside it get the hero theme. */
 export function HeroCard(props: HeroCardProps) {
-  const { illustration, isInactive, style, contentStyle, children } = props;
+  const { isInactive, style, contentStyle, children } = props;
+  const isIllustrationOmitted = useHasLargeText() && props.isIllustrationDecorative;
+  const illustration = isIllustrationOmitted ? null : props.illustration;
   const gradientId = useId();
   const gradient = HERO_GRADIENTS[isInactive ? 'inactive' : 'active'];
   const illustrationCenter = useIsRightToLeft() ? '22%' : '78%';

@@ -4,6 +4,7 @@ import type { ButtonAction } from './button';
 import { Text } from './text';
 import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 
 interface SectionHeaderProps {
   title: string;
@@ -12,8 +13,10 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, action, status }: SectionHeaderProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, hasLargeText && styles.wrappingHeader]}>
       <Text variant="label" tone="neutral" role="heading" style={styles.title}>
         {title}
       </Text>
@@ -41,14 +44,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingTop: SPACING.smallGap,
   },
-  title: { flex: 1, fontSize: 14 },
-  status: { maxWidth: '50%', fontSize: 14 },
+  wrappingHeader: { flexWrap: 'wrap' },
+  title: { flexGrow: 1, flexShrink: 1, fontSize: 14 },
+  status: { flexShrink: 1, fontSize: 14 },
   label: { fontSize: 14 },
   // The negative margins keep the header compact around a full-size touch target.
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '50%',
+    maxWidth: '100%',
     marginVertical: -12,
     marginEnd: -6,
     paddingHorizontal: SPACING.smallGap,

@@ -1,13 +1,13 @@
 import { hex } from '@scure/base';
 
-import { BAND_MODELS, type BandModelId } from '../../../src/band/band-models';
+import { BAND_MODELS } from '../../../src/band/band-models';
+import { getPairingMode, listPairingModes } from '../../../src/features/pairing/pairing-modes';
 import { Card } from '../../../src/ui/card';
 import { ChoiceChips } from '../../../src/ui/chip';
 import { IconButton } from '../../../src/ui/icon-button';
 import { Row, RowGroup, ToggleRow } from '../../../src/ui/row';
 import { Slider } from '../../../src/ui/slider';
-import { Text } from '../../../src/ui/text';
-import type { AppHarness } from '../../app-harness';
+import { applyPairing } from '../apply-pairing';
 import type { PanelProps, PanelSection } from '../panel-section';
 
 const MODEL_OPTIONS = Object.values(BAND_MODELS).map(({ id, displayName }) => ({
@@ -15,28 +15,17 @@ const MODEL_OPTIONS = Object.values(BAND_MODELS).map(({ id, displayName }) => ({
   label: displayName,
 }));
 
-const PAIRING_OPTIONS = [
-  { value: 'unpaired', label: 'Not paired' },
-  { value: 'direct', label: 'Direct' },
-  { value: 'relay', label: 'Relay' },
-] as const;
-
-type Pairing = (typeof PAIRING_OPTIONS)[number]['value'];
-
-async function applyPairing(harness: AppHarness, pairing: Pairing, modelId?: BandModelId) {
-  await harness.services.bandConnection.forgetBand();
-  if (modelId) harness.replaceBand(modelId);
-  if (pairing === 'unpaired') return;
-  harness.platform.permissions.setGranted('bluetooth', true);
-  harness.platform.permissions.setGranted('postNotifications', true);
-  harness.band.setOfficialAppConnected(false);
-  await harness.pairBand({ mode: pairing });
-}
+const MODE_LABELS = { shared: 'Shared link', direct: 'Direct', relay: 'Relay' };
 
 function BandSection({ harness }: PanelProps) {
   const { band, platform, services } = harness;
   const { batteryPercent, isCharging } = band.state;
-  const pairing = services.bandConnection.band?.mode ?? 'unpaired';
+  const pairedBand = services.bandConnection.band;
+  const pairingMode = pairedBand && getPairingMode(pairedBand);
+  const pairingOptions = [
+    { value: null, label: 'Not paired' },
+    ...listPairingModes(band.model).map((value) => ({ value, label: MODE_LABELS[value] })),
+  ];
   const authKeyHex = hex.encode(band.authKey);
 
   return (
@@ -54,6 +43,13 @@ function BandSection({ harness }: PanelProps) {
           title="Official app is connected"
           isOn={band.isOfficialAppConnected}
           onChange={(isConnected) => band.setOfficialAppConnected(isConnected)}
+        />
+        <ToggleRow
+          icon="power-plug-outline"
+          tone="violet"
+          title="Charging"
+          isOn={isCharging}
+          onChange={(isPluggedIn) => band.setBattery(batteryPercent, isPluggedIn)}
         />
         <Row
           icon="key-outline"
@@ -84,13 +80,14 @@ function BandSection({ harness }: PanelProps) {
           label="Model"
           options={MODEL_OPTIONS}
           value={band.model.id}
-          onChange={(modelId) => void applyPairing(harness, pairing, modelId)}
+          onChange={(modelId) => void applyPairing(harness, pairingMode, modelId)}
         />
-        <Text variant="rowTitle">Pairing</Text>
-        <ChoiceChips<Pairing>
+      </Card>
+      <Card title="Pairing">
+        <ChoiceChips
           label="Pairing"
-          options={PAIRING_OPTIONS}
-          value={pairing}
+          options={pairingOptions}
+          value={pairingMode}
           onChange={(value) => void applyPairing(harness, value)}
         />
       </Card>
@@ -98,4 +95,9 @@ function BandSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Band', sortIndex: 20, Component: BandSection };
+export const section: PanelSection = {
+  title: 'Band',
+  icon: 'watch',
+  sortIndex: 20,
+  Component: BandSection,
+};

@@ -132,6 +132,7 @@ function CalendarSection({ harness }: PanelProps) {
 
 export const section: PanelSection = {
   title: 'Calendar',
+  icon: 'calendar-outline',
   sortIndex: 50,
   Component: CalendarSection,
 };

@@ -119,4 +119,9 @@ function CallsSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Calls', sortIndex: 10, Component: CallsSection };
+export const section: PanelSection = {
+  title: 'Calls',
+  icon: 'phone-outline',
+  sortIndex: 10,
+  Component: CallsSection,
+};

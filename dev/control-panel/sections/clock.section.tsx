@@ -57,4 +57,9 @@ function ClockSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Clock', sortIndex: 40, Component: ClockSection };
+export const section: PanelSection = {
+  title: 'Clock',
+  icon: 'clock-outline',
+  sortIndex: 40,
+  Component: ClockSection,
+};

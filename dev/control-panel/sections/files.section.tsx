@@ -90,4 +90,9 @@ function FilesSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Files', sortIndex: 80, Component: FilesSection };
+export const section: PanelSection = {
+  title: 'Files',
+  icon: 'file-outline',
+  sortIndex: 80,
+  Component: FilesSection,
+};

@@ -79,6 +79,7 @@ function LocationSection({ harness }: PanelProps) {
 
 export const section: PanelSection = {
   title: 'Location',
+  icon: 'map-marker-outline',
   sortIndex: 60,
   Component: LocationSection,
 };

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { NOTIFICATION_FLAGS, type RawNotification } from '../../../src/platform/raw-notification';
+import { Banner } from '../../../src/ui/banner';
 import { Button } from '../../../src/ui/button';
 import { Card } from '../../../src/ui/card';
 import { Chip, ChipGroup } from '../../../src/ui/chip';
@@ -63,7 +64,7 @@ const SAMPLES: { label: string; icon: IconName; fields: Partial<RawNotification>
 ];
 
 function NotificationsSection({ harness }: PanelProps) {
-  const { notificationListener } = harness.platform;
+  const { notificationListener, permissions, phoneNotifications } = harness.platform;
   const [senderName, setSenderName] = useState('Maya');
   const [text, setText] = useState("Lunch at one? I'll book it.");
   const activeNotifications = [...notificationListener.activeNotifications.values()];
@@ -96,6 +97,16 @@ function NotificationsSection({ harness }: PanelProps) {
           ))}
         </ChipGroup>
       </Card>
+      {!permissions.isGranted('notificationAccess') && activeNotifications.length > 0 && (
+        <Banner
+          tone="amber"
+          message="The app has no notification access, so nothing reaches the band."
+          action={{
+            label: 'Grant access',
+            onPress: () => permissions.setGranted('notificationAccess', true),
+          }}
+        />
+      )}
       {activeNotifications.length > 0 && <SectionHeader title="Notification shade" />}
       <RowGroup>
         {activeNotifications.slice(-5).map(({ key, appLabel, title, text: body }) => (
@@ -116,12 +127,27 @@ function NotificationsSection({ harness }: PanelProps) {
           />
         ))}
       </RowGroup>
+      <ChipGroup>
+        {[...phoneNotifications.visibleNotifications.values()].flatMap(
+          ({ id, title, actions = [] }) =>
+            actions.map((action) => (
+              <Chip
+                key={`${id}-${action.id}`}
+                label={`${title}: ${action.label}`}
+                onPress={() =>
+                  phoneNotifications.actionPresses.emit({ notificationId: id, actionId: action.id })
+                }
+              />
+            )),
+        )}
+      </ChipGroup>
     </>
   );
 }
 
 export const section: PanelSection = {
   title: 'Notifications',
+  icon: 'message-badge-outline',
   sortIndex: 0,
   Component: NotificationsSection,
 };

@@ -74,4 +74,9 @@ function PhoneSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Phone', sortIndex: 30, Component: PhoneSection };
+export const section: PanelSection = {
+  title: 'Phone',
+  icon: 'cellphone',
+  sortIndex: 30,
+  Component: PhoneSection,
+};

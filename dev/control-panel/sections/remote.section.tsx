@@ -202,4 +202,9 @@ function RemoteSection({ harness }: PanelProps) {
   );
 }
 
-export const section: PanelSection = { title: 'Remote', sortIndex: 25, Component: RemoteSection };
+export const section: PanelSection = {
+  title: 'Remote',
+  icon: 'gesture-tap',
+  sortIndex: 25,
+  Component: RemoteSection,
+};

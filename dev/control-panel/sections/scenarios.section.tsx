@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Button } from '../../../src/ui/button';
 import { Card } from '../../../src/ui/card';
 import { Chip, ChipGroup } from '../../../src/ui/chip';
 import { SearchField } from '../../../src/ui/search-field';
@@ -7,29 +8,49 @@ import { Text } from '../../../src/ui/text';
 import { ALL_SCENARIOS } from '../../scenarios/all-scenarios';
 import type { PanelSection } from '../panel-section';
 
-const MAX_LISTED_COUNT = 30;
+const SCENARIO_NAMES = ALL_SCENARIOS.map(({ name }) => name).sort();
+const NAME_PREFIXES = [...new Set(SCENARIO_NAMES.map((name) => name.replace(/-.*/, '')))];
 
 function ScenariosSection() {
   const [query, setQuery] = useState('');
-  const matches = ALL_SCENARIOS.filter(({ name }) => name.includes(query.trim().toLowerCase()));
+  const searchText = query.trim().toLowerCase().replaceAll(' ', '-');
+  const matchingNames = SCENARIO_NAMES.filter((name) => name.includes(searchText));
+  const prefixChips = NAME_PREFIXES.map((prefix) => (
+    <Chip key={prefix} label={prefix} onPress={() => setQuery(`${prefix}-`)} />
+  ));
+  const scenarioChips = matchingNames.map((name) => (
+    <Chip
+      key={name}
+      icon="play"
+      label={name}
+      onPress={() => location.assign(`/?scenario=${name}`)}
+    />
+  ));
 
   return (
-    <Card title="Open a prepared state">
-      <SearchField label="Search scenarios" value={query} onChange={setQuery} />
-      <ChipGroup>
-        {matches.slice(0, MAX_LISTED_COUNT).map(({ name }) => (
-          <Chip key={name} label={name} onPress={() => location.assign(`/?scenario=${name}`)} />
-        ))}
-      </ChipGroup>
-      <Text variant="caption" tone="neutral">
-        {`Showing ${Math.min(matches.length, MAX_LISTED_COUNT)} of ${matches.length}`}
-      </Text>
-    </Card>
+    <>
+      <Card title="Open a prepared state">
+        <SearchField
+          label={`Search ${SCENARIO_NAMES.length} scenarios`}
+          value={query}
+          onChange={setQuery}
+        />
+        <ChipGroup>{searchText === '' ? prefixChips : scenarioChips}</ChipGroup>
+        {matchingNames.length === 0 && <Text tone="neutral">No scenario has that name.</Text>}
+      </Card>
+      <Button
+        label="Start from a fresh install"
+        icon="restart"
+        variant="tonal"
+        onPress={() => location.assign('/')}
+      />
+    </>
   );
 }
 
 export const section: PanelSection = {
   title: 'Scenarios',
+  icon: 'view-grid-outline',
   sortIndex: 100,
   Component: ScenariosSection,
 };

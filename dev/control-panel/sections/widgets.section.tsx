@@ -70,4 +70,9 @@ const styles = StyleSheet.create({
   shortcut: { flexGrow: 1 },
 });
 
-export const section: PanelSection = { title: 'Widgets', sortIndex: 70, Component: WidgetsSection };
+export const section: PanelSection = {
+  title: 'Widgets',
+  icon: 'widgets-outline',
+  sortIndex: 70,
+  Component: WidgetsSection,
+};

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BandConnection } from '../../band/band-connection';
-import { BandClockFace, BandIconFace } from '../../ui/band-faces';
-import { BandIllustration } from '../../ui/band-illustration';
 import { HeroCard } from '../../ui/hero-card';
 import { Icon, type IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { HERO_THEME, SPACING } from '../../ui/theme';
+import { BandStatusIllustration } from '../home/band-status-illustration';
 import { ConnectionPill } from '../home/connection-pill';
 import { getConnectionStatus } from '../home/connection-status';
 
@@ -34,14 +33,15 @@ export const BandDetailsHero = observer(function BandDetailsHero({
 
   const { batteryPercent, firmwareVersion, isCharging, macAddress } = band;
   const isConnected = state === 'connected';
-  const illustration = (
-    <BandIllustration model={model} width={88}>
-      {isConnected ? <BandClockFace /> : <BandIconFace icon="bluetooth-off" />}
-    </BandIllustration>
-  );
+  const illustration = <BandStatusIllustration bandConnection={bandConnection} width={88} />;
 
   return (
-    <HeroCard isInactive={!isConnected} illustration={illustration} contentStyle={styles.content}>
+    <HeroCard
+      isInactive={!isConnected}
+      illustration={illustration}
+      isIllustrationDecorative
+      contentStyle={styles.content}
+    >
       <ConnectionPill status={getConnectionStatus(bandConnection)} />
       <Text variant="screenTitle" role="heading" style={styles.name}>
         {model.displayName}
@@ -58,7 +58,7 @@ export const BandDetailsHero = observer(function BandDetailsHero({
         />
       )}
       {firmwareVersion !== null && (
-        <DetailLine icon="chip" text={t('bandDetails.firmware', { version: firmwareVersion })} />
+        <DetailLine icon="memory" text={t('bandDetails.firmware', { version: firmwareVersion })} />
       )}
       {macAddress !== null && <DetailLine icon="bluetooth" text={macAddress} />}
     </HeroCard>

@@ -5,7 +5,6 @@ import { runDetached } from '../../platform/error-log';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { Row } from '../../ui/row';
 import { useSnackbar } from '../../ui/snackbar';
-import { StatusPill } from '../../ui/status-pill';
 
 interface CompanionAssociationRowProps {
   platform: Pick<PlatformAdapters, 'activityLauncher' | 'errorLog'>;
@@ -33,7 +32,7 @@ export function CompanionAssociationRow({ platform, macAddress }: CompanionAssoc
       tone="blue"
       title={t('bandDetails.companion.title')}
       subtitle={t('bandDetails.companion.hint')}
-      trailing={isAssociated ? <StatusPill label={t('common.done')} /> : undefined}
+      status={isAssociated ? { label: t('common.done') } : null}
       onPress={isAssociated ? undefined : startRequest}
     />
   );

@@ -34,6 +34,8 @@ export const DirectionSection = observer(function DirectionSection(props: Direct
       <SectionHeader title={t('bandText.direction.title')} />
       <RowGroup>
         <ToggleRow
+          icon="format-pilcrow-arrow-left"
+          tone="violet"
           title={t('bandText.direction.switch')}
           subtitle={t(disabledReasonKey ?? 'bandText.direction.hint')}
           isOn={isReordering}

@@ -39,6 +39,8 @@ export const EmojiSection = observer(function EmojiSection(props: EmojiSectionPr
       {emojiSupport !== 'builtIn' && (
         <RowGroup>
           <ToggleRow
+            icon="emoticon-happy-outline"
+            tone="amber"
             title={t('bandText.emoji.fontSwitch')}
             subtitle={fontHint}
             isOn={hasCustomFont}
@@ -47,6 +49,8 @@ export const EmojiSection = observer(function EmojiSection(props: EmojiSectionPr
           />
           {canUseFont && (
             <Row
+              icon="tray-arrow-up"
+              tone="blue"
               title={t('bandText.emoji.installFont')}
               onPress={() => router.dismissTo('/uploads')}
             />

@@ -6,13 +6,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import type { BandConnection } from '../../band/band-connection';
-import { BandClockFace, BandIconFace } from '../../ui/band-faces';
-import { BandIllustration } from '../../ui/band-illustration';
 import { HeroCard } from '../../ui/hero-card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { BandStatusIllustration } from './band-status-illustration';
 import { ConnectionPill } from './connection-pill';
 import { getConnectionStatus } from './connection-status';
 
@@ -55,7 +54,7 @@ export function AppDrawer({ bandConnection }: { bandConnection: BandConnection }
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
-        drawerStyle: [styles.drawer, { backgroundColor: colors.background }],
+        drawerStyle: [styles.drawer, { backgroundColor: colors.surface }],
         overlayColor: colors.scrim,
         overlayAccessibilityLabel: t('common.close'),
         sceneStyle: { backgroundColor: colors.background },
@@ -80,11 +79,7 @@ const DrawerContent = observer(function DrawerContent(props: DrawerContentProps)
     props.onClose();
     router.navigate(path);
   };
-  const illustration = (
-    <BandIllustration model={model} width={44}>
-      {isConnected ? <BandClockFace /> : <BandIconFace icon="bluetooth-off" />}
-    </BandIllustration>
-  );
+  const illustration = <BandStatusIllustration bandConnection={props.bandConnection} width={44} />;
 
   return (
     <ScrollView>
@@ -93,6 +88,7 @@ const DrawerContent = observer(function DrawerContent(props: DrawerContentProps)
           <HeroCard
             isInactive={!isConnected}
             illustration={illustration}
+            isIllustrationDecorative
             contentStyle={styles.status}
           >
             <Text variant="rowTitle">{model?.displayName ?? t('home.unpairedTitle')}</Text>

@@ -7,14 +7,14 @@ import type { AlertQueue } from '../../alerts/alert-queue';
 import type { BandConnection } from '../../band/band-connection';
 import { useFormatters } from '../../i18n/formatters-context';
 import { MINUTE_MS } from '../../scheduler/durations';
-import { BandClockFace, BandIconFace } from '../../ui/band-faces';
-import { BandIllustration } from '../../ui/band-illustration';
 import { Button } from '../../ui/button';
 import { HeroCard } from '../../ui/hero-card';
+import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { HERO_THEME, RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useNowMs } from '../../ui/use-now';
+import { BandStatusIllustration } from './band-status-illustration';
 import { ConnectionPill } from './connection-pill';
 import { getConnectionStatus } from './connection-status';
 
@@ -36,19 +36,23 @@ export const BandStatusCard = observer(function BandStatusCard(props: BandStatus
   const isConnected = state === 'connected';
   const caption = { unpaired: t('home.unpairedCaption'), relay: t('home.relayCaption') };
 
-  const illustration = (
-    <BandIllustration model={model}>
-      {isConnected ? <BandClockFace /> : <BandIconFace icon="bluetooth-off" />}
-    </BandIllustration>
-  );
+  const illustration = <BandStatusIllustration bandConnection={bandConnection} />;
 
   return (
-    <HeroCard isInactive={!isConnected} illustration={illustration} contentStyle={styles.content}>
+    <HeroCard
+      isInactive={!isConnected}
+      illustration={illustration}
+      isIllustrationDecorative
+      contentStyle={styles.content}
+    >
       <Touchable onPress={() => router.push(band ? '/band' : '/pair')} style={styles.summary}>
         <ConnectionPill status={status} />
-        <Text variant="screenTitle" style={styles.name}>
-          {model?.displayName ?? t('home.unpairedTitle')}
-        </Text>
+        <View style={styles.nameLine}>
+          <Text variant="screenTitle" style={styles.name}>
+            {model?.displayName ?? t('home.unpairedTitle')}
+          </Text>
+          {band && <Icon name="chevron-right" size={20} color={HERO_THEME.colors.mutedText} />}
+        </View>
         {band && !isConnected ? (
           <OfflineCaption lastSeenMs={band.lastConnectedAt} alertCount={alertQueue.waitingCount} />
         ) : (
@@ -74,6 +78,15 @@ export const BandStatusCard = observer(function BandStatusCard(props: BandStatus
           isCompact
           isLoading={state !== 'disconnected'}
           onPress={() => bandConnection.reconnect()}
+        />
+      )}
+      {status === 'relay' && (
+        <Button
+          label={t('bandDetails.testRelay')}
+          variant="tonal"
+          tone="neutral"
+          isCompact
+          onPress={() => router.push('/pair/relay')}
         />
       )}
       {status === 'connected' && band?.batteryPercent != null && (
@@ -132,7 +145,8 @@ const styles = StyleSheet.create({
     gap: SPACING.gap,
   },
   summary: { alignSelf: 'stretch', alignItems: 'flex-start' },
-  name: { marginTop: 10 },
-  gauge: { width: 140, gap: SPACING.smallGap },
+  nameLine: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', marginTop: 10 },
+  name: { flexShrink: 1 },
+  gauge: { minWidth: 140, gap: SPACING.smallGap },
   track: { height: 6, borderRadius: RADII.pill },
 });

@@ -9,7 +9,6 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { Icon } from '../../ui/icon';
 import { Row, RowGroup } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
-import { StatusPill } from '../../ui/status-pill';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import type { PermissionsStore } from '../permissions/permissions-store';
@@ -42,10 +41,9 @@ interface PermissionRequestsScreenProps {
   platform: PlatformAdapters;
 }
 
-function GrantIndicator({ isGranted }: { isGranted: boolean }) {
+function GrantedIcon() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!isGranted) return <StatusPill label={t('onboarding.permissions.allow')} />;
 
   return (
     <View accessible role="img" aria-label={t('onboarding.permissions.allowed')}>
@@ -82,7 +80,8 @@ export const PermissionRequestsScreen = observer(function PermissionRequestsScre
         tone={tone}
         title={t(`onboarding.permissions.${name}.title`)}
         subtitle={t(`onboarding.permissions.${name}.reason`)}
-        trailing={<GrantIndicator isGranted={isGranted} />}
+        status={isGranted ? null : { label: t('onboarding.permissions.allow') }}
+        trailing={isGranted && <GrantedIcon />}
         onPress={isGranted ? undefined : () => startRequest(name)}
       />
     );

@@ -53,7 +53,12 @@ export function CaptionedBandHero(props: BandHeroProps & { title: string; messag
   );
 
   return (
-    <HeroCard isInactive={isInactive} illustration={illustration} contentStyle={styles.caption}>
+    <HeroCard
+      isInactive={isInactive}
+      illustration={illustration}
+      isIllustrationDecorative
+      contentStyle={styles.caption}
+    >
       <Text variant="screenTitle" role="heading" aria-live="polite">
         {title}
       </Text>
