@@ -1,9 +1,8 @@
 import { runWithWakeLock } from './background-runtime';
 import { runDetached } from './error-log';
 import type { PlatformAdapters } from './platform-adapters';
-import { SECOND_MS } from '../scheduler/durations';
 
-const WAKE_LOCK_MS = 30 * SECOND_MS;
+const WAKE_LOCK_MS = 30_000;
 
 /** Starts the asynchronous part of an event handler under a wake lock, and logs its failure. */
 export function runBackgroundTask(
