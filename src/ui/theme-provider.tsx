@@ -1,19 +1,23 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { DARK_THEME, FONT_FAMILIES, LIGHT_THEME, type Theme, ThemeContext } from './theme';
 
+// Material's opacity for disabled content, 38%.
+const DISABLED_ALPHA_HEX = '61';
+
 export type ThemePreference = 'system' | 'light' | 'dark';
 
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle every component.
 function createPaperTheme({ isDark, colors, tones }: Theme) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: tones.primary.container,
@@ -26,6 +30,8 @@ function createPaperTheme({ isDark, colors, tones }: Theme) {
       onBackground: colors.text,
       surface: colors.surface,
       onSurface: colors.text,
+      surfaceDisabled: colors.raised,
+      onSurfaceDisabled: `${colors.text}${DISABLED_ALPHA_HEX}`,
       surfaceVariant: colors.raised,
       onSurfaceVariant: colors.mutedText,
       outline: colors.mutedText,
@@ -35,7 +41,14 @@ function createPaperTheme({ isDark, colors, tones }: Theme) {
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
       inversePrimary: (isDark ? LIGHT_THEME : DARK_THEME).colors.primary,
-      elevation: { ...baseTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
+      elevation: {
+        level0: 'transparent',
+        level1: colors.surface,
+        level2: colors.surface,
+        level3: colors.surface,
+        level4: colors.raised,
+        level5: colors.raised,
+      },
     },
   };
 }

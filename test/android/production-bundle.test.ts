@@ -41,6 +41,11 @@ test.each([
     description: 'react-dom or react-native-web',
     pattern: /node_modules\/(react-dom|react-native-web)\//,
   },
+  {
+    description: "Paper's entry modules, which import every component",
+    pattern: /react-native-paper\/(src|lib\/\w+)\/index\./,
+  },
+  { description: 'a second build of react-hook-form', pattern: /react-hook-form\/.*\.mjs$/ },
 ])('the bundle holds nothing from $description', ({ pattern }) => {
   expect(sourcePaths.filter((sourcePath) => pattern.test(sourcePath))).toEqual([]);
 });
