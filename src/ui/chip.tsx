@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { useHaptics } from './haptics-context';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from './theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** The colour while the chip is not selected. */
+  tone?: Tone;
   /** Leave undefined for a chip that performs an action. */
   isSelected?: boolean;
   selectionRole?: 'radio' | 'checkbox';
@@ -22,13 +24,14 @@ export function Chip({
   label,
   onPress,
   icon,
+  tone = 'neutral',
   isSelected,
   selectionRole = 'radio',
   isDisabled,
   accessibilityLabel = label,
 }: ChipProps) {
   const haptics = useHaptics();
-  const { foreground, container } = useTheme().tones[isSelected ? 'primary' : 'neutral'];
+  const { foreground, container } = useTheme().tones[isSelected ? 'primary' : tone];
   const leadingIcon = isSelected ? 'check' : icon;
   const handlePress = () => {
     haptics.playFeedback('selection');

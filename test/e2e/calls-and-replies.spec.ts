@@ -55,3 +55,12 @@ test('dragging a reply changes the order of the list', async ({ page }) => {
 
   await expect(handles.first()).toHaveAccessibleName('Reorder: Yes');
 });
+
+test('a test call rings on the band and then ends', async ({ page }) => {
+  const { phone, band } = await openDevPage(page, 'call-editor-incoming');
+
+  await phone.getByRole('button', { name: 'Send a test' }).click();
+
+  await expect(band.getByRole('button', { name: 'Reject' })).toBeVisible();
+  await expect(band).toContainText('Showing the time');
+});

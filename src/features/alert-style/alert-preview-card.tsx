@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BandTextStore } from '../../alerts/band-text-store';
-import { ALERT_ICONS, type AlertIconId } from '../../band/alert-icons';
+import type { AlertIconId } from '../../band/alert-icons';
 import type { BandConnection } from '../../band/band-connection';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../band/outbound-alert';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
@@ -16,6 +16,7 @@ import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { VibrationShake } from '../../ui/vibration-shake';
 import { type AlertSample, formatSampleText, getSampleIcon } from './alert-sample';
+import { IconChoices } from './icon-choices';
 import { IconSheet } from './icon-sheet';
 import { describeIconSupport, getIconSupport, listQuickIcons } from './icon-support';
 import { IconTile } from './icon-tile';
@@ -36,12 +37,12 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
   props: AlertPreviewProps & { playCount: number },
 ) {
   const { bandConnection, bandTextStore, alertStyle, sample } = props;
-  const { isRingingCall } = sample;
+  const { installedApps } = props.platform;
+  const { isRingingCall, packageId } = sample;
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { model } = bandConnection;
   const support = getIconSupport(bandConnection, isRingingCall);
-  const canDrawIcon = (iconId: AlertIconId) => support.drawableIconIds.includes(iconId);
   const iconNotice = describeIconSupport(support, model, t);
   const alertText = formatSampleText(alertStyle, sample);
   const { title, body } = bandTextStore.previewText(alertText);
@@ -52,6 +53,13 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
   const selectIcon = (iconId: AlertIconId) => {
     setIsSheetVisible(false);
     props.onChange({ iconId });
+  };
+  const choiceProps = {
+    installedApps,
+    packageId,
+    support,
+    selectedIconId: alertStyle.iconId,
+    onSelect: selectIcon,
   };
   const illustration = (
     <VibrationShake
@@ -66,7 +74,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
       >
         <BandIllustration model={model}>
           <PreviewFace
-            installedApps={props.platform.installedApps}
+            installedApps={installedApps}
             support={support}
             icon={getSampleIcon(alertStyle, sample)}
             text={{ title, body }}
@@ -83,16 +91,7 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
           {t('alertStyle.onYourBand')}
         </Text>
         <View style={styles.icons}>
-          {listQuickIcons(support, alertStyle.iconId).map((iconId) => (
-            <IconTile
-              key={iconId}
-              icon={ALERT_ICONS[iconId].symbolName}
-              label={t(`alertStyle.icons.${iconId}`)}
-              isSelected={iconId === alertStyle.iconId}
-              isDisabled={!canDrawIcon(iconId)}
-              onPress={() => selectIcon(iconId)}
-            />
-          ))}
+          <IconChoices {...choiceProps} iconIds={listQuickIcons(support, alertStyle.iconId)} />
           <IconTile
             icon="dots-horizontal"
             label={t('alertStyle.allIcons')}
@@ -108,11 +107,9 @@ export const AlertPreviewCard = observer(function AlertPreviewCard(
       </HeroCard>
       {iconNotice !== undefined && <Banner message={iconNotice} />}
       <IconSheet
+        {...choiceProps}
         isVisible={isSheetVisible}
         model={model}
-        support={support}
-        selectedIconId={alertStyle.iconId}
-        onSelect={selectIcon}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useHaptics } from '../../ui/haptics-context';
@@ -8,6 +9,8 @@ import { Touchable } from '../../ui/touchable';
 
 interface IconTileProps {
   icon: IconName;
+  /** Replaces `icon`. */
+  image?: ReactNode;
   label: string;
   /** Leave undefined for a tile that performs an action. */
   isSelected?: boolean;
@@ -18,7 +21,7 @@ interface IconTileProps {
 }
 
 export function IconTile(props: IconTileProps) {
-  const { icon, label, isSelected, isDisabled, hasCaption, onPress } = props;
+  const { icon, image, label, isSelected, isDisabled, hasCaption, onPress } = props;
   const { colors } = useTheme();
   const haptics = useHaptics();
   const handlePress = () => {
@@ -36,7 +39,9 @@ export function IconTile(props: IconTileProps) {
       style={[styles.touchTarget, hasCaption && styles.cell]}
     >
       <View style={[styles.tile, { backgroundColor: isSelected ? colors.primary : colors.raised }]}>
-        <Icon name={icon} size={22} color={isSelected ? colors.onPrimary : colors.text} />
+        {image ?? (
+          <Icon name={icon} size={22} color={isSelected ? colors.onPrimary : colors.text} />
+        )}
       </View>
       {hasCaption && (
         <Text

@@ -74,7 +74,6 @@ export function TapRecorderSheet({ onConfirm, onClose }: TapRecorderSheetProps) 
       {/* onPress fires at the release, whereas onPressOut is delayed after a short tap. */}
       <Pressable
         role="button"
-        aria-label={t('alertStyle.recorder.pad')}
         android_disableSound
         onPressIn={startTap}
         onPress={finishTap}

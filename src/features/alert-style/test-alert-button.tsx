@@ -87,7 +87,7 @@ function ResultLine({ result }: { result: TestResult }) {
   return (
     <View aria-live="polite" style={styles.result}>
       <Icon name={icon} size={18} color={foreground} />
-      <Text variant="label" tone={tone} style={styles.resultText}>
+      <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5} style={styles.resultText}>
         {t(`alertStyle.test.${result}`)}
       </Text>
     </View>

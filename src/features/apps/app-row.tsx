@@ -55,7 +55,7 @@ export const AppRow = observer(function AppRow(props: AppRowProps) {
     <Row
       title={rule.label}
       subtitle={subtitle}
-      maxLineCount={1}
+      maxLineCount={2}
       leading={<AppIcon installedApps={installedApps} packageId={packageId} />}
       control={
         <Switch

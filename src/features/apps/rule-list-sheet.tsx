@@ -41,6 +41,7 @@ export function RuleListSheet(props: RuleListSheetProps) {
   const [errorText, setErrorText] = useState<string>();
   const values = rule[listName];
   const isChatList = listName === 'mutedChats' || listName === 'allowedChats';
+  const isMuteList = listName === 'mutedChats' || listName === 'muteKeywords';
   const suggestions = isChatList ? listSuggestedChats(props) : [];
 
   const saveValues = (newValues: string[]) => {
@@ -111,6 +112,7 @@ export function RuleListSheet(props: RuleListSheetProps) {
             <Chip
               key={value}
               icon="close"
+              tone={isMuteList ? 'amber' : 'primary'}
               label={value}
               accessibilityLabel={t('apps.lists.remove', { value })}
               onPress={() => saveValues(values.filter((otherValue) => otherValue !== value))}

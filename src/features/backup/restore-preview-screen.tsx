@@ -59,7 +59,7 @@ export function RestorePreviewScreen(props: RestorePreviewScreenProps) {
         <Text variant="screenTitle">{dayAndTime}</Text>
         <View style={styles.totals}>
           {CHANGE_TYPES.map((type) => (
-            <View key={type} accessible>
+            <View key={type} accessible style={styles.total}>
               <Text variant="figure" tone={CHANGE_TONES[type]}>
                 {plan.changes.filter((change) => change.type === type).length}
               </Text>
@@ -79,5 +79,11 @@ export function RestorePreviewScreen(props: RestorePreviewScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 36, marginTop: SPACING.gap },
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.gap,
+    marginTop: SPACING.gap,
+  },
+  total: { flexGrow: 1, minWidth: '28%' },
 });

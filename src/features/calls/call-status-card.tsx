@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { BandTextStore } from '../../alerts/band-text-store';
 import type { BandConnection } from '../../band/band-connection';
 import { useFormatters } from '../../i18n/formatters-context';
+import type { Translate } from '../../i18n/localization';
 import type { CallSettings } from '../../rules/call-settings';
 import { SECOND_MS } from '../../scheduler/durations';
 import { BandAlertFace, BandIconFace } from '../../ui/band-faces';
@@ -23,18 +24,33 @@ interface CallStatusCardProps {
   settings: CallSettings;
 }
 
+function describeRinging(
+  state: { isEnabled: boolean; hasCellularCalls: boolean; delayText: string | null },
+  t: Translate,
+): { title: string; hint: string } {
+  const { isEnabled, hasCellularCalls, delayText } = state;
+  if (!hasCellularCalls) {
+    const hint = t(isEnabled ? 'calls.relayRingingHint' : 'calls.ringingOffHint');
+    return { title: t('calls.relayRinging'), hint };
+  }
+  if (!isEnabled) return { title: t('calls.ringingOff'), hint: t('calls.ringingOffHint') };
+  const title = delayText ? t('calls.ringsAfter', { duration: delayText }) : t('calls.ringsNow');
+  return { title, hint: t('calls.ringingHint') };
+}
+
 /** Says when the band rings, beside a preview of a ringing call. */
 export const CallStatusCard = observer(function CallStatusCard(props: CallStatusCardProps) {
   const { bandConnection, bandTextStore, settings } = props;
   const { t } = useTranslation();
-  const duration = useFormatters().formatDuration(settings.delaySeconds * SECOND_MS);
+  const formatters = useFormatters();
+  const delayMs = settings.delaySeconds * SECOND_MS;
+  const delayText = delayMs > 0 ? formatters.formatDuration(delayMs) : null;
   const hasCellularCalls = bandConnection.hasCapability('cellularCalls');
   const callType = hasCellularCalls && settings.incoming.isEnabled ? 'incoming' : 'voip';
   const { isEnabled, style } = settings[callType];
   const iconId = bandConnection.hasCapability('callIcon') ? style.iconId : 'phone';
   const alertText = formatSampleText(style, buildCallSample(callType, t));
-  const ringingTitle =
-    settings.delaySeconds === 0 ? t('calls.ringsNow') : t('calls.ringsAfter', { duration });
+  const { title, hint } = describeRinging({ isEnabled, hasCellularCalls, delayText }, t);
 
   const illustration = (
     <BandIllustration model={bandConnection.model}>
@@ -47,11 +63,16 @@ export const CallStatusCard = observer(function CallStatusCard(props: CallStatus
   );
 
   return (
-    <HeroCard illustration={illustration} isInactive={!isEnabled} contentStyle={styles.content}>
+    <HeroCard
+      illustration={illustration}
+      isIllustrationDecorative
+      isInactive={!isEnabled}
+      contentStyle={styles.content}
+    >
       <ConnectionPill status={getConnectionStatus(bandConnection)} />
-      <Text variant="screenTitle">{isEnabled ? ringingTitle : t('calls.ringingOff')}</Text>
+      <Text variant="screenTitle">{title}</Text>
       <Text variant="caption" tone="neutral">
-        {t(isEnabled ? 'calls.ringingHint' : 'calls.ringingOffHint')}
+        {hint}
       </Text>
     </HeroCard>
   );

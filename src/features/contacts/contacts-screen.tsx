@@ -131,6 +131,6 @@ function NoContacts() {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: SPACING.gap },
-  sectionHeader: { paddingVertical: SPACING.gap },
+  listHeader: { gap: SPACING.gap, paddingBottom: SPACING.smallGap },
+  sectionHeader: { paddingTop: 6, paddingBottom: SPACING.smallGap },
 });

@@ -34,7 +34,12 @@ export const HealthHero = observer(function HealthHero(
   );
 
   return (
-    <HeroCard isInactive={count > 0} illustration={illustration} contentStyle={styles.content}>
+    <HeroCard
+      isInactive={count > 0}
+      illustration={illustration}
+      isIllustrationDecorative
+      contentStyle={styles.content}
+    >
       <StatusPill
         hasDot
         tone={tone}

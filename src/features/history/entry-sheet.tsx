@@ -9,6 +9,7 @@ import { findBlockingStep } from '../../rules/alert-decision';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { useHaptics } from '../../ui/haptics-context';
+import { IconBadge } from '../../ui/icon-badge';
 import { Row, RowGroup } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { useSnackbar } from '../../ui/snackbar';
@@ -109,8 +110,8 @@ export const EntrySheet = observer(function EntrySheet({ item, stores, onClose }
         </View>
       </RowGroup>
       <RowGroup>
-        {explainEntry(item, t, formatters).map((row, index) => (
-          <Row key={index} {...row} />
+        {explainEntry(item, t, formatters).map(({ icon, tone, ...texts }, index) => (
+          <Row key={index} {...texts} leading={<IconBadge icon={icon} tone={tone} />} />
         ))}
       </RowGroup>
       {fix === 'resolved' && (

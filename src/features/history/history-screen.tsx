@@ -68,13 +68,14 @@ export const HistoryScreen = observer(function HistoryScreen(props: HistoryScree
         <HistoryRow
           {...row.item}
           installedApps={platform.installedApps}
+          showsBody={isSearching}
           onPress={setSelectedEntryId}
         />
       </RowGroupItem>
     );
   const searchButton = (isSearching || items.length > 0) && (
     <IconButton
-      icon={isSearching ? 'close' : 'magnify'}
+      icon={isSearching ? 'magnify-close' : 'magnify'}
       label={t(isSearching ? 'history.closeSearch' : 'history.search')}
       onPress={() => setSearchText(isSearching ? null : '')}
     />

@@ -13,6 +13,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import type { PauseStore } from '../notifications/pause-store';
 
 const PAUSE_DURATIONS_MS = [30 * MINUTE_MS, HOUR_MS, 2 * HOUR_MS, 8 * HOUR_MS];
@@ -26,6 +27,7 @@ export const PauseButton = observer(function PauseButton({ pauseStore }: PausePr
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { container } = useTheme().tones.violet;
+  const tileBasis = useHasLargeText() ? '100%' : '40%';
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { isPaused } = pauseStore;
   const nowMs = formatters.clock.getNowMs();
@@ -61,7 +63,7 @@ export const PauseButton = observer(function PauseButton({ pauseStore }: PausePr
             <Touchable
               key={durationMs}
               onPress={() => pauseAlerts(durationMs)}
-              style={[styles.tile, { backgroundColor: container }]}
+              style={[styles.tile, { flexBasis: tileBasis, backgroundColor: container }]}
             >
               <Text variant="smallFigure" tone="violet">
                 {formatters.formatDuration(durationMs)}
@@ -110,5 +112,5 @@ export const PausedBanner = observer(function PausedBanner({ pauseStore }: Pause
 const styles = StyleSheet.create({
   message: { paddingHorizontal: 6 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.smallGap },
-  tile: { flexGrow: 1, flexBasis: '40%', borderRadius: RADII.card, padding: SPACING.screenMargin },
+  tile: { flexGrow: 1, borderRadius: RADII.card, padding: SPACING.screenMargin },
 });

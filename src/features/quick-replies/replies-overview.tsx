@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { BandConnection } from '../../band/band-connection';
+import type { BandModel } from '../../band/band-models';
+import { BandIconFace } from '../../ui/band-faces';
 import { BandIllustration } from '../../ui/band-illustration';
 import { Banner } from '../../ui/banner';
-import { CapabilityNotice } from '../../ui/capability-notice';
+import { CapabilityNotice, describeCapability } from '../../ui/capability-notice';
 import { HeroCard } from '../../ui/hero-card';
 import { StatusPill } from '../../ui/status-pill';
 import { Text } from '../../ui/text';
@@ -25,6 +27,29 @@ interface RepliesOverviewProps {
   quickRepliesStore: QuickRepliesStore;
 }
 
+function UnsupportedCard({ model, reason }: { model: BandModel | null; reason?: string }) {
+  const { t } = useTranslation();
+  const illustration = (
+    <BandIllustration model={model}>
+      <BandIconFace icon="message-off-outline" />
+    </BandIllustration>
+  );
+
+  return (
+    <HeroCard
+      illustration={illustration}
+      isIllustrationDecorative
+      isInactive
+      contentStyle={styles.content}
+    >
+      <Text variant="screenTitle">{t('quickReplies.unsupportedTitle')}</Text>
+      <Text variant="caption" tone="neutral">
+        {reason}
+      </Text>
+    </HeroCard>
+  );
+}
+
 /** The replies as the band lists them and whether it has them, or why it cannot reply. */
 export const RepliesOverview = observer(function RepliesOverview(props: RepliesOverviewProps) {
   const { bandConnection, quickRepliesStore } = props;
@@ -32,8 +57,11 @@ export const RepliesOverview = observer(function RepliesOverview(props: RepliesO
   const { model } = bandConnection;
   const capability = bandConnection.getCapability('quickReply');
   if (capability.level === 'unsupported') {
-    const modelMessage = t('quickReplies.unsupportedModel', { model: model?.displayName });
-    return <CapabilityNotice capability={capability} model={model} modelMessage={modelMessage} />;
+    const reason =
+      capability.reason === 'model'
+        ? t('quickReplies.unsupportedModel', { model: model?.displayName })
+        : describeCapability(capability, model, t);
+    return <UnsupportedCard model={model} reason={reason} />;
   }
 
   const texts = quickRepliesStore.replies.map((reply) => reply.text);
@@ -48,7 +76,12 @@ export const RepliesOverview = observer(function RepliesOverview(props: RepliesO
 
   return (
     <>
-      <HeroCard illustration={illustration} isInactive={isOffline} contentStyle={styles.content}>
+      <HeroCard
+        illustration={illustration}
+        isIllustrationDecorative
+        isInactive={isOffline}
+        contentStyle={styles.content}
+      >
         <StatusPill
           hasDot
           label={t(`quickReplies.sync.${syncState}`)}

@@ -28,7 +28,7 @@ export function ReplyPreviewCard({ model, text, index, otherTexts }: ReplyPrevie
   );
 
   return (
-    <HeroCard illustration={illustration} contentStyle={styles.content}>
+    <HeroCard illustration={illustration} isIllustrationDecorative contentStyle={styles.content}>
       <View style={[styles.bubble, styles.receivedBubble]}>
         <Text>{t('quickReplies.editor.sampleMessage')}</Text>
       </View>
