@@ -9,7 +9,7 @@ import type { AppHarness } from './app-harness';
 import { waitForRender } from './scenarios/perform-step';
 
 // Android aligns text by the layout's direction; a browser does so by each text's own script.
-const RIGHT_TO_LEFT_CSS = ':where([dir=rtl] [dir=auto]) { direction: rtl; }';
+const RIGHT_TO_LEFT_CSS = '[dir=rtl] [dir=auto]:not([class*=r-textAlign]) { text-align: right; }';
 
 // Rendering ExpoRoot again remounts every screen, so a change of direction reuses `element`.
 const renderedApp = observable.box<{ harness: AppHarness; element: ReactNode } | null>(null, {

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
+    rowGap: 4,
   },
   title: { flexShrink: 1 },
 });

@@ -14,6 +14,7 @@ import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Sheet } from './sheet';
 import { RADII, SPACING, useTheme } from './theme';
+import { TypedTimeFields } from './typed-time-fields';
 
 const SELECTABLE_YEAR_RANGE = 20;
 // The hour is left of the minute, and the dial runs clockwise, in every language.
@@ -37,8 +38,6 @@ function usePickerLocale(): string {
     ...en,
     previous: t('common.picker.previous'),
     next: t('common.picker.next'),
-    hour: t('common.picker.hour'),
-    minute: t('common.picker.minute'),
   });
   return locale;
 }
@@ -55,7 +54,8 @@ function TimeSheet(props: PickerProps<LocalTime>) {
   const { t } = useTranslation();
   const { uses24HourClock } = useFormatters();
   const locale = usePickerLocale();
-  const [time, setTime] = useState(props.value);
+  const [time, setTime] = useState<LocalTime | null>(props.value);
+  const validTime = time ?? props.value;
   const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
   const [isTyping, setIsTyping] = useState(false);
   const inputModeButton = (
@@ -64,6 +64,7 @@ function TimeSheet(props: PickerProps<LocalTime>) {
       label={t(isTyping ? 'common.picker.pickTime' : 'common.picker.typeTime')}
       onPress={() => {
         Keyboard.dismiss();
+        setTime(validTime);
         setIsTyping(!isTyping);
       }}
     />
@@ -72,19 +73,23 @@ function TimeSheet(props: PickerProps<LocalTime>) {
   return (
     <PickerSheet {...props} value={time} accessory={inputModeButton}>
       <View style={DIAL_STYLE}>
-        <TimeDial
-          locale={locale}
-          use24HourClock={uses24HourClock}
-          inputType={isTyping ? 'keyboard' : 'picker'}
-          focused={focusedUnit}
-          hours={time.hour}
-          minutes={time.minute}
-          onFocusInput={setFocusedUnit}
-          onChange={({ hours, minutes, focused }) => {
-            setTime({ hour: hours % 24, minute: minutes });
-            if (focused) setFocusedUnit(focused);
-          }}
-        />
+        {isTyping ? (
+          <TypedTimeFields initialTime={validTime} onChange={setTime} />
+        ) : (
+          <TimeDial
+            locale={locale}
+            use24HourClock={uses24HourClock}
+            inputType="picker"
+            focused={focusedUnit}
+            hours={validTime.hour}
+            minutes={validTime.minute}
+            onFocusInput={setFocusedUnit}
+            onChange={({ hours, minutes, focused }) => {
+              setTime({ hour: hours % 24, minute: minutes });
+              if (focused) setFocusedUnit(focused);
+            }}
+          />
+        )}
       </View>
     </PickerSheet>
   );
@@ -115,20 +120,34 @@ function DateSheet(props: PickerProps<LocalDate>) {
   );
 }
 
-function PickerSheet<Value>(
-  props: PickerProps<Value> & { accessory?: ReactNode; children: ReactNode },
-) {
+interface PickerSheetProps<Value> extends Omit<PickerProps<Value>, 'value'> {
+  /** Null while the input is invalid. */
+  value: Value | null;
+  accessory?: ReactNode;
+  children: ReactNode;
+}
+
+function PickerSheet<Value>(props: PickerSheetProps<Value>) {
   const { title, value, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const confirmValue = () => {
+    if (value === null) return;
     onConfirm(value);
     onClose();
   };
   const footer = (
     <View style={styles.footer}>
       {props.accessory}
-      <Button label={t('common.cancel')} variant="text" onPress={onClose} style={styles.button} />
-      <Button label={t('common.done')} onPress={confirmValue} style={styles.button} />
+      <View style={styles.buttons}>
+        {' '}
+        <Button label={t('common.cancel')} variant="text" onPress={onClose} style={styles.button} />
+        <Button
+          label={t('common.done')}
+          isDisabled={value === null}
+          onPress={confirmValue}
+          style={styles.button}
+        />
+      </View>
     </View>
   );
 
@@ -148,5 +167,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.smallGap },
+  buttons: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.smallGap,
+  },
   button: { flexGrow: 1 },
 });

@@ -5,14 +5,11 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { HERO_GRADIENTS, HERO_THEME, RADII, ThemeContext } from './theme';
 import { useHasLargeText } from './use-has-large-text';
 import { useIsRightToLeft } from './use-is-right-to-left';
-import { useHasLargeText } from './use-has-large-text';
 
 interface HeroCardProps {
   /** Drawn at the card's end, from its top edge to its bottom edge: usually a BandIllustration. */
   illustration?: ReactNode;
   /** Omits the illustration with large text, which needs the full width. */
-  isIllustrationDecorative?: boolean;
-  /** With large text, a decorative illustration is omitted and the content gets its width. */
   isIllustrationDecorative?: boolean;
   /** Grey in place of green. */
   isInactive?: boolean;

@@ -47,6 +47,7 @@ export function ScreenHeader({ title, navigation = 'back', onBack, actions }: Sc
 const styles = StyleSheet.create({
   header: {
     minHeight: 64,
+    paddingVertical: SPACING.smallGap,
     paddingStart: SPACING.smallGap,
     paddingEnd: SPACING.gap,
     flexDirection: 'row',

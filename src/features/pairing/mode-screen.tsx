@@ -7,6 +7,7 @@ import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { BandIconFace } from '../../ui/band-faces';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { IconBadge } from '../../ui/icon-badge';
 import { RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -67,7 +68,7 @@ export const ModeScreen = observer(function ModeScreen({
           <ToggleRow
             key={mode}
             role="radio"
-            {...MODE_APPEARANCES[mode]}
+            leading={<IconBadge {...MODE_APPEARANCES[mode]} />}
             title={t(`pairing.mode.${mode}.name`)}
             subtitle={
               <>

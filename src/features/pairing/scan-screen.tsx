@@ -7,8 +7,10 @@ import { StyleSheet } from 'react-native';
 import type { BandConnection } from '../../band/band-connection';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import type { DiscoveredBand } from './band-scan-store';
 import { DiscoveredBandList } from './discovered-band-list';
 import { useFinishSetup } from './pairing-navigation';
@@ -41,11 +43,19 @@ function UnsupportedModelSheet({ name, onClose }: { name: string; onClose: () =>
   );
 }
 
+function PostponeButton() {
+  const { t } = useTranslation();
+  const action = { label: t('pairing.postpone'), onPress: useFinishSetup() };
+  const hasLargeText = useHasLargeText();
+
+  if (hasLargeText) return <IconButton {...action} icon="close" />;
+  return <Button {...action} variant="text" isCompact style={styles.postponeButton} />;
+}
+
 export const ScanScreen = observer(function ScanScreen(props: ScanScreenProps) {
   const { bandConnection, bandScanStore, pairingStore } = props;
   const { t } = useTranslation();
   const router = useRouter();
-  const finishSetup = useFinishSetup();
   const [unsupportedName, setUnsupportedName] = useState<string | null>(null);
   const pairedModel = bandConnection.model;
 
@@ -63,17 +73,7 @@ export const ScanScreen = observer(function ScanScreen(props: ScanScreenProps) {
   return (
     <Screen
       title={t('pairing.title')}
-      actions={
-        !pairedModel && (
-          <Button
-            label={t('pairing.postpone')}
-            variant="text"
-            isCompact
-            onPress={finishSetup}
-            style={styles.postponeButton}
-          />
-        )
-      }
+      actions={!pairedModel && <PostponeButton />}
       footer={
         <Button
           label={t('pairing.unlisted.title')}

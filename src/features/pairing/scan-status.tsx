@@ -9,7 +9,7 @@ import { Button } from '../../ui/button';
 import { IconIllustration } from '../../ui/empty-state';
 import { Icon, type IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING, useTheme } from '../../ui/theme';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import type { BandScanStore, ScanProblem } from './band-scan-store';
 import { Ripples } from './ripples';
@@ -90,7 +90,7 @@ export const ScanStatus = observer(function ScanStatus(props: ScanStatusProps) {
       </Text>
       <View style={styles.hint}>
         {isScanning ? (
-          <Text variant="caption" tone="neutral" isCentered>
+          <Text variant="caption" tone="neutral" isCentered style={styles.hintText}>
             {t('pairing.scan.hint')}
           </Text>
         ) : (
@@ -118,7 +118,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // As high as the button, so that the list does not move when the scan ends.
-  hint: { minHeight: 48 },
+  hint: { minHeight: MIN_TOUCH_SIZE },
+  hintText: { paddingBottom: SPACING.screenMargin },
   problem: {
     flexGrow: 1,
     alignItems: 'center',

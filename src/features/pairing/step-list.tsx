@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   line: { flex: 1, width: 2, borderRadius: 1 },
-  body: { flex: 1, paddingTop: 3, gap: 2 },
+  body: { flex: 1, minWidth: 0, paddingTop: 3, gap: 2 },
   bodyBeforeStep: { paddingBottom: SPACING.screenMargin },
   content: { marginTop: SPACING.smallGap, alignItems: 'flex-start' },
 });
