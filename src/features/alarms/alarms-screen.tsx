@@ -20,6 +20,7 @@ import { RingingWakeUpBanner } from './ringing-wake-up-banner';
 import type { WakeSessionStore } from './wake-session-store';
 import { WakeUpRow } from './wake-up-row';
 import type { WakeUpStore } from './wake-up-store';
+import { FadingView } from '../../ui/fading-view';
 
 interface AlarmsScreenProps {
   alarmStore: AlarmStore;
@@ -62,15 +63,16 @@ export const AlarmsScreen = observer(function AlarmsScreen(props: AlarmsScreenPr
       )}
       <AlarmSyncHeader alarmStore={alarmStore} bandConnection={bandConnection} />
       {alarms.map((alarm) => (
-        <AlarmCard
-          key={alarm.slotIndex}
-          alarm={alarm}
-          alarmStore={alarmStore}
-          bandConnection={bandConnection}
-          isExpanded={alarm.slotIndex === expandedSlotIndex}
-          onExpand={() => setExpandedSlotIndex(alarm.slotIndex)}
-          onRequestOverwrite={() => requestOverwrite(alarm.slotIndex)}
-        />
+        <FadingView key={alarm.slotIndex}>
+          <AlarmCard
+            alarm={alarm}
+            alarmStore={alarmStore}
+            bandConnection={bandConnection}
+            isExpanded={alarm.slotIndex === expandedSlotIndex}
+            onExpand={() => setExpandedSlotIndex(alarm.slotIndex)}
+            onRequestOverwrite={() => requestOverwrite(alarm.slotIndex)}
+          />
+        </FadingView>
       ))}
       {isSupported && unreadableSlotIndexes.length > 0 && (
         <RowGroup>

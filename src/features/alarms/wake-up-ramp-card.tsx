@@ -8,6 +8,7 @@ import { Slider } from '../../ui/slider';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { RAMP_MINUTES_RANGE } from './wake-up-store';
+import type { ReactNode } from 'react';
 
 const CHART_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 10;
@@ -18,11 +19,14 @@ interface WakeUpRampCardProps {
   ringMs: number;
   rampMinutes: number;
   isDisabled: boolean;
+  /** Says why the ramp is disabled, or that it is experimental. */
+  notice: ReactNode;
   onChange: (rampMinutes: number) => void;
 }
 
 /** Draws the vibration's strength over time, below the slider that sets it. */
-export function WakeUpRampCard({ ringMs, rampMinutes, isDisabled, onChange }: WakeUpRampCardProps) {
+export function WakeUpRampCard(props: WakeUpRampCardProps) {
+  const { ringMs, rampMinutes, isDisabled, notice, onChange } = props;
   const { t } = useTranslation();
   const formatters = useFormatters();
   const backgroundColor = useTheme().tones[isDisabled ? 'neutral' : 'primary'].foreground;
@@ -54,6 +58,7 @@ export function WakeUpRampCard({ ringMs, rampMinutes, isDisabled, onChange }: Wa
           {t('alarms.wakeUp.strongest', { time: formatters.formatTime(ringMs + rampMs) })}
         </Text>
       </View>
+      {notice}
     </Card>
   );
 }

@@ -46,6 +46,14 @@ export const WakeUpScreen = observer(function WakeUpScreen(props: WakeUpScreenPr
   const ringMs = wakeUpStore.findNextWakeUpMs(useNowMs(10 * SECOND_MS));
   const { isEnabled, time, weekdayMask, rampMinutes } = wakeUpStore.settings;
   const isRelay = bandConnection.band?.mode === 'relay';
+  const rampNotice = isRelay ? (
+    <Banner message={t('alarms.wakeUp.relayMessage')} />
+  ) : (
+    <CapabilityNotice
+      capability={bandConnection.getCapability('vibrationPattern')}
+      model={bandConnection.model}
+    />
+  );
 
   return (
     <Screen
@@ -69,6 +77,7 @@ export const WakeUpScreen = observer(function WakeUpScreen(props: WakeUpScreenPr
         </>
       )}
       <HeroCard
+        isIllustrationDecorative
         isInactive={!isEnabled}
         contentStyle={styles.hero}
         illustration={
@@ -102,18 +111,11 @@ export const WakeUpScreen = observer(function WakeUpScreen(props: WakeUpScreenPr
           onChange={(mask) => wakeUpStore.updateSettings({ weekdayMask: mask })}
         />
       </Card>
-      {isRelay ? (
-        <Banner message={t('alarms.wakeUp.relayMessage')} />
-      ) : (
-        <CapabilityNotice
-          capability={bandConnection.getCapability('vibrationPattern')}
-          model={bandConnection.model}
-        />
-      )}
       <WakeUpRampCard
+        notice={rampNotice}
         ringMs={ringMs}
         rampMinutes={rampMinutes}
-        isDisabled={isRelay}
+        isDisabled={!bandConnection.hasCapability('vibrationPattern')}
         onChange={(minutes) => wakeUpStore.updateSettings({ rampMinutes: minutes })}
       />
       <RowGroup>

@@ -33,6 +33,7 @@ export const AutomationScreen = observer(function AutomationScreen(props: Automa
   return (
     <Screen title={t('automation.title')}>
       <HeroCard
+        isIllustrationDecorative
         contentStyle={{ gap: SPACING.smallGap, justifyContent: 'center' }}
         illustration={
           <BandIllustration model={props.bandConnection.model} width={76}>

@@ -9,7 +9,6 @@ import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
 import { RowGroup, ToggleRow } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
-import { Slider } from '../../ui/slider';
 import { SPACING } from '../../ui/theme';
 import { getProfileAppearance } from '../profiles/profile-appearance';
 import type { ProfileStore } from '../profiles/profile-store';
@@ -22,12 +21,17 @@ import {
 } from './button-action';
 import { ActionNameField, DraftChoice, DraftTextField } from './draft-fields';
 import { HttpFields, WebhookFields } from './web-fields';
+import { DurationCard } from '../../ui/duration-card';
 
 const PAUSE_MINUTES_OPTIONS = [15, 30, 60, 120, 480];
 
-const COUNTDOWN_SLIDERS = {
-  delaySeconds: { range: SELFIE_DELAY_SECONDS_RANGE, unitMs: SECOND_MS },
-  countdownMinutes: { range: COUNTDOWN_MINUTES_RANGE, unitMs: MINUTE_MS },
+const COUNTDOWN_SCALES = {
+  delaySeconds: { ...SELFIE_DELAY_SECONDS_RANGE, unitMs: SECOND_MS, stops: [1, 2, 3, 5, 7, 10] },
+  countdownMinutes: {
+    ...COUNTDOWN_MINUTES_RANGE,
+    unitMs: MINUTE_MS,
+    stops: [1, 2, 3, 5, 10, 15, 20, 25, 30, 45, 60, 90],
+  },
 };
 
 interface ActionFieldsProps {
@@ -160,21 +164,16 @@ function PauseFields() {
   );
 }
 
-function CountdownCard({ name }: { name: keyof typeof COUNTDOWN_SLIDERS }) {
+function CountdownCard({ name }: { name: keyof typeof COUNTDOWN_SCALES }) {
   const { t } = useTranslation();
-  const formatters = useFormatters();
   const { value, onChange } = useController<ActionDraft, typeof name>({ name }).field;
-  const { range, unitMs } = COUNTDOWN_SLIDERS[name];
 
   return (
-    <Card>
-      <Slider
-        {...range}
-        label={t('buttonActions.editor.countdown')}
-        valueText={formatters.formatDuration(value * unitMs)}
-        value={value}
-        onChange={onChange}
-      />
-    </Card>
+    <DurationCard
+      {...COUNTDOWN_SCALES[name]}
+      label={t('buttonActions.editor.countdown')}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

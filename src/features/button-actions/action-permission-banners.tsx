@@ -24,7 +24,7 @@ export const ActionPermissionBanners = observer(function ActionPermissionBanners
       {requiredPermissions.includes('overlay') && !canStartFromBackground && (
         <Banner
           tone="amber"
-          title={t('permissions.needed')}
+          title={t('buttonActions.backgroundStart.title')}
           message={t('buttonActions.backgroundStart.message')}
           action={{
             label: t('buttonActions.backgroundStart.allow'),

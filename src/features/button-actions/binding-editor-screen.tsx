@@ -114,9 +114,15 @@ function BindingForm(props: EditorStores & { gesture: Gesture }) {
         ) : (
           <>
             <RowGroup>
-              <Row title={t('buttonActions.editor.change')} onPress={() => setStage('pickType')} />
+              <Row
+                icon="format-list-bulleted"
+                tone="blue"
+                title={t('buttonActions.editor.change')}
+                onPress={() => setStage('pickType')}
+              />
               {initialBinding && (
                 <ToggleRow
+                  icon="power"
                   title={t('buttonActions.editor.isEnabled')}
                   isOn={isEnabled}
                   onChange={setIsEnabled}

@@ -26,6 +26,7 @@ export function BindingHero({ model, hasMusicKeys, gesture, type }: BindingHeroP
 
   return (
     <HeroCard
+      isIllustrationDecorative
       contentStyle={styles.content}
       illustration={
         <BandIllustration model={model} width={70}>

@@ -44,6 +44,7 @@ export const RemoteHero = observer(function RemoteHero(props: RemoteHeroProps) {
 
   return (
     <HeroCard
+      isIllustrationDecorative
       isInactive={!isReady}
       contentStyle={{ gap: SPACING.smallGap, justifyContent: 'center' }}
       illustration={

@@ -86,10 +86,8 @@ const CameraControls = observer(function CameraControls(props: {
 
   return (
     <View style={styles.controls}>
-      <View style={[styles.thumbnail, { backgroundColor: colors.raised }]}>
-        {selfieStore.photoUri === null ? (
-          <Icon name="image-outline" color={colors.mutedText} />
-        ) : (
+      <View style={styles.thumbnail}>
+        {selfieStore.photoUri !== null && (
           <Image
             source={{ uri: selfieStore.photoUri }}
             aria-label={t('buttonActions.selfie.lastPhoto')}

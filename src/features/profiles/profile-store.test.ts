@@ -28,6 +28,10 @@ function collectActivations() {
   return activations;
 }
 
+test('a draft has an icon that no profile uses', () => {
+  expect(context.services.profileStore.createDraft().iconId).toBe('sport');
+});
+
 test('observers see each change at its boundary', async () => {
   const activations = collectActivations();
 

@@ -10,7 +10,7 @@ import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
 import type { RecordValue } from '../../storage/record-value';
 import { GEOFENCE_PERMISSIONS, MAX_GEOFENCE_COUNT } from './geofence-monitor';
-import { compareProfiles, type Profile, PROFILES } from './profile';
+import { compareProfiles, type Profile, PROFILE_ICON_IDS, PROFILES } from './profile';
 import type { ProfileSelector } from './profile-selector';
 
 const OVERRIDE_DEADLINE = ['profile-override', 'end'] as const;
@@ -109,10 +109,12 @@ export class ProfileStore {
 
   /** An unsaved profile with no name, no conditions and the highest priority. */
   createDraft(): Profile {
+    // The icon sets the profile's colour in the week chart.
+    const usedIconIds = this.profiles.map(({ iconId }) => iconId);
     return {
       id: this.options.platform.secureRandom.createUuid(),
       name: '',
-      iconId: 'work',
+      iconId: PROFILE_ICON_IDS.find((iconId) => !usedIconIds.includes(iconId)) ?? 'work',
       priority: (this.profiles[0]?.priority ?? 0) + 1,
       isEnabled: true,
       weekdayMask: EVERY_DAY_MASK,

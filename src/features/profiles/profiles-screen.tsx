@@ -16,6 +16,7 @@ import type { Profile } from './profile';
 import { getProfileAppearance } from './profile-appearance';
 import type { ProfileStore } from './profile-store';
 import { WeekCard } from './week-card';
+import { IconBadge } from '../../ui/icon-badge';
 
 interface ProfilesScreenProps {
   profileStore: ProfileStore;
@@ -34,8 +35,8 @@ export const ProfilesScreen = observer(function ProfilesScreen(props: ProfilesSc
     const { icon, tone } = getProfileAppearance(profile);
     const isActive = profile.id === activeProfile?.id;
     return {
-      icon,
-      tone: profile.isEnabled || isActive ? tone : 'neutral',
+      // The badge is the week chart's legend, so it stays with large text.
+      leading: <IconBadge icon={icon} tone={profile.isEnabled || isActive ? tone : 'neutral'} />,
       title: profile.name,
       subtitle: describeProfile(profile, formatters, t),
       status: isActive ? activeStatus : null,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../i18n/formatters-context';
 import { Row, RowGroupItem } from '../../ui/row';
-import { StatusPill } from '../../ui/status-pill';
 import { Switch } from '../../ui/switch';
 import { describeCalendarEvent, describeRecurrence } from './describe-reminder';
 import { findNextOccurrenceMs } from './recurrence';
@@ -88,7 +87,7 @@ function CustomReminderRow({ reminder, dueAtMs, onToggle }: CustomReminderRowPro
       title={title}
       subtitle={hasTime ? t('reminders.summary', { time, detail }) : detail}
       maxLineCount={2}
-      trailing={isFinished ? <StatusPill label={t('reminders.finished')} tone="neutral" /> : null}
+      status={isFinished ? { label: t('reminders.finished'), tone: 'neutral' } : null}
       control={
         !isFinished && <Switch key={id} label={title} isOn={isEnabled} onChange={onToggle} />
       }

@@ -54,7 +54,7 @@ export function FirmwareSteps({ job, hasResourceStep }: FirmwareStepsProps) {
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, rowGap: SPACING.screenMargin },
   step: { flexGrow: 1, minWidth: '30%', gap: SPACING.smallGap },
   bar: { height: 8, borderRadius: RADII.pill },
   currentBar: { opacity: 0.45 },

@@ -122,7 +122,12 @@ export const UploadHero = observer(function UploadHero(props: UploadHeroProps) {
     </BandIllustration>
   );
   return (
-    <HeroCard illustration={illustration} isInactive={tone !== 'primary'} style={styles.statusCard}>
+    <HeroCard
+      illustration={illustration}
+      isIllustrationDecorative
+      isInactive={tone !== 'primary'}
+      style={styles.statusCard}
+    >
       <View aria-live="polite" style={styles.statusTexts}>
         {displayName ? (
           <Text variant="label" tone="neutral" numberOfLines={2}>

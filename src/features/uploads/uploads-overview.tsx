@@ -34,6 +34,7 @@ const KindRow = observer(function KindRow(props: {
 }) {
   const { bandConnection, kind } = props;
   const { t } = useTranslation();
+  const router = useRouter();
   const capability = bandConnection.getCapability(UPLOAD_CAPABILITIES[kind]);
   // Relay mode affects every row, so the screen's banner explains it once.
   const needsKey = capability.level === 'unsupported' && capability.reason === 'keyRequired';
@@ -57,6 +58,7 @@ const KindRow = observer(function KindRow(props: {
       tone={capability.level === 'unsupported' ? 'neutral' : tone}
       title={t(`uploads.kind.${kind}.name`)}
       subtitle={subtitle}
+      onPress={needsKey ? () => router.push('/band') : undefined}
     />
   );
 });
@@ -79,7 +81,12 @@ export const UploadsOverview = observer(function UploadsOverview(props: UploadsO
 
   return (
     <>
-      <HeroCard illustration={illustration} isInactive={isOffline} contentStyle={styles.hero}>
+      <HeroCard
+        isIllustrationDecorative
+        illustration={illustration}
+        isInactive={isOffline}
+        contentStyle={styles.hero}
+      >
         {band.firmwareVersion !== null && (
           <StatusPill
             label={t('uploads.overview.version', { version: band.firmwareVersion })}
