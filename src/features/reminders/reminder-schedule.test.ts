@@ -230,3 +230,14 @@ test('the list groups reminders by day, with inactive ones last', async () => {
   const layout = reminderStore.listItems.map(({ type, key }) => (type === 'header' ? '#' : key));
   expect(layout).toEqual(['#', 'stand-up', 'late', '#', 'midnight', '#', 'off']);
 });
+
+test('a reminder whose schedule entry was damaged alerts on time', async () => {
+  const context = await createReminderContext();
+  const entries = context.platform.keyValueStorage.stores.get('reminder-schedule');
+  for (const key of entries.keys()) entries.set(key, '{');
+
+  await context.restartProcess();
+  await context.advanceClock(2 * HOUR_MS);
+
+  expect(listShownAlerts(context)).toEqual(['2027-01-12T10:00Z Stand-up']);
+});

@@ -161,6 +161,7 @@ export class ReminderSchedule {
       return;
     }
     transaction(() => {
+      this.repairIndex();
       this.emitDueReminders(nowMs);
       this.refreshSummary();
     });
