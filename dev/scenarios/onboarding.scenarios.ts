@@ -19,7 +19,7 @@ export const scenarios: Scenario[] = [
       platform.permissions.refusedNames.add('notificationAccess');
       platform.permissions.setGranted('notificationAccess', false);
     },
-    getSteps: (t) => [{ press: t('onboarding.permissions.notificationAccess.title') }],
+    getSteps: (t) => [{ press: t('permissions.names.notificationAccess') }],
   },
   { name: 'onboarding-power', route: '/onboarding/power' },
 ];

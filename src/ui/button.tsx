@@ -48,6 +48,7 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isDimmed={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compactButton, { backgroundColor }, style]}
     >

@@ -139,7 +139,6 @@ function PickerSheet<Value>(props: PickerSheetProps<Value>) {
     <View style={styles.footer}>
       {props.accessory}
       <View style={styles.buttons}>
-        {' '}
         <Button label={t('common.cancel')} variant="text" onPress={onClose} style={styles.button} />
         <Button
           label={t('common.done')}

@@ -8,7 +8,7 @@ import { IconBadge } from './icon-badge';
 import { StatusPill } from './status-pill';
 import { SwitchIndicator } from './switch';
 import { Text } from './text';
-import { RADII, SPACING, type Tone, useTheme } from './theme';
+import { DISABLED_OPACITY, RADII, SPACING, type Tone, useTheme } from './theme';
 import { Touchable } from './touchable';
 import { useHasLargeText } from './use-has-large-text';
 
@@ -29,17 +29,21 @@ interface RowContentProps {
   leading?: ReactNode;
   /** Not interactive; a row with `onPress` defaults to a chevron. */
   trailing?: ReactNode;
+  /** Dims everything but the subtitle, which gives the reason. */
+  isDisabled?: boolean;
 }
 
 function RowContent(props: RowContentProps & { footer?: ReactNode }) {
   const { title, subtitle, subtitleTone = 'neutral', maxLineCount, icon, tone } = props;
   const hasLargeText = useHasLargeText();
+  const leading = props.leading ?? (icon && !hasLargeText && <IconBadge icon={icon} tone={tone} />);
+  const dimmedStyle = props.isDisabled && styles.dimmed;
 
   return (
     <>
-      {props.leading ?? (icon && !hasLargeText && <IconBadge icon={icon} tone={tone} />)}
+      {leading ? <View style={dimmedStyle}>{leading}</View> : null}
       <View style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={maxLineCount}>
+        <Text variant="rowTitle" numberOfLines={maxLineCount} style={dimmedStyle}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
@@ -51,7 +55,7 @@ function RowContent(props: RowContentProps & { footer?: ReactNode }) {
         )}
         {props.footer ? <View style={styles.footer}>{props.footer}</View> : null}
       </View>
-      {props.trailing ? <View style={styles.trailing}>{props.trailing}</View> : null}
+      {props.trailing ? <View style={[styles.trailing, dimmedStyle]}>{props.trailing}</View> : null}
     </>
   );
 }
@@ -59,7 +63,6 @@ function RowContent(props: RowContentProps & { footer?: ReactNode }) {
 interface RowProps extends RowContentProps {
   onPress?: () => void;
   onLongPress?: () => void;
-  isDisabled?: boolean;
   /** An interactive element, such as a Switch, beside the row's own press target. */
   control?: ReactNode;
   /** A pill at the row's end, or below its subtitle where the width is insufficient. */
@@ -78,6 +81,7 @@ export function Row({ onPress, onLongPress, isDisabled, control, status, ...cont
   const body = (
     <RowContent
       {...content}
+      isDisabled={isDisabled}
       footer={isStatusStacked && statusPill}
       trailing={statusPill && !isStatusStacked ? statusPill : (content.trailing ?? chevron)}
     />
@@ -88,6 +92,7 @@ export function Row({ onPress, onLongPress, isDisabled, control, status, ...cont
       {onPress ? (
         <Touchable
           disabled={isDisabled}
+          isDimmed={false}
           onPress={() => onPress()}
           onLongPress={onLongPress}
           style={bodyStyle}
@@ -95,7 +100,9 @@ export function Row({ onPress, onLongPress, isDisabled, control, status, ...cont
           {body}
         </Touchable>
       ) : (
-        <View style={bodyStyle}>{body}</View>
+        <View aria-disabled={isDisabled} style={bodyStyle}>
+          {body}
+        </View>
       )}
       {control ? <View style={styles.control}>{control}</View> : null}
     </FadingView>
@@ -105,7 +112,6 @@ export function Row({ onPress, onLongPress, isDisabled, control, status, ...cont
 interface ToggleRowProps extends Omit<RowContentProps, 'trailing'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
   role?: 'switch' | 'checkbox' | 'radio';
 }
 
@@ -139,10 +145,11 @@ export function ToggleRow(props: ToggleRowProps) {
         role={role}
         aria-checked={isOn}
         disabled={isDisabled}
+        isDimmed={false}
         onPress={toggleValue}
         style={styles.body}
       >
-        <RowContent {...content} trailing={indicator} />
+        <RowContent {...content} isDisabled={isDisabled} trailing={indicator} />
       </Touchable>
     </FadingView>
   );
@@ -186,6 +193,7 @@ const styles = StyleSheet.create({
     gap: 14,
   },
   bodyBeforeControl: { paddingEnd: SPACING.smallGap },
+  dimmed: { opacity: DISABLED_OPACITY },
   texts: { flex: 1 },
   footer: { alignItems: 'flex-start', marginTop: 6 },
   trailing: { maxWidth: '40%' },

@@ -5,11 +5,14 @@ import { DISABLED_OPACITY, useTheme } from './theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  /** Defaults to `disabled`. False keeps a disabled control's text readable. */
+  isDimmed?: boolean;
   children?: ReactNode;
 }
 
 /** The base of every control: a ripple that follows the rounded corners, and a disabled look. */
-export function Touchable({ style, disabled, role = 'button', ...pressableProps }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const { style, disabled, isDimmed = disabled, role = 'button', ...pressableProps } = props;
   const { isDark } = useTheme();
   const rippleColor = isDark ? 'rgba(255, 255, 255, 0.14)' : 'rgba(16, 24, 21, 0.12)';
 
@@ -22,7 +25,7 @@ export function Touchable({ style, disabled, role = 'button', ...pressableProps 
         { overflow: 'hidden' },
         style,
         pressed && { opacity: 0.85 },
-        disabled && { opacity: DISABLED_OPACITY },
+        isDimmed && { opacity: DISABLED_OPACITY },
       ]}
       {...pressableProps}
     />

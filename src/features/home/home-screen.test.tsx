@@ -39,3 +39,28 @@ test('Reconnect connects a band that the owner disconnected', async () => {
 
   expect(context.band.isConnected).toBe(true);
 });
+
+test('a refused request for notification access explains restricted settings', async () => {
+  const context = await createPairedContext();
+  context.platform.permissions.refusedNames.add('notificationAccess');
+  context.platform.permissions.setGranted('notificationAccess', false);
+  await renderApp(context);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  await advanceApp(context);
+
+  expect(screen.getByText('Was the switch greyed out?')).toBeOnTheScreen();
+});
+
+test('a row of the permissions sheet requests its permission', async () => {
+  const context = await createPairedContext();
+  context.platform.permissions.setGranted('notificationAccess', false);
+  context.platform.permissions.setGranted('exactAlarms', false);
+  await renderApp(context);
+
+  fireEvent.press(screen.getByRole('button', { name: '1 more' }));
+  fireEvent.press(screen.getByText('Alarms and reminders'));
+  await advanceApp(context);
+
+  expect(context.platform.permissions.requestedNames).toEqual(['exactAlarms']);
+});

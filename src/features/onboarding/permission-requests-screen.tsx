@@ -11,29 +11,24 @@ import { Row, RowGroup } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
+import { PERMISSION_APPEARANCES } from '../permissions/permission-appearances';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import { OnboardingHeading, OnboardingPage } from './onboarding-page';
 import type { OnboardingStore } from './onboarding-store';
 import { RestrictedSettingsSheet } from './restricted-settings-sheet';
 
 const NEARBY_DEVICES_API_LEVEL = 31;
-const RESTRICTED_SETTINGS_API_LEVEL = 33;
 
 // The battery exemption is first because it also covers service starts and exact alarms.
 const ESSENTIAL_PERMISSIONS = [
-  { name: 'batteryExemption', icon: 'battery-heart-outline', tone: 'amber' },
-  { name: 'notificationAccess', icon: 'message-badge-outline', tone: 'primary' },
-  { name: 'bluetooth', icon: 'bluetooth', tone: 'blue' },
-  { name: 'postNotifications', icon: 'bell-outline', tone: 'violet' },
+  'batteryExemption',
+  'notificationAccess',
+  'bluetooth',
+  'postNotifications',
 ] as const;
+const OPTIONAL_PERMISSIONS = ['phone', 'contacts', 'calendar'] as const;
 
-const OPTIONAL_PERMISSIONS = [
-  { name: 'phone', icon: 'phone-outline', tone: 'primary' },
-  { name: 'contacts', icon: 'account-outline', tone: 'blue' },
-  { name: 'calendar', icon: 'calendar-outline', tone: 'amber' },
-] as const;
-
-type PermissionEntry = (typeof ESSENTIAL_PERMISSIONS | typeof OPTIONAL_PERMISSIONS)[number];
+type OnboardingPermission = (typeof ESSENTIAL_PERMISSIONS | typeof OPTIONAL_PERMISSIONS)[number];
 
 interface PermissionRequestsScreenProps {
   onboardingStore: OnboardingStore;
@@ -58,27 +53,23 @@ export const PermissionRequestsScreen = observer(function PermissionRequestsScre
   platform,
 }: PermissionRequestsScreenProps) {
   const { t } = useTranslation();
-  const [isRestrictedSheetVisible, setIsRestrictedSheetVisible] = useState(false);
+  const [isAccessRefused, setIsAccessRefused] = useState(false);
   const { apiLevel } = platform.phoneInfo;
 
   const requestPermission = async (name: PermissionName) => {
     const isGranted = await permissionsStore.requestPermission(name);
-    // Android offers "Allow restricted settings" only after one refused attempt.
-    if (name === 'notificationAccess' && apiLevel >= RESTRICTED_SETTINGS_API_LEVEL) {
-      setIsRestrictedSheetVisible(!isGranted);
-    }
+    if (name === 'notificationAccess') setIsAccessRefused(!isGranted);
   };
   const startRequest = (name: PermissionName) =>
     runDetached(platform.errorLog, 'request-permission', requestPermission(name));
 
-  const renderRow = ({ name, icon, tone }: PermissionEntry) => {
+  const renderRow = (name: OnboardingPermission) => {
     const isGranted = permissionsStore.isGranted(name);
     return (
       <Row
         key={name}
-        icon={icon}
-        tone={tone}
-        title={t(`onboarding.permissions.${name}.title`)}
+        {...PERMISSION_APPEARANCES[name]}
+        title={t(`permissions.names.${name}`)}
         subtitle={t(`onboarding.permissions.${name}.reason`)}
         status={isGranted ? null : { label: t('onboarding.permissions.allow') }}
         trailing={isGranted && <GrantedIcon />}
@@ -91,7 +82,7 @@ export const PermissionRequestsScreen = observer(function PermissionRequestsScre
     <OnboardingPage
       onboardingStore={onboardingStore}
       step="permissions"
-      isSkipping={ESSENTIAL_PERMISSIONS.some(({ name }) => !permissionsStore.isGranted(name))}
+      isSkipping={ESSENTIAL_PERMISSIONS.some((name) => !permissionsStore.isGranted(name))}
     >
       <OnboardingHeading
         title={t('onboarding.permissions.title')}
@@ -107,9 +98,9 @@ export const PermissionRequestsScreen = observer(function PermissionRequestsScre
       </Text>
       <RestrictedSettingsSheet
         platform={platform}
-        isVisible={isRestrictedSheetVisible}
-        onRetry={() => startRequest('notificationAccess')}
-        onClose={() => setIsRestrictedSheetVisible(false)}
+        permissionsStore={permissionsStore}
+        isAccessRefused={isAccessRefused}
+        onClose={() => setIsAccessRefused(false)}
       />
     </OnboardingPage>
   );

@@ -7,20 +7,27 @@ import { Button } from '../../ui/button';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { StepList } from '../pairing/step-list';
+import type { PermissionsStore } from '../permissions/permissions-store';
+
+const RESTRICTED_SETTINGS_API_LEVEL = 33;
 
 interface RestrictedSettingsSheetProps {
   platform: PlatformAdapters;
-  isVisible: boolean;
-  onRetry: () => void;
+  permissionsStore: PermissionsStore;
+  /** Android offers "Allow restricted settings" only after a refused notification access request. */
+  isAccessRefused: boolean;
   onClose: () => void;
 }
 
 export function RestrictedSettingsSheet(props: RestrictedSettingsSheetProps) {
-  const { platform, isVisible, onRetry, onClose } = props;
-  const { buildInfo, errorLog, installedApps } = platform;
+  const { platform, permissionsStore, isAccessRefused, onClose } = props;
+  const { buildInfo, errorLog, installedApps, phoneInfo } = platform;
   const { t } = useTranslation();
   const openAppInfo = () =>
     runDetached(errorLog, 'open-app-info', installedApps.openAppSettings(buildInfo.packageId));
+  const retryRequest = async () => {
+    if (await permissionsStore.requestPermission('notificationAccess')) onClose();
+  };
 
   const steps = [
     {
@@ -40,14 +47,17 @@ export function RestrictedSettingsSheet(props: RestrictedSettingsSheetProps) {
   ];
   const footer = (
     <>
-      <Button label={t('common.retry')} onPress={onRetry} />
+      <Button
+        label={t('common.retry')}
+        onPress={() => runDetached(errorLog, 'request-permission', retryRequest())}
+      />
       <Button label={t('onboarding.skip')} variant="text" isCompact onPress={onClose} />
     </>
   );
 
   return (
     <Sheet
-      isVisible={isVisible}
+      isVisible={isAccessRefused && phoneInfo.apiLevel >= RESTRICTED_SETTINGS_API_LEVEL}
       title={t('onboarding.restricted.title')}
       onClose={onClose}
       footer={footer}

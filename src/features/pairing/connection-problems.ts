@@ -7,6 +7,8 @@ export type ConnectionFix = keyof typeof messages.problem.fix;
 
 interface ConnectionProblem {
   titleKey: keyof typeof messages.problem.title;
+  /** Replaces the error code's general text. */
+  messageKey?: 'pairing.problem.conflictMessage' | 'pairing.scanProblem.bluetooth-off.message';
   icon: IconName;
   /** Null if only another attempt can help. */
   fix: ConnectionFix | null;
@@ -30,6 +32,7 @@ const REFUSED_PROBLEM: ConnectionProblem = {
 const CONNECTION_PROBLEMS: Record<BandErrorCode, ConnectionProblem> = {
   'bluetooth-off': {
     titleKey: 'bluetooth',
+    messageKey: 'pairing.scanProblem.bluetooth-off.message',
     icon: 'bluetooth-off',
     fix: 'enableBluetooth',
     helpArticleId: 'missing-alerts',
@@ -66,6 +69,7 @@ const CONNECTION_PROBLEMS: Record<BandErrorCode, ConnectionProblem> = {
   },
   'official-app-conflict': {
     titleKey: 'appConflict',
+    messageKey: 'pairing.problem.conflictMessage',
     icon: 'swap-horizontal',
     fix: 'openAppInfo',
     helpArticleId: 'official-app',
@@ -88,14 +92,11 @@ const CONNECTION_PROBLEMS: Record<BandErrorCode, ConnectionProblem> = {
 
 /** `appName` is the display name of the band's official app. */
 export function describeConnectionProblem(errorCode: BandErrorCode, appName: string, t: Translate) {
-  const { titleKey, ...problem } = CONNECTION_PROBLEMS[errorCode];
-  const isConflict = errorCode === 'official-app-conflict';
+  const { titleKey, messageKey, ...problem } = CONNECTION_PROBLEMS[errorCode];
   return {
     ...problem,
     title: t(`pairing.problem.title.${titleKey}`, { app: appName }),
-    message: isConflict
-      ? t('pairing.problem.conflictMessage', { app: appName })
-      : t(`band.error.${errorCode}`),
-    canUseRelay: isConflict,
+    message: t(messageKey ?? `band.error.${errorCode}`, { app: appName }),
+    canUseRelay: errorCode === 'official-app-conflict',
   };
 }

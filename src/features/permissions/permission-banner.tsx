@@ -10,6 +10,7 @@ interface PermissionBannerProps {
   permissionsStore: PermissionsStore;
   permissionName: PermissionName;
   secondaryAction?: ButtonAction;
+  onRefused?: () => void;
 }
 
 /** Says what a missing permission blocks. Renders nothing while it is granted. */
@@ -17,9 +18,14 @@ export const PermissionBanner = observer(function PermissionBanner({
   permissionsStore,
   permissionName,
   secondaryAction,
+  onRefused,
 }: PermissionBannerProps) {
   const { t } = useTranslation();
   if (permissionsStore.isGranted(permissionName)) return null;
+
+  const requestPermission = async () => {
+    if (!(await permissionsStore.requestPermission(permissionName))) onRefused?.();
+  };
 
   return (
     <Banner
@@ -29,7 +35,7 @@ export const PermissionBanner = observer(function PermissionBanner({
       message={t(`permissions.missing.${permissionName}`)}
       action={{
         label: t('permissions.openSettings'),
-        onPress: () => void permissionsStore.requestPermission(permissionName),
+        onPress: () => void requestPermission(),
       }}
       secondaryAction={secondaryAction}
     />
