@@ -57,6 +57,12 @@ export const scenarios: Scenario[] = [
     getSteps: (t) => [{ press: t('alertStyle.allIcons') }],
   },
   {
+    name: 'app-rule-template-error',
+    route: MESSAGES_ROUTE,
+    setUp: addSampleAppRules,
+    getSteps: (t) => [{ fill: t('alertStyle.template.title'), text: '{sender}: {body}' }],
+  },
+  {
     name: 'app-rule-recorder',
     route: MESSAGES_ROUTE,
     setUp: addSampleAppRules,

@@ -43,6 +43,10 @@ export const scenarios: Scenario[] = [
   },
   defineScenario('health-listener-stopped', stopListener),
   defineScenario('health-band-offline', leaveRange),
+  {
+    ...defineScenario('health-band-connecting', leaveRange),
+    getSteps: (t) => [{ press: t('home.reconnect') }],
+  },
   defineScenario('health-key-refused', async (harness) => {
     harness.band.authKey = new Uint8Array(16);
     harness.band.dropLink();

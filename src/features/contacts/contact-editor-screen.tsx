@@ -122,7 +122,7 @@ const ContactEditor = observer(function ContactEditor(
           onPress={props.onRemove}
         />
       }
-      footer={<TestAlertButton {...props} request={testRequest} />}
+      footer={<TestAlertButton key={styleField} {...props} request={testRequest} />}
     >
       <RowGroup>
         <Row

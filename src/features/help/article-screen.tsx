@@ -70,7 +70,8 @@ export const ArticleScreen = observer(function ArticleScreen(props: ArticleScree
   const article = loadArticle(id, t);
   const { sections, steps } = article;
   const link = getArticleLink(id, bandConnection.band !== null);
-  const openLink = () => router.navigate(link.routePath);
+  // The article is often opened from the linked screen, which `navigate` would stack a second time.
+  const openLink = () => router.dismissTo(link.routePath);
 
   return (
     <Screen
