@@ -1,5 +1,10 @@
 import 'expo-router/testing-library';
 
+import { Dimensions } from 'react-native';
+
+// React Native's mock reports a fontScale of 2, which would select the large text layouts.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+
 // Reanimated's own mock lacks these exports.
 Object.assign(jest.requireMock('react-native-reanimated'), {
   LayoutAnimationConfig: ({ children }) => children,

@@ -159,7 +159,8 @@ function PickerSheet<Value>(props: PickerSheetProps<Value>) {
 
 const styles = StyleSheet.create({
   calendar: {
-    height: 420,
+    // Fits a month that spans six weeks.
+    height: 440,
     flexShrink: 1,
     marginHorizontal: SPACING.screenMargin,
     borderRadius: RADII.card,

@@ -44,6 +44,8 @@ export const DirectionSection = observer(function DirectionSection(props: Direct
         />
         {isReordering && (
           <Row
+            icon="wrap"
+            tone="violet"
             title={t('bandText.direction.lineLength')}
             control={
               <Stepper
