@@ -7,14 +7,11 @@ declare global {
   }
 }
 
-// The calendar of react-native-paper-dates has 40 and 46 dp buttons, and unlabelled icons inside
-// its labelled buttons. No prop changes either.
+// The calendar of react-native-paper-dates has 40 and 46 dp buttons, and no prop changes their size.
 const CALENDAR_SELECTOR = '[data-testid=calendar]';
-const CALENDAR_ICON_SELECTOR = `${CALENDAR_SELECTOR} [role=img]`;
 
-async function findAxeViolations(exemptSelector: string): Promise<string[]> {
-  const context = { include: 'body', exclude: exemptSelector };
-  const { violations } = await window.axe.run(context, { resultTypes: ['violations'] });
+async function findAxeViolations(): Promise<string[]> {
+  const { violations } = await window.axe.run(document.body, { resultTypes: ['violations'] });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
@@ -40,7 +37,7 @@ function findSmallControls(exemptSelector: string): string[] {
 export async function auditPage(page: Page): Promise<string[]> {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   return [
-    ...(await page.evaluate(findAxeViolations, CALENDAR_ICON_SELECTOR)),
+    ...(await page.evaluate(findAxeViolations)),
     ...(await page.evaluate(findSmallControls, CALENDAR_SELECTOR)),
   ];
 }

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
+import { Icon, type IconName } from './icon';
 import { DARK_THEME, FONT_FAMILIES, LIGHT_THEME, type Theme, ThemeContext } from './theme';
 
 // Material's opacity for disabled content, 38%.
@@ -11,6 +12,13 @@ const DISABLED_ALPHA_HEX = '61';
 export type ThemePreference = 'system' | 'light' | 'dark';
 
 // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle every component.
+// Paper's own icons are not mirrored, so the calendar's arrows would point inwards in Arabic.
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
+    <Icon name={name as IconName} size={size} color={color} />
+  ),
+};
+
 function createPaperTheme({ isDark, colors, tones }: Theme) {
   return {
     ...DefaultTheme,
@@ -67,7 +75,9 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   return (
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        {children}
+      </PaperProvider>
     </ThemeContext>
   );
 }
