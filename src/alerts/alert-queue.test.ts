@@ -192,3 +192,16 @@ test('a new alert shortens the backoff of an RFCOMM band to one minute', async (
 
   expect(listReceivedTitles(context)).toEqual(['A']);
 });
+
+test('a call that ended during its write does not ring after a restart', async () => {
+  const context = await createPairedContext();
+  context.band.faults.isUnresponsive = true;
+  context.services.alertQueue.enqueueAlert({ kind: 'call', title: 'Mum' });
+  await context.advanceClock();
+  context.services.alertQueue.enqueueAlert({ kind: 'callEnded' });
+
+  context.band.faults.isUnresponsive = false;
+  await context.restartProcess();
+
+  expect(listReceivedTitles(context)).toEqual([]);
+});

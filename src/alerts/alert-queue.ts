@@ -116,6 +116,7 @@ export class AlertQueue {
   }
 
   private async flushBacklog(): Promise<void> {
+    this.dropEndedCalls();
     await this.runLane('call', MAX_BACKLOG_AFTER_RECONNECTION);
     await this.runLane('ordinary', MAX_BACKLOG_AFTER_RECONNECTION);
     this.expireAlerts();
@@ -181,6 +182,13 @@ export class AlertQueue {
     if (this.inFlightAlerts.get(alert.id)?.isDismissed) this.finishAlert(alert, 'dismissed');
     else if (failureCount >= MAX_FAILURE_COUNT) this.finishAlert(alert, 'failed');
     else this.alerts.put({ ...alert, failureCount });
+  }
+
+  /** A call that ended during its write stays in storage if the process dies before that fails. */
+  private dropEndedCalls(): void {
+    for (const ending of this.alerts.getAll().filter(({ kind }) => kind === 'callEnded')) {
+      this.dropAlerts((alert) => alert.kind === 'call' && compareAlerts(alert, ending) < 0);
+    }
   }
 
   private dropAlerts(shouldDrop: (alert: QueuedAlert) => boolean): void {
