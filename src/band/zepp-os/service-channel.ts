@@ -25,6 +25,16 @@ export class ServiceChannel {
     }
   }
 
+  /** The list has no checksum, and a wrong entry would disable its service for the session. */
+  async verifyServiceList(): Promise<void> {
+    const previousList = new Map(this.encryptionByEndpoint);
+    await this.loadServiceList();
+    const isUnchanged = [...this.encryptionByEndpoint].every(
+      ([endpoint, isEncrypted]) => previousList.get(endpoint) === isEncrypted,
+    );
+    if (!isUnchanged) await this.loadServiceList();
+  }
+
   hasService({ endpoint }: ServiceCodec): boolean {
     return this.encryptionByEndpoint.has(endpoint);
   }

@@ -47,7 +47,8 @@ export class ZeppOsAdapter implements BandAdapter {
   }
 
   async initialize(): Promise<void> {
-    const { device } = this.services;
+    const { channel, device } = this.services;
+    await channel.verifyServiceList();
     // Started together, so that the failure of one does not skip the others.
     await Promise.all([device.syncTime(), device.reportDeviceInfo(), device.readBattery()]);
   }
