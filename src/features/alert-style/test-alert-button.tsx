@@ -12,6 +12,8 @@ import { Icon, type IconName } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { SPACING, type Tone, useTheme } from '../../ui/theme';
 
+const TEST_SOURCE_KEY = 'test-alert';
+
 type TestResult = DeliveryOutcome | 'waiting' | 'unpaired';
 
 const RESULT_STYLES: Record<TestResult, { icon: IconName; tone: Tone }> = {
@@ -52,10 +54,12 @@ export const TestAlertButton = observer(function TestAlertButton(props: TestAler
   );
 
   const sendTest = () => {
+    const sourceKey = request.sourceKey ?? TEST_SOURCE_KEY;
+    // An offline band gets only the latest test.
+    alertQueue.dropWaitingAlerts(sourceKey);
     setLastResult(bandConnection.band ? 'waiting' : 'unpaired');
     if (!bandConnection.band) return;
-    // Reusing the id keeps repeated presses from queueing several tests for an offline band.
-    waitingAlertId.current = alertQueue.enqueueAlert({ ...request, id: waitingAlertId.current });
+    waitingAlertId.current = alertQueue.enqueueAlert({ ...request, sourceKey });
   };
 
   return (
