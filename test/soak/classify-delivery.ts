@@ -31,8 +31,12 @@ export function classifyDelivery(expectation) {
 }
 
 /** Returns the figure that the latest receipt counts towards, or null if it is a fault. */
-export function classifyRepetition({ receipts, isDamaged }, phone) {
+export function classifyRepetition({ category, receipts, isDamaged }, phone) {
   const [previous, latest] = receipts.slice(-2);
+  const intervalMs = latest.receivedAtMs - previous.receivedAtMs;
+  if (category === 'Wake-ups' && phone.getFaultFreeMs(['damage:wake-up-last-ring']) < intervalMs) {
+    return 'Exceptions: wake-up twice, damaged record';
+  }
   const nativeReceipt = [previous, latest].find(({ kind }) => kind === 'nativeReminder');
   if (!nativeReceipt) return wasUnconfirmed(previous) ? 'Repeats: unconfirmed alert' : null;
   if (nativeReceipt.isTimeChangePending) return 'Exceptions: stored reminder twice, time change';

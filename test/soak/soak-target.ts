@@ -8,11 +8,14 @@ import { ReminderWorkload } from './reminder-workload';
 import { ResourceMonitor } from './resource-monitor';
 import { SoakPhone } from './soak-phone';
 
+// It ends between two full minutes, when no alarm pulse can be holding a wake lock.
+const IDLE_PHASE_MS = DAY_MS + HOUR_MS + 40 * SECOND_MS;
+
 /** Runs `plan` against one band, then one more day without faults. Returns the report. */
 export async function soakTarget(target, plan, seed) {
   const phone = new SoakPhone(target, plan, seed);
   const { clock, report } = phone;
-  const endWallClockMs = phone.wallClockMs + phone.durationMs + DAY_MS + HOUR_MS;
+  const endWallClockMs = phone.wallClockMs + phone.durationMs + IDLE_PHASE_MS;
   const oracle = new DeliveryOracle(phone);
   await phone.installApp();
   await clock.advanceTime(5 * SECOND_MS);
