@@ -41,6 +41,14 @@ async function startNap(harness: AppHarness, elapsedMinutes: number): Promise<vo
 export const scenarios: Scenario[] = [
   { name: 'alarms-empty', route: '/alarms', setUp: (harness) => harness.pairBand() },
   createFilledScenario('filled'),
+  createFilledScenario('12-hour-clock', ({ platform, services }) => {
+    platform.phoneInfo.localeSettings = {
+      ...platform.phoneInfo.localeSettings,
+      uses24HourClock: false,
+    };
+    services.localization.refreshLocaleSettings();
+    services.alarmStore.updateAlarm(1, { time: '22:30' });
+  }),
   { ...createFilledScenario('band-smart-wake'), modelId: 'smart-band-7' },
   { ...createFilledScenario('time-picker'), getSteps: (t) => [{ press: t('alarms.add') }] },
   {

@@ -41,6 +41,8 @@ export async function performStep(step: ScenarioStep, harness: AppHarness): Prom
     // React tracks the instance's own setter, so only the prototype's setter counts as typing.
     Reflect.set(Object.getPrototypeOf(input) as object, 'value', step.text, input);
     input.dispatchEvent(new Event('input', { bubbles: true }));
+  } else if ('scrollTo' in step) {
+    (await waitForControl(step.scrollTo)).scrollIntoView();
   } else if ('run' in step) {
     await step.run();
   }

@@ -51,6 +51,8 @@ function refuseLocation({ platform }: AppHarness): void {
   platform.permissions.setGranted('location', false);
 }
 
+const scrollToOverrides: Scenario['getSteps'] = (t) => [{ scrollTo: t('profiles.mutes.groups') }];
+
 export const scenarios: Scenario[] = [
   { name: 'profiles-empty', route: '/profiles' },
   createScenario('profiles-filled', '/profiles'),
@@ -64,13 +66,19 @@ export const scenarios: Scenario[] = [
   }),
   { name: 'profile-editor-new', route: '/profiles/new' },
   createScenario('profile-editor-overnight', '/profiles/sleep'),
-  createScenario('profile-editor-apps', '/profiles/work', { setUp: addAppOverrides }),
+  createScenario('profile-editor-apps', '/profiles/work', {
+    setUp: addAppOverrides,
+    getSteps: scrollToOverrides,
+  }),
   createScenario('profile-editor-app-sheet', '/profiles/sleep', {
     setUp: addSampleAppRules,
     getSteps: (t) => [{ press: t('profiles.apps.add') }],
   }),
-  createScenario('profile-editor-place', '/profiles/gym', {
-    getSteps: (t) => [{ press: t('profiles.geofence.useCurrent') }],
+  createScenario('profile-editor-geofence', '/profiles/gym', {
+    getSteps: (t) => [
+      { press: t('profiles.geofence.useCurrent') },
+      { scrollTo: t('profiles.geofence.title') },
+    ],
   }),
   createScenario('profile-editor-permission-needed', '/profiles/gym', { setUp: refuseLocation }),
   createScenario('profile-editor-error', '/profiles/new', {
@@ -86,6 +94,7 @@ export const scenarios: Scenario[] = [
     name: 'profile-editor-unsupported',
     route: '/profiles/new',
     setUp: (harness) => harness.pairBand({ mode: 'relay' }),
+    getSteps: scrollToOverrides,
   },
   { name: 'profile-editor-not-found', route: '/profiles/deleted' },
 ];

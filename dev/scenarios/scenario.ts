@@ -2,10 +2,11 @@ import type { Translate } from '../../src/i18n/localization';
 import type { AppHarness } from '../app-harness';
 import type { FakePlatformOptions } from '../fake-platform/create-fake-platform';
 
-/** `press` and `fill` name a control by its accessibility label or the start of its text. */
+/** A step names a control by its accessibility label or the start of its text. */
 export type ScenarioStep =
   | { press: string }
   | { fill: string; text: string }
+  | { scrollTo: string }
   | { advanceMs: number }
   | { run: () => void | Promise<void> };
 

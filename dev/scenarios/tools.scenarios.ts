@@ -49,10 +49,6 @@ export const scenarios: Scenario[] = [
   }),
   createSheetScenario('find', 'band-offline', moveBandAway),
   createSheetScenario('find', 'unsupported', (harness) => harness.pairBand({ mode: 'relay' })),
-  {
-    ...createSheetScenario('find', 'no-controls', (harness) => harness.pairBand({ mode: 'relay' })),
-    modelId: 'mi-band-3',
-  },
   createSheetScenario('timer', 'sheet'),
   createSheetScenario('timer', 'running', startSampleTimers),
   createSheetScenario('countdown', 'sheet'),

@@ -1,10 +1,10 @@
-import { Slider } from './slider';
-import type { RangeControlProps } from './stepper';
+import type { ComponentProps } from 'react';
 
-interface DiscreteSliderProps extends Omit<RangeControlProps, 'min' | 'max' | 'step'> {
+import { Slider } from './slider';
+
+interface DiscreteSliderProps extends Omit<ComponentProps<typeof Slider>, 'min' | 'max' | 'step'> {
   /** The selectable values, in ascending order. They are evenly spaced along the track. */
   stops: readonly number[];
-  isHeaderHidden?: boolean;
 }
 
 /** A `value` between two stops is drawn at the lower one. */

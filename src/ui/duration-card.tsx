@@ -18,6 +18,7 @@ export function DurationCard({ unitMs, stops, ...rangeProps }: DurationCardProps
     <Card title={label} accessory={<Stepper {...rangeProps} valueText={valueText} />}>
       <DiscreteSlider
         isHeaderHidden
+        hasStepper
         label={label}
         valueText={valueText}
         stops={stops}

@@ -8,6 +8,7 @@ import type { IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { Text } from './text';
 import type { Tone } from './theme';
+import { useHasLargeText } from './use-has-large-text';
 
 interface RunningTimerRowProps {
   icon: IconName;
@@ -30,10 +31,11 @@ export function formatTimerFigure(durationMs: number): string {
 
 export function RunningTimerRow({ icon, tone, durationMs, caption, onStop }: RunningTimerRowProps) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card style={styles.row}>
-      <IconBadge icon={icon} tone={tone} />
+      {!hasLargeText && <IconBadge icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="smallFigure" role="timer">
           {formatTimerFigure(durationMs)}

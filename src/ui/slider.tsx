@@ -17,6 +17,8 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 interface SliderProps extends RangeControlProps {
   /** For a slider whose row or card already shows the label and value. */
   isHeaderHidden?: boolean;
+  /** Omits the keyboard buttons, whose labels would repeat those of an adjacent Stepper. */
+  hasStepper?: boolean;
 }
 
 export function Slider(props: SliderProps) {
@@ -81,7 +83,7 @@ export function Slider(props: SliderProps) {
         </View>
       </GestureDetector>
       {/* React Native delivers no arrow keys on Android, so a keyboard steps through buttons. */}
-      {!isDisabled && (
+      {!isDisabled && !props.hasStepper && (
         <View style={styles.keyboardButtons}>
           <KeyboardButton
             icon="minus"

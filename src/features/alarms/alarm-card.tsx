@@ -24,6 +24,7 @@ import { type Alarm, findNextRingMs } from './alarm';
 import type { AlarmStore } from './alarm-store';
 import { describeNextRing } from './describe-next-ring';
 import { SmartWakeControls } from './smart-wake-controls';
+import { TimeFigure } from './time-figure';
 
 interface AlarmCardProps {
   alarm: Alarm;
@@ -60,13 +61,7 @@ export const AlarmCard = observer(function AlarmCard(props: AlarmCardProps) {
           style={styles.summary}
         >
           <View style={styles.line}>
-            <Text
-              variant="figure"
-              tone={alarm.isEnabled ? undefined : 'neutral'}
-              style={styles.time}
-            >
-              {time}
-            </Text>
+            <TimeFigure timeText={time} tone={alarm.isEnabled ? undefined : 'neutral'} />
             <Icon
               name={isExpanded ? 'pencil-outline' : 'chevron-down'}
               size={20}
@@ -160,7 +155,6 @@ function AlarmActions({ alarm, alarmStore }: Pick<AlarmCardProps, 'alarm' | 'ala
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.smallGap },
   summary: { flex: 1 },
-  time: { flexShrink: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

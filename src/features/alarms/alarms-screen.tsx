@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { BandConnection } from '../../band/band-connection';
 import { Card } from '../../ui/card';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
+import { FadingView } from '../../ui/fading-view';
 import { Row, RowGroup } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
@@ -20,7 +21,6 @@ import { RingingWakeUpBanner } from './ringing-wake-up-banner';
 import type { WakeSessionStore } from './wake-session-store';
 import { WakeUpRow } from './wake-up-row';
 import type { WakeUpStore } from './wake-up-store';
-import { FadingView } from '../../ui/fading-view';
 
 interface AlarmsScreenProps {
   alarmStore: AlarmStore;

@@ -6,9 +6,8 @@ import { useFormatters } from '../../i18n/formatters-context';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { IconBadge } from '../../ui/icon-badge';
+import { Row } from '../../ui/row';
 import { Slider } from '../../ui/slider';
-import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useNowMs } from '../../ui/use-now';
 import { NAP_MINUTES_RANGE, type NapStore } from './nap-store';
@@ -24,36 +23,39 @@ export const NapCard = observer(function NapCard({ napStore }: { napStore: NapSt
 
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconBadge icon="power-sleep" tone="violet" />
-        <View style={styles.texts}>
-          <Text variant="rowTitle">{t('alarms.nap.title')}</Text>
-          <Text variant="caption" tone="neutral">
-            {t('alarms.nap.summary', { duration, time: formatters.formatTime(nowMs + durationMs) })}
-          </Text>
-        </View>
-        <Button
-          label={t('common.start')}
-          variant="tonal"
-          isCompact
-          onPress={() => napStore.startNap()}
+      <Row
+        icon="power-sleep"
+        tone="violet"
+        title={t('alarms.nap.title')}
+        subtitle={t('alarms.nap.summary', {
+          duration,
+          time: formatters.formatTime(nowMs + durationMs),
+        })}
+        control={
+          <Button
+            label={t('common.start')}
+            variant="tonal"
+            isCompact
+            onPress={() => napStore.startNap()}
+          />
+        }
+      />
+      <View style={styles.slider}>
+        <Slider
+          isHeaderHidden
+          label={t('alarms.nap.length')}
+          valueText={duration}
+          value={napStore.durationMinutes}
+          {...NAP_MINUTES_RANGE}
+          step={5}
+          onChange={(minutes) => napStore.setDuration(minutes)}
         />
       </View>
-      <Slider
-        isHeaderHidden
-        label={t('alarms.nap.length')}
-        valueText={duration}
-        value={napStore.durationMinutes}
-        {...NAP_MINUTES_RANGE}
-        step={5}
-        onChange={(minutes) => napStore.setDuration(minutes)}
-      />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingBottom: SPACING.smallGap },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14 },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  card: { paddingHorizontal: 0, paddingVertical: SPACING.smallGap, gap: 0, overflow: 'hidden' },
+  slider: { paddingHorizontal: SPACING.screenMargin },
 });

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useTranslation } from 'react-i18next';
 
-import type { WakeSessionStore } from './wake-session-store';
 import { RingingBanner } from '../../ui/ringing-banner';
+import type { WakeSessionStore } from './wake-session-store';
 
 export const RingingWakeUpBanner = observer(function RingingWakeUpBanner(props: {
   wakeSessionStore: WakeSessionStore;

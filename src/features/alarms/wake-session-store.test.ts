@@ -23,6 +23,14 @@ describe('a custom wake-up', () => {
     expect([...pulseLengthsMs]).toEqual([100, 300, 500, 700, 900]);
   });
 
+  test('shows only its title on a Mi Band 2', async () => {
+    const context = await createWakeUpContext({ modelId: 'mi-band-2' });
+
+    await context.advanceClock(TIME_UNTIL_DUE_MS + 5 * SECOND_MS);
+
+    expect(listShownAlerts(context)).toEqual([FIRST_ALERT]);
+  });
+
   test.each([
     ['mi-band-2', { type: 'pressButton' }],
     ['mi-band-3', { type: 'setFindPhone', isActive: true }],

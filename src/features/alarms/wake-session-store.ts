@@ -114,12 +114,14 @@ export class WakeSessionStore {
     this.stopSession();
     scheduler.setDeadline(...STEP_DEADLINE, nowMs + STEP_INTERVAL_MS);
     this.stored.update({ session: { reason, startedAtMs: nowMs, rampMs } });
+    const stopMethod = getWakeStopMethod(bandConnection);
     alertQueue.enqueueAlert({
       kind: 'alarm',
       sourceKey: SESSION_KEY,
       iconId: 'alarm',
       title,
-      body: t(`alarms.stopHint.${getWakeStopMethod(bandConnection)}`),
+      // The bands with a button show 18 bytes, which would cut the hint after its first word.
+      body: stopMethod === 'button' ? '' : t(`alarms.stopHint.${stopMethod}`),
       vibration: getWakeUpPattern(0),
     });
 

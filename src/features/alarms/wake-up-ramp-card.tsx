@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +9,6 @@ import { Slider } from '../../ui/slider';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { RAMP_MINUTES_RANGE } from './wake-up-store';
-import type { ReactNode } from 'react';
 
 const CHART_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 10;

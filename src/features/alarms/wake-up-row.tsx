@@ -46,5 +46,5 @@ export const WakeUpRow = observer(function WakeUpRow(props: { wakeUpStore: WakeU
 });
 
 const styles = StyleSheet.create({
-  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  subtitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, paddingTop: 2 },
 });

@@ -26,6 +26,7 @@ import { PermissionBanner } from '../permissions/permission-banner';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import { describeNextRing } from './describe-next-ring';
 import { RingingWakeUpBanner } from './ringing-wake-up-banner';
+import { TimeFigure } from './time-figure';
 import type { WakeSessionStore } from './wake-session-store';
 import { getWakeStopMethod } from './wake-stop-method';
 import { WakeUpRampCard } from './wake-up-ramp-card';
@@ -86,7 +87,7 @@ export const WakeUpScreen = observer(function WakeUpScreen(props: WakeUpScreenPr
           </BandIllustration>
         }
       >
-        <Text variant="figure">{formatters.formatTimeOfDay(parseTimeOfDay(time))}</Text>
+        <TimeFigure timeText={formatters.formatTimeOfDay(parseTimeOfDay(time))} />
         <Text variant="caption" tone="neutral">
           {isEnabled ? describeNextRing(ringMs, formatters, t) : t('alarms.off')}
         </Text>

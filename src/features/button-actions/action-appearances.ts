@@ -1,6 +1,6 @@
+import type { BadgeAppearance } from '../../ui/icon-badge';
 import type { ActionType } from './button-action';
 import type { Gesture } from './gesture';
-import type { BadgeAppearance } from '../../ui/icon-badge';
 
 export const GESTURE_APPEARANCES: Record<Gesture, BadgeAppearance> = {
   musicNext: { icon: 'skip-next', tone: 'primary' },

@@ -7,6 +7,7 @@ import type { Clipboard } from '../../platform/clipboard';
 import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
 import { Banner } from '../../ui/banner';
 import { Card } from '../../ui/card';
+import { DurationCard } from '../../ui/duration-card';
 import { RowGroup, ToggleRow } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
 import { SPACING } from '../../ui/theme';
@@ -21,7 +22,6 @@ import {
 } from './button-action';
 import { ActionNameField, DraftChoice, DraftTextField } from './draft-fields';
 import { HttpFields, WebhookFields } from './web-fields';
-import { DurationCard } from '../../ui/duration-card';
 
 const PAUSE_MINUTES_OPTIONS = [15, 30, 60, 120, 480];
 

@@ -9,6 +9,7 @@ import { Banner } from '../../ui/banner';
 import { Row, RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
+import { SectionHint } from '../../ui/section-hint';
 import { useNowMs } from '../../ui/use-now';
 import { ActionPermissionBanners } from './action-permission-banners';
 import type { BackgroundStartStores } from './background-start-sheet';
@@ -16,7 +17,6 @@ import { type Gesture, MUSIC_GESTURES, PRESS_GESTURES } from './gesture';
 import { GestureRow, type GestureRowStores } from './gesture-row';
 import type { GestureStore } from './gesture-store';
 import { RemoteHero } from './remote-hero';
-import { SectionHint } from '../../ui/section-hint';
 
 const HIGHLIGHT_DURATION_MS = 2_000;
 const HIGHLIGHT_REFRESH_MS = 500;

@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../i18n/formatters-context';
 import type { Coordinates } from '../../platform/geolocation';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
+import { DiscreteSlider } from '../../ui/discrete-slider';
 import { IconButton } from '../../ui/icon-button';
 import { StatusPill } from '../../ui/status-pill';
-import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
-import { SPACING } from '../../ui/theme';
+import { ToggleCard } from '../../ui/toggle-card';
 import type { PermissionsStore } from '../permissions/permissions-store';
 import { formatDistance } from './describe-profile';
 import { computeDistanceMeters } from './distance';
@@ -23,7 +21,6 @@ import { LocationPermissionBanner } from './location-permission-banner';
 import { formatCoordinates, parseCoordinates } from './parse-coordinates';
 import type { ProfileFormControl } from './profile-form';
 import { useCurrentPosition } from './use-current-position';
-import { DiscreteSlider } from '../../ui/discrete-slider';
 
 const RADIUS_STOPS_METERS = [
   100, 150, 200, 300, 400, 500, 750, 1_000, 1_500, 2_000, 3_000, 4_000, 5_000,
@@ -75,10 +72,6 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
     onBlur();
   };
 
-  const title = t('profiles.geofence.title');
-  const toggle = <Switch label={title} isOn={geofence !== null} onChange={toggleGeofence} />;
-  if (!geofence) return <Card title={title} accessory={toggle} />;
-
   const result = parseCoordinates(coordinatesText);
   const center = 'coordinates' in result ? result.coordinates : null;
   const errorText =
@@ -87,7 +80,13 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
       : undefined;
 
   return (
-    <Card title={title} accessory={toggle} style={styles.card}>
+    <ToggleCard
+      icon="map-marker-radius-outline"
+      tone="blue"
+      title={t('profiles.geofence.title')}
+      isOn={geofence !== null}
+      onChange={toggleGeofence}
+    >
       <LocationPermissionBanner permissionsStore={permissionsStore} />
       <GeofenceIllustration
         radiusMeters={radiusMeters}
@@ -143,7 +142,7 @@ export function GeofenceCard({ control, platform, permissionsStore }: GeofenceCa
           />
         }
       />
-    </Card>
+    </ToggleCard>
   );
 }
 
@@ -158,7 +157,3 @@ function DistancePill(props: { center: Coordinates; position: Coordinates; radiu
     <StatusPill hasDot tone="blue" label={t('profiles.geofence.distanceAway', { distance })} />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.gap },
-});

@@ -65,7 +65,7 @@ export const ManualOverrideSheet = observer(function ManualOverrideSheet(
           <ProfileChoice profileStore={profileStore} profile={null} />
         </RowGroup>
       </View>
-      <DurationCard profileStore={profileStore} />
+      <OverrideDurationCard profileStore={profileStore} />
     </Sheet>
   );
 });
@@ -96,7 +96,7 @@ const ProfileChoice = observer(function ProfileChoice(
   );
 });
 
-const DurationCard = observer(function DurationCard({ profileStore }: StoreProps) {
+const OverrideDurationCard = observer(function OverrideDurationCard({ profileStore }: StoreProps) {
   const { manualOverride } = profileStore;
   const { t } = useTranslation();
   const formatters = useFormatters();

@@ -36,6 +36,7 @@ export const OverrideFields = observer(function OverrideFields(props: OverrideFi
   const { value: overrides, onChange } = useController({ control, name: 'overrides' }).field;
   const changeOverrides = (changes: Partial<ProfileOverrides>) =>
     onChange({ ...overrides, ...changes });
+  const hasPatterns = bandConnection.hasCapability('vibrationPattern');
   const samplePattern = scaleVibration(VIBRATION_PRESETS.double, overrides.vibrationStrength);
 
   return (
@@ -64,12 +65,16 @@ export const OverrideFields = observer(function OverrideFields(props: OverrideFi
         />
       </RowGroup>
       <Card title={t('profiles.strength.title')}>
-        <VibrationBars pattern={samplePattern} size="large" />
+        <VibrationBars
+          pattern={samplePattern}
+          size="large"
+          tone={hasPatterns ? 'primary' : 'neutral'}
+        />
         <ChoiceChips
           label={t('profiles.strength.title')}
           options={STRENGTHS.map((value) => ({ value, label: t(`profiles.strength.${value}`) }))}
           value={overrides.vibrationStrength}
-          isDisabled={!bandConnection.hasCapability('vibrationPattern')}
+          isDisabled={!hasPatterns}
           onChange={(vibrationStrength) => changeOverrides({ vibrationStrength })}
         />
         <CapabilityNotice

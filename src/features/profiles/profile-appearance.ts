@@ -1,5 +1,5 @@
-import type { Profile } from './profile';
 import type { BadgeAppearance } from '../../ui/icon-badge';
+import type { Profile } from './profile';
 
 const APPEARANCES: Record<Profile['iconId'], BadgeAppearance> = {
   work: { icon: 'briefcase-outline', tone: 'blue' },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/formatters-context';
 import { Banner } from '../../ui/banner';
 import { CardsIllustration, EmptyState } from '../../ui/empty-state';
+import { IconBadge } from '../../ui/icon-badge';
 import { ReorderableRows } from '../../ui/reorderable-rows';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -16,7 +17,6 @@ import type { Profile } from './profile';
 import { getProfileAppearance } from './profile-appearance';
 import type { ProfileStore } from './profile-store';
 import { WeekCard } from './week-card';
-import { IconBadge } from '../../ui/icon-badge';
 
 interface ProfilesScreenProps {
   profileStore: ProfileStore;
@@ -59,7 +59,7 @@ export const ProfilesScreen = observer(function ProfilesScreen(props: ProfilesSc
         emptyState={<ProfilesEmptyState />}
         fixedLastRow={
           <Row
-            {...getProfileAppearance(null)}
+            leading={<IconBadge {...getProfileAppearance(null)} />}
             title={t('profiles.default')}
             subtitle={t('profiles.defaultCaption')}
             status={activeProfile ? null : activeStatus}

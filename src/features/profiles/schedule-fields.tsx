@@ -6,8 +6,8 @@ import { parseTimeOfDay, serializeTimeOfDay } from '../../scheduler/time-of-day'
 import { Card } from '../../ui/card';
 import { PickerFieldGroup, TimeField } from '../../ui/picker-fields';
 import { RowGroup, ToggleRow } from '../../ui/row';
-import { Switch } from '../../ui/switch';
 import { Text } from '../../ui/text';
+import { ToggleCard } from '../../ui/toggle-card';
 import { WeekdayPicker } from '../../ui/weekday-picker';
 import { type Profile, profileSchema } from './profile';
 import type { ProfileFormControl } from './profile-form';
@@ -21,6 +21,7 @@ export function ScheduleFields({ control }: { control: ProfileFormControl }) {
   const { t } = useTranslation();
   const enabledField = useController({ control, name: 'isEnabled' }).field;
   const daysField = useController({ control, name: 'weekdayMask' }).field;
+  const timeRangeField = useController({ control, name: 'timeRange' }).field;
 
   return (
     <>
@@ -40,25 +41,30 @@ export function ScheduleFields({ control }: { control: ProfileFormControl }) {
           </Text>
         )}
       </Card>
-      <HoursCard control={control} />
+      <ToggleCard
+        icon="clock-outline"
+        tone="amber"
+        title={t('profiles.editor.hours')}
+        isOn={timeRangeField.value !== null}
+        onChange={(isOn) => timeRangeField.onChange(isOn ? DEFAULT_TIME_RANGE : null)}
+      >
+        <TimeRangeFields control={control} />
+      </ToggleCard>
     </>
   );
 }
 
-function HoursCard({ control }: { control: ProfileFormControl }) {
+function TimeRangeFields({ control }: { control: ProfileFormControl }) {
   const { t } = useTranslation();
   const { value: timeRange, onChange } = useController({ control, name: 'timeRange' }).field;
   const [iconId, weekdayMask] = useWatch({ control, name: ['iconId', 'weekdayMask'] });
-  const title = t('profiles.editor.hours');
-  const toggleHours = (isOn: boolean) => onChange(isOn ? DEFAULT_TIME_RANGE : null);
-  const toggle = <Switch label={title} isOn={timeRange !== null} onChange={toggleHours} />;
-  if (!timeRange) return <Card title={title} accessory={toggle} />;
+  if (!timeRange) return null;
 
   const isValid = profileSchema.shape.timeRange.safeParse(timeRange).success;
   const endsNextDay = timeRange.endTime < timeRange.startTime;
 
   return (
-    <Card title={title} accessory={toggle}>
+    <>
       <PickerFieldGroup errorText={isValid ? undefined : t('profiles.editor.hoursError')}>
         <TimeField
           label={t('profiles.editor.from')}
@@ -72,7 +78,7 @@ function HoursCard({ control }: { control: ProfileFormControl }) {
         />
       </PickerFieldGroup>
       {isValid && <WeekPreview iconId={iconId} weekdayMask={weekdayMask} timeRange={timeRange} />}
-    </Card>
+    </>
   );
 }
 

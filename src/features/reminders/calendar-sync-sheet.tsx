@@ -86,7 +86,7 @@ const CalendarList = observer(function CalendarList({ calendarSyncStore }: Store
           leading={<View style={[styles.swatch, { backgroundColor: color }]} />}
           title={title}
           subtitle={accountName}
-          maxLineCount={2}
+          maxLineCount={1}
           isOn={settings.calendarIds.includes(id)}
           onChange={(isSelected) => calendarSyncStore.setCalendarSelected(id, isSelected)}
         />

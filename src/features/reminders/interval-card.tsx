@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { MINUTE_MS } from '../../scheduler/durations';
 import type { LocalTime } from '../../scheduler/local-time';
 import { parseTimeOfDay, serializeTimeOfDay } from '../../scheduler/time-of-day';
-import { Card } from '../../ui/card';
-import { PickerFieldGroup, TimeField } from '../../ui/picker-fields';
-import { Switch } from '../../ui/switch';
-import { INTERVAL_MINUTES_RANGE, type IntervalRule } from './reminder';
 import { DurationCard } from '../../ui/duration-card';
+import { PickerFieldGroup, TimeField } from '../../ui/picker-fields';
+import { ToggleCard } from '../../ui/toggle-card';
+import { INTERVAL_MINUTES_RANGE, type IntervalRule } from './reminder';
 
 const COMMON_INTERVALS_MINUTES = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240, 360, 480, 720];
 const DEFAULT_ACTIVE_HOURS = { startTime: '09:00', endTime: '18:00' };
@@ -36,7 +35,7 @@ export function ActiveHoursCard(props: IntervalCardProps & { hasError: boolean }
   const { rule, onChange, hasError } = props;
   const { t } = useTranslation();
   const { activeHours } = rule;
-  const label = t('reminders.editor.activeHours');
+
   const toggleHours = (isOn: boolean) =>
     onChange({ ...rule, activeHours: isOn ? DEFAULT_ACTIVE_HOURS : null });
   const changeTime = (field: 'startTime' | 'endTime', time: LocalTime) =>
@@ -46,9 +45,12 @@ export function ActiveHoursCard(props: IntervalCardProps & { hasError: boolean }
     });
 
   return (
-    <Card
-      title={label}
-      accessory={<Switch label={label} isOn={activeHours !== null} onChange={toggleHours} />}
+    <ToggleCard
+      icon="clock-outline"
+      tone="amber"
+      title={t('reminders.editor.activeHours')}
+      isOn={activeHours !== null}
+      onChange={toggleHours}
     >
       {activeHours && (
         <PickerFieldGroup errorText={hasError ? t('reminders.editor.activeHoursError') : undefined}>
@@ -64,6 +66,6 @@ export function ActiveHoursCard(props: IntervalCardProps & { hasError: boolean }
           />
         </PickerFieldGroup>
       )}
-    </Card>
+    </ToggleCard>
   );
 }

@@ -5,6 +5,7 @@ import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { BandConnection } from '../../band/band-connection';
 import { useFormatters } from '../../i18n/formatters-context';
 import { MINUTE_MS } from '../../scheduler/durations';
 import { CardsIllustration, EmptyState, LoadingState } from '../../ui/empty-state';
@@ -14,13 +15,12 @@ import { SPACING } from '../../ui/theme';
 import { useNowMs } from '../../ui/use-now';
 import { PermissionBanner } from '../permissions/permission-banner';
 import type { PermissionsStore } from '../permissions/permissions-store';
+import { BandStatusBanner } from './band-status-banner';
 import { CalendarSyncSection } from './calendar-sync-section';
 import type { CalendarSyncStore } from './calendar-sync-store';
 import type { ReminderListItem } from './reminder-list-items';
 import { ReminderRow } from './reminder-row';
 import type { ReminderStore } from './reminder-store';
-import { BandStatusBanner } from './band-status-banner';
-import type { BandConnection } from '../../band/band-connection';
 
 interface RemindersScreenProps {
   reminderStore: ReminderStore;

@@ -15,9 +15,9 @@ import { HeroCard } from '../../ui/hero-card';
 import { Icon } from '../../ui/icon';
 import { RowGroup } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
+import { SectionHint } from '../../ui/section-hint';
 import { Text } from '../../ui/text';
 import { HERO_THEME, RADII, SPACING } from '../../ui/theme';
-import { SectionHint } from '../../ui/section-hint';
 import { ThresholdRow } from './threshold-row';
 import { ANTI_LOSS_SECONDS_RANGE, type ToolSettings } from './tool-settings';
 

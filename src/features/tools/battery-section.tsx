@@ -7,9 +7,9 @@ import type { RecordValue } from '../../storage/record-value';
 import { CapabilityNotice } from '../../ui/capability-notice';
 import { RowGroup } from '../../ui/row';
 import { SectionHeader } from '../../ui/section-header';
+import { SectionHint } from '../../ui/section-hint';
 import { BatteryGauge } from './battery-gauge';
 import { REARM_MARGIN_PERCENT } from './battery-threshold';
-import { SectionHint } from '../../ui/section-hint';
 import { ThresholdRow } from './threshold-row';
 import {
   HIGH_BATTERY_PERCENT_RANGE,

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { BandConnection } from '../../band/band-connection';
 import { SECOND_MS } from '../../scheduler/durations';
 import type { RecordValue } from '../../storage/record-value';
+import { DurationCard } from '../../ui/duration-card';
 import { Text } from '../../ui/text';
 import type { CountdownStore } from './countdown-store';
 import { TimingSheet, type ToolSheetProps } from './timing-sheet';
 import { COUNTDOWN_SECONDS_RANGE, type ToolSettings } from './tool-settings';
 import { useRemainingTime } from './use-remaining-time';
-import { DurationCard } from '../../ui/duration-card';
 
 const COMMON_LENGTHS_SECONDS = [0.5, 1, 2, 3, 5, 7, 10, 15, 20, 25, 30, 45, 60, 90, 120, 180].map(
   (minutes) => minutes * 60,

@@ -10,11 +10,11 @@ import { Button } from '../../ui/button';
 import { Row, RowGroup } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { HERO_THEME } from '../../ui/theme';
+import { ReconnectButton } from '../home/reconnect-button';
 import { LargeBandHero } from '../pairing/band-heroes';
 import { FIND_BAND_DURATION_MS, type FindBandStore } from './find-band-store';
 import type { FindPhoneStore } from './find-phone-store';
 import { TOOL_APPEARANCES } from './tool-appearances';
-import { CapabilityNotice } from '../../ui/capability-notice';
 
 interface FindSheetProps {
   bandConnection: BandConnection;
@@ -30,9 +30,12 @@ export const FindSheet = observer(function FindSheet(props: FindSheetProps) {
   const ringAction = findPhoneStore.isActive
     ? { label: t('common.stop'), onPress: () => findPhoneStore.stopFindPhone() }
     : { label: t('tools.findPhone.test'), onPress: () => findPhoneStore.startFindPhone() };
+  const reconnectButton = bandConnection.band && bandConnection.state !== 'connected' && (
+    <ReconnectButton bandConnection={bandConnection} />
+  );
 
   return (
-    <Sheet isVisible title={t('tools.find')} onClose={onClose}>
+    <Sheet isVisible title={t('tools.find')} onClose={onClose} footer={reconnectButton}>
       <LargeBandHero
         model={bandConnection.model}
         isInactive={findBandStore.unavailableMessage !== null}
@@ -62,7 +65,7 @@ export const FindSheet = observer(function FindSheet(props: FindSheetProps) {
   );
 });
 
-/** How the band starts the ring, or why it cannot. */
+/** How the band starts the ring. Renders nothing if it cannot. */
 const FindPhoneHint = observer(function FindPhoneHint({ bandConnection, onClose }: FindSheetProps) {
   const { t } = useTranslation();
   const router = useRouter();
@@ -79,8 +82,7 @@ const FindPhoneHint = observer(function FindPhoneHint({ bandConnection, onClose 
     const action = { label: t('navigation.buttonActions'), onPress: openButtonActions };
     return <Banner message={t('tools.findPhone.actionHint')} action={action} />;
   }
-  const capability = bandConnection.getCapability('findPhone');
-  return <CapabilityNotice capability={capability} model={bandConnection.model} />;
+  return null;
 });
 
 const FindBandFace = observer(function FindBandFace(props: FindSheetProps) {

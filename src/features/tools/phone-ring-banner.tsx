@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 
-import type { PhoneRingStore } from './phone-ring-store';
 import { RingingBanner } from '../../ui/ringing-banner';
+import type { PhoneRingStore } from './phone-ring-store';
 
 /** Renders nothing for a wake-up or a nap, which have their own banner. */
 export const PhoneRingBanner = observer(function PhoneRingBanner(props: {

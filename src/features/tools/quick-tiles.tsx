@@ -6,6 +6,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 import { CountdownSheet } from './countdown-sheet';
 import { FindSheet } from './find-sheet';
 import { NapSheet } from './nap-sheet';
@@ -30,15 +31,16 @@ const SHEETS: Record<ToolId, ComponentType<SheetProps>> = {
 export function QuickTiles(props: QuickTilesProps) {
   const [openToolId, setOpenToolId] = useState<ToolId | null>(null);
   const OpenSheet = openToolId && SHEETS[openToolId];
+  const pairStyle = [styles.pair, useHasLargeText() && styles.fullWidthPair];
 
   return (
     <>
       <View style={styles.tiles}>
-        <View style={styles.pair}>
+        <View style={pairStyle}>
           <QuickTile toolId="find" onPress={setOpenToolId} />
           <QuickTile toolId="timer" onPress={setOpenToolId} />
         </View>
-        <View style={styles.pair}>
+        <View style={pairStyle}>
           <QuickTile toolId="countdown" onPress={setOpenToolId} />
           <QuickTile toolId="nap" onPress={setOpenToolId} />
         </View>
@@ -53,12 +55,13 @@ function QuickTile({ toolId, onPress }: { toolId: ToolId; onPress: (toolId: Tool
   const { icon, tone } = TOOL_APPEARANCES[toolId];
   const { foreground, container } = useTheme().tones[tone];
   const label = t(TILE_LABEL_KEYS[toolId]);
+  const hasLargeText = useHasLargeText();
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress(toolId)}
-      style={[styles.tile, { backgroundColor: container }]}
+      style={[styles.tile, hasLargeText && styles.halfWidthTile, { backgroundColor: container }]}
     >
       <Icon name={icon} size={26} color={foreground} />
       <Text variant="label" tone={tone} isCentered style={styles.label}>
@@ -72,6 +75,8 @@ const styles = StyleSheet.create({
   // The two pairs wrap into a square when large or long labels do not fit on one line.
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.smallGap },
   pair: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', gap: SPACING.smallGap },
+  fullWidthPair: { width: '100%' },
+  halfWidthTile: { flexBasis: 0 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { BandConnection } from '../../band/band-connection';
 import { Button } from '../../ui/button';
+import { useSnackbar } from '../../ui/snackbar';
+import { ReconnectButton } from '../home/reconnect-button';
 import { ChooseFileButton } from './choose-file-button';
 import type { FirmwareUpdateStore } from './firmware-update-store';
 import type { FailureCode, UploadJob } from './upload-job';
@@ -29,22 +31,23 @@ const InstallButton = observer(function InstallButton(props: UploadActionProps) 
   const { uploadStore, bandConnection, onInstall } = props;
   const { t } = useTranslation();
   const router = useRouter();
-  const refreshBattery = () => void uploadStore.refreshBattery();
-  const reconnectBand = () => bandConnection.reconnect();
+  const showSnackbar = useSnackbar();
+
+  // An unchanged level changes nothing on the screen, so the snackbar confirms the reading.
+  const checkBattery = async () => {
+    await uploadStore.refreshBattery();
+    showSnackbar(t('uploads.checkTitle.battery', { percent: bandConnection.band?.batteryPercent }));
+  };
 
   switch (uploadStore.refusalCode) {
     case null:
       return <Button label={t('uploads.action.install')} onPress={onInstall} />;
     case 'battery-low':
-      return <Button label={t('uploads.action.checkBattery')} onPress={refreshBattery} />;
-    case 'not-connected':
       return (
-        <Button
-          label={t('uploads.action.reconnect')}
-          isLoading={bandConnection.state !== 'disconnected'}
-          onPress={reconnectBand}
-        />
+        <Button label={t('uploads.action.checkBattery')} onPress={() => void checkBattery()} />
       );
+    case 'not-connected':
+      return <ReconnectButton bandConnection={bandConnection} />;
     case 'relay-mode':
     case 'key-required':
       return <Button label={t('uploads.action.openBand')} onPress={() => router.push('/band')} />;
@@ -94,8 +97,7 @@ export const UploadAction = observer(function UploadAction(props: UploadActionPr
   }
   if (job.state === 'done') return <NextStepButton {...props} />;
   if (job.errorCode === 'version-unconfirmed') {
-    const reconnectBand = () => props.bandConnection.reconnect();
-    return <Button label={t('uploads.action.reconnect')} onPress={reconnectBand} />;
+    return <ReconnectButton bandConnection={props.bandConnection} />;
   }
   if (job.state === 'idle') return <InstallButton {...props} />;
   if (!uploadStore.hasUsableFile || PERMANENT_FAILURE_CODES.includes(job.errorCode)) {
