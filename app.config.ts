@@ -3,7 +3,7 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { z } from 'zod';
 
 import { version } from './package.json';
-import { launcher } from './src/i18n/locales/en/widgets.json';
+import { widgets } from './src/i18n/locales/en.json';
 
 const FONT_DIRECTORY = './node_modules/@expo-google-fonts/manrope';
 
@@ -24,7 +24,7 @@ const widgetOptions: WithAndroidWidgetsParams = {
     {
       name: 'BandStatus',
       label: '@string/widget_bandstatus_label',
-      description: launcher.bandStatusDescription,
+      description: widgets.launcher.bandStatusDescription,
       previewImage: './assets/widget-band-status.png',
       minWidth: '130dp',
       minHeight: '48dp',
@@ -35,7 +35,7 @@ const widgetOptions: WithAndroidWidgetsParams = {
     {
       name: 'Shortcuts',
       label: '@string/widget_shortcuts_label',
-      description: launcher.shortcutsDescription,
+      description: widgets.launcher.shortcutsDescription,
       previewImage: './assets/widget-shortcuts.png',
       minWidth: '180dp',
       minHeight: '48dp',

@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 const DEFAULT_LANGUAGE_CODE = 'en';
 
-/** Maps each string resource to its key under `launcher` in widgets.json. */
+/** Maps each string resource to its key under `widgets.launcher` in a language file. */
 const MESSAGE_KEYS = {
   widget_bandstatus_label: 'bandStatusLabel',
   widget_bandstatus_description: 'bandStatusDescription',
@@ -20,21 +20,23 @@ const MESSAGE_KEYS = {
   widget_shortcuts_description: 'shortcutsDescription',
 } as const;
 
-const messagesSchema = z.object({ launcher: z.record(z.enum(MESSAGE_KEYS), z.string().min(1)) });
+const messagesSchema = z.object({
+  widgets: z.object({ launcher: z.record(z.enum(MESSAGE_KEYS), z.string().min(1)) }),
+});
 
 async function readStringResources(messagesPath: string) {
   const result = messagesSchema.safeParse(JSON.parse(await readFile(messagesPath, 'utf8')));
   if (!result.success) throw new Error(`${messagesPath}: ${z.prettifyError(result.error)}`);
-  const { launcher } = result.data;
+  const { launcher } = result.data.widgets;
   return Object.entries(MESSAGE_KEYS).map(([name, key]) => ({ $: { name }, _: launcher[key] }));
 }
 
-/** Writes one widget_strings.xml under `resourceDirectory` for each language directory. */
+/** Writes one widget_strings.xml under `resourceDirectory` for each language file. */
 export async function writeWidgetStrings(localesDirectory: string, resourceDirectory: string) {
-  const entries = await readdir(localesDirectory, { withFileTypes: true });
-  const languageCodes = entries.filter((entry) => entry.isDirectory()).map(({ name }) => name);
-  for (const languageCode of languageCodes) {
-    const messagesPath = path.join(localesDirectory, languageCode, 'widgets.json');
+  const fileNames = await readdir(localesDirectory);
+  for (const fileName of fileNames.filter((name) => name.endsWith('.json'))) {
+    const languageCode = path.basename(fileName, '.json');
+    const messagesPath = path.join(localesDirectory, fileName);
     const qualifier = languageCode === DEFAULT_LANGUAGE_CODE ? '' : `-${languageCode}`;
     await XML.writeXMLAsync({
       path: path.join(resourceDirectory, `values${qualifier}`, 'widget_strings.xml'),

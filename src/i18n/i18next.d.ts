@@ -1,6 +1,6 @@
 import 'i18next';
 
-import type { messages } from './locales/en';
+import type messages from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,25 +1,21 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Only require loads a module both lazily and synchronously. */
 import type { LanguageCode } from './languages';
 
-interface LocaleModule {
-  messages: object;
-}
-
-const LOCALE_LOADERS: Record<LanguageCode, () => LocaleModule> = {
-  en: () => require('./locales/en') as LocaleModule,
-  es: () => require('./locales/es') as LocaleModule,
-  pt: () => require('./locales/pt') as LocaleModule,
-  fr: () => require('./locales/fr') as LocaleModule,
-  de: () => require('./locales/de') as LocaleModule,
-  it: () => require('./locales/it') as LocaleModule,
-  pl: () => require('./locales/pl') as LocaleModule,
-  ru: () => require('./locales/ru') as LocaleModule,
-  tr: () => require('./locales/tr') as LocaleModule,
-  zh: () => require('./locales/zh') as LocaleModule,
-  ja: () => require('./locales/ja') as LocaleModule,
-  ar: () => require('./locales/ar') as LocaleModule,
+const MESSAGE_LOADERS: Record<LanguageCode, () => object> = {
+  en: () => require('./locales/en.json') as object,
+  es: () => require('./locales/es.json') as object,
+  pt: () => require('./locales/pt.json') as object,
+  fr: () => require('./locales/fr.json') as object,
+  de: () => require('./locales/de.json') as object,
+  it: () => require('./locales/it.json') as object,
+  pl: () => require('./locales/pl.json') as object,
+  ru: () => require('./locales/ru.json') as object,
+  tr: () => require('./locales/tr.json') as object,
+  zh: () => require('./locales/zh.json') as object,
+  ja: () => require('./locales/ja.json') as object,
+  ar: () => require('./locales/ar.json') as object,
 };
 
 export function loadMessages(languageCode: LanguageCode): object {
-  return LOCALE_LOADERS[languageCode]().messages;
+  return MESSAGE_LOADERS[languageCode]();
 }

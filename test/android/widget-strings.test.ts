@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { writeWidgetStrings } from '../../plugins/with-widget-strings';
-import { launcher } from '../../src/i18n/locales/en/widgets.json';
+import { widgets } from '../../src/i18n/locales/en.json';
 
 let directory;
 
@@ -14,14 +14,14 @@ beforeEach(() => {
 afterEach(() => rmSync(directory, { recursive: true }));
 
 async function generateFrenchResources(overrides) {
-  const messages = { launcher: { ...launcher, ...overrides } };
-  mkdirSync(`${directory}/locales/fr`, { recursive: true });
-  writeFileSync(`${directory}/locales/fr/widgets.json`, JSON.stringify(messages));
+  const messages = { widgets: { launcher: { ...widgets.launcher, ...overrides } } };
+  mkdirSync(`${directory}/locales`);
+  writeFileSync(`${directory}/locales/fr.json`, JSON.stringify(messages));
   await writeWidgetStrings(`${directory}/locales`, `${directory}/res`);
   return readFileSync(`${directory}/res/values-fr/widget_strings.xml`, 'utf8');
 }
 
-test('a language directory becomes string resources for that language', async () => {
+test('a language file becomes string resources for that language', async () => {
   const resources = await generateFrenchResources({ bandStatusLabel: 'État du bracelet' });
 
   expect(resources).toContain('<string name="widget_bandstatus_label">État du bracelet</string>');

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { BAND_MODELS, CAPABILITY_NAMES } from '../../band/band-models';
 import { OFFICIAL_APPS } from '../../band/official-apps';
-import messages from '../../i18n/locales/en/band-details.json';
+import messages from '../../i18n/locales/en.json';
 
 const MODELS = Object.values(BAND_MODELS);
 const LEVEL_LABELS = { supported: 'yes', experimental: 'exp.', unsupported: 'no' };
@@ -42,7 +42,7 @@ test('the model table agrees with BAND_MODELS', () => {
 
 test.each(MODELS)('the capability column of $displayName agrees with BAND_MODELS', (model) => {
   const expected = CAPABILITY_NAMES.map((name) => ({
-    Capability: messages.capability[name],
+    Capability: messages.bandDetails.capability[name],
     [model.displayName]: LEVEL_LABELS[model.capabilities[name] ?? 'unsupported'],
   }));
 

@@ -1,12 +1,12 @@
 import type { BandErrorCode } from '../../band/band-error';
 import type { Translate } from '../../i18n/localization';
-import type messages from '../../i18n/locales/en/pairing.json';
+import type messages from '../../i18n/locales/en.json';
 import type { IconName } from '../../ui/icon';
 
-export type ConnectionFix = keyof typeof messages.problem.fix;
+export type ConnectionFix = keyof typeof messages.pairing.problem.fix;
 
 interface ConnectionProblem {
-  titleKey: keyof typeof messages.problem.title;
+  titleKey: keyof typeof messages.pairing.problem.title;
   /** Replaces the error code's general text. */
   messageKey?: 'pairing.problem.conflictMessage' | 'pairing.scanProblem.bluetooth-off.message';
   icon: IconName;
