@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -9,6 +8,7 @@ import { DiscardGuard } from '../../ui/discard-guard';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Row, RowGroup, ToggleRow } from '../../ui/row';
+import { createSchemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
 import { Sheet } from '../../ui/sheet';
 import { useSnackbar } from '../../ui/snackbar';
@@ -61,7 +61,7 @@ function BindingForm(props: EditorStores & { gesture: Gesture }) {
   const [isEnabled, setIsEnabled] = useState(wasEnabled);
   const [stage, setStage] = useState<'edit' | 'pickType' | 'askPermission' | 'finished'>('edit');
   const form = useForm<ActionDraft, unknown, ButtonAction>({
-    resolver: zodResolver(actionDraftSchema),
+    resolver: createSchemaResolver(actionDraftSchema),
     defaultValues: { ...EMPTY_DRAFT, ...initialBinding?.action },
   });
   const type = useWatch({ control: form.control, name: 'type' });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { Button } from '../../ui/button';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
+import { createSchemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { useSnackbar } from '../../ui/snackbar';
@@ -65,7 +65,7 @@ function ProfileForm(props: EditorStores & { initialProfile: Profile; isNew: boo
   const isNameAvailable = (name: string) =>
     [undefined, initialProfile.id].includes(profileStore.findProfileByName(name)?.id);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createProfileFormSchema(isNameAvailable)),
+    resolver: createSchemaResolver(createProfileFormSchema(isNameAvailable)),
     defaultValues: toFormValues(initialProfile),
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
@@ -12,6 +11,7 @@ import { Card } from '../../ui/card';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
+import { createSchemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
 import { useSnackbar } from '../../ui/snackbar';
 import { Stepper } from '../../ui/stepper';
@@ -66,7 +66,7 @@ const ReplyForm = observer(function ReplyForm(
   const [isFinished, setIsFinished] = useState(false);
   const initialIndex = reply ? replies.indexOf(reply) : replies.length;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(replyFormSchema),
+    resolver: createSchemaResolver(replyFormSchema),
     defaultValues: { text: reply?.text ?? '', index: initialIndex },
     mode: 'onChange',
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -13,6 +12,7 @@ import { Card } from '../../ui/card';
 import { DiscardGuard } from '../../ui/discard-guard';
 import { EmptyState, IconIllustration } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
+import { createSchemaResolver } from '../../ui/schema-resolver';
 import { Screen } from '../../ui/screen';
 import { useSnackbar } from '../../ui/snackbar';
 import { TextField } from '../../ui/text-field';
@@ -66,7 +66,7 @@ function ReminderForm(props: EditorStores & { initialReminder: CustomReminder; i
   const nowMs = useNowMs(5 * SECOND_MS);
   const [isFinished, setIsFinished] = useState(false);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(reminderSchema),
+    resolver: createSchemaResolver(reminderSchema),
     defaultValues: initialReminder,
   });
   const { ref: titleRef, ...titleField } = useController({ control, name: 'title' }).field;
