@@ -83,7 +83,7 @@ export const FILE_OPERATIONS: VectorOperations = {
       .uploadFile({ file, typeCode: input.uploadType, watchfaceId: null }, control, input.mtu)
       .then(() => 'done')
       .catch((error) => UPLOAD_RESULTS[error.code] ?? error.code);
-    for (const reply of input.bandReplies) await band.notify('1531', reply);
+    for (const reply of input.bandReplies) await band.sendNotification('1531', reply);
 
     expect({ result: await band.awaitTask(outcome), transcript: band.transcript }).toEqual(
       expected,

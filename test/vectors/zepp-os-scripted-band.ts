@@ -40,7 +40,7 @@ export function createScriptedBand(iconRenderer?) {
   transport.subscribe();
 
   /** Notifies once the phone is waiting, and then lets it react. */
-  async function notify(characteristic, value) {
+  async function sendNotification(characteristic, value) {
     await platform.clock.advanceTime(0);
     transcript.push({ action: 'notify', characteristic, value });
     listeners.get(characteristic)?.(hex.decode(value));
@@ -50,7 +50,7 @@ export function createScriptedBand(iconRenderer?) {
   async function sendMessage(endpoint, payloadHex) {
     const message = { endpoint, payload: hex.decode(payloadHex), isEncrypted: false };
     for (const frame of bandEncoder.encodeMessage(message, 247)) {
-      await notify('0017', hex.encode(frame));
+      await sendNotification('0017', hex.encode(frame));
     }
   }
 
@@ -76,7 +76,7 @@ export function createScriptedBand(iconRenderer?) {
     transport,
     services,
     transcript,
-    notify,
+    sendNotification,
     sendMessage,
     takePhoneMessages,
     loadServiceList,

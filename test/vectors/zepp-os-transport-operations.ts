@@ -53,7 +53,7 @@ export const TRANSPORT_OPERATIONS: VectorOperations = {
       .then(() => 'authenticated')
       .catch((error) => error.code);
     for (const { action, characteristic, value } of expected.transcript) {
-      if (action === 'notify') await band.notify(characteristic, value);
+      if (action === 'notify') await band.sendNotification(characteristic, value);
     }
 
     const { publicKey: bandPublicKey } = createKeyPair(input.bandPrivateKey);
