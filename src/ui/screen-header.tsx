@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     minHeight: 64,
     paddingVertical: SPACING.smallGap,
     paddingStart: SPACING.smallGap,
-    paddingEnd: SPACING.gap,
+    paddingEnd: SPACING.screenMargin,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -67,7 +67,9 @@ function NotificationsSection({ harness }: PanelProps) {
   const { notificationListener, permissions, phoneNotifications } = harness.platform;
   const [senderName, setSenderName] = useState('Maya');
   const [text, setText] = useState("Lunch at one? I'll book it.");
-  const activeNotifications = [...notificationListener.activeNotifications.values()];
+  const activeNotifications = [...notificationListener.activeNotifications.values()].sort(
+    (left, right) => right.postTime - left.postTime,
+  );
   const postSample = (fields: Partial<RawNotification>) =>
     notificationListener.postNotification(
       buildNotification({ ...fields, postTime: harness.nowMs }),
@@ -109,7 +111,7 @@ function NotificationsSection({ harness }: PanelProps) {
       )}
       {activeNotifications.length > 0 && <SectionHeader title="Notification shade" />}
       <RowGroup>
-        {activeNotifications.slice(-5).map(({ key, appLabel, title, text: body }) => (
+        {activeNotifications.slice(0, 5).map(({ key, appLabel, title, text: body }) => (
           <Row
             key={key}
             title={title ?? ''}
