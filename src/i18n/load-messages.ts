@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- Only require loads a module both lazily and synchronously. */
 import type { LanguageCode } from './languages';
 
+// Only require loads a module both lazily and synchronously.
 const MESSAGE_LOADERS: Record<LanguageCode, () => object> = {
   en: () => require('./locales/en.json') as object,
   es: () => require('./locales/es.json') as object,
