@@ -45,7 +45,7 @@ test.each([
     description: "Paper's entry modules, which import every component",
     pattern: /react-native-paper\/(src|lib\/\w+)\/index\./,
   },
-  { description: 'a second build of react-hook-form', pattern: /react-hook-form\/.*\.mjs$/ },
+  { description: 'a second build of react-hook-form', pattern: /react-hook-form\/.*\.cjs/ },
 ])('the bundle holds nothing from $description', ({ pattern }) => {
   expect(sourcePaths.filter((sourcePath) => pattern.test(sourcePath))).toEqual([]);
 });
