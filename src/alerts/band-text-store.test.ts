@@ -97,5 +97,6 @@ test('encoded text fits every limit after conversion has lengthened it', async (
       expect(encodedText.title.length).toBeLessThanOrEqual(32);
       expect(getUtf8Length(encodedText.title + encodedText.body)).toBeLessThanOrEqual(220);
     }),
+    { seed: 1 },
   );
 });

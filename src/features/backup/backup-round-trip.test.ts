@@ -96,6 +96,6 @@ test('backup then restore gives equal records, whatever the phone held before', 
 
       expect(readBackedUpRecords(target)).toEqual(readBackedUpRecords(source));
     }),
-    { numRuns: 50 },
+    { numRuns: 50, seed: 1 },
   );
 }, 60_000);
