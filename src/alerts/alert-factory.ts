@@ -50,6 +50,7 @@ export class AlertFactory {
       createdAt: this.platform.clock.getNowMs(),
       sourceKey: request.sourceKey ?? null,
       isVip: request.isVip ?? false,
+      itemCount: request.itemCount ?? 1,
       failureCount: 0,
     };
   }

@@ -97,9 +97,9 @@ export class AlertQueue {
     return alert.id;
   }
 
-  /** Drops the waiting alerts of a source that has ended or was dismissed on the phone. */
-  dropWaitingAlerts(sourceKey: string): void {
-    this.dropAlerts((alert) => alert.sourceKey === sourceKey && alert.kind !== 'callEnded');
+  /** Drops and returns the waiting alerts of a source that has ended or was dismissed on the phone. */
+  dropWaitingAlerts(sourceKey: string): QueuedAlert[] {
+    return this.dropAlerts((alert) => alert.sourceKey === sourceKey && alert.kind !== 'callEnded');
   }
 
   /** Drops the alerts that have waited too long, and schedules the next such check. */
@@ -191,12 +191,14 @@ export class AlertQueue {
     }
   }
 
-  private dropAlerts(shouldDrop: (alert: QueuedAlert) => boolean): void {
-    for (const alert of this.alerts.getAll().filter(shouldDrop)) {
+  private dropAlerts(shouldDrop: (alert: QueuedAlert) => boolean): QueuedAlert[] {
+    const matchingAlerts = this.alerts.getAll().filter(shouldDrop);
+    for (const alert of matchingAlerts) {
       const inFlightState = this.inFlightAlerts.get(alert.id);
       if (inFlightState) inFlightState.isDismissed = true;
       else this.finishAlert(alert, 'dismissed');
     }
+    return matchingAlerts.filter(({ id }) => !this.inFlightAlerts.has(id));
   }
 
   private removeExpiredAlerts(): void {

@@ -8,6 +8,8 @@ export const queuedAlertSchema = outboundAlertSchema.extend({
   /** Identifies what caused the alert, such as a notification's key, for dismissal and replies. */
   sourceKey: z.string().nullable(),
   isVip: z.boolean(),
+  /** How many messages of one chat the alert merges. */
+  itemCount: z.int(),
   failureCount: z.int(),
 });
 

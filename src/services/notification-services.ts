@@ -77,7 +77,12 @@ function startNotificationRouting(services: RoutingServices): void {
     alarmMirror,
     contentForwarder,
     duplicateFilter,
-    dismissalSync: new DismissalSync({ ...services, duplicateFilter, forwardingSettings }),
+    dismissalSync: new DismissalSync({
+      ...services,
+      contentForwarder,
+      duplicateFilter,
+      forwardingSettings,
+    }),
     navigationForwarder: new NavigationForwarder(services),
     summaryFilter: new SummaryFilter({ ...services, contentForwarder }),
     unseenReporter: new UnseenNotificationReporter({ ...services, duplicateFilter }),

@@ -101,14 +101,18 @@ export class AlertDispatcher {
     const body = readText(allowedResults.map((result) => result.notification.body).join('\n'));
     const mergedNotification = { ...notification, body };
     this.emitDecision({ id, notification: mergedNotification, decision, alertId: id });
-    this.enqueueAlert(id, mergedNotification, context);
+    this.enqueueAlert({ id, itemCount: allowedResults.length }, mergedNotification, context);
     return true;
   }
 
-  private enqueueAlert(id: string, notification: ClassifiedNotification, context: RuleContext) {
+  private enqueueAlert(
+    { id, itemCount }: { id: string; itemCount: number },
+    notification: ClassifiedNotification,
+    context: RuleContext,
+  ) {
     const { platform, alertQueue, t } = this.options;
     const request = buildAlertRequest(notification, context, t('notifications.hiddenText'));
-    alertQueue.enqueueAlert({ ...request, id });
+    alertQueue.enqueueAlert({ ...request, id, itemCount });
     if (request.kind === 'message' && context.appRule?.minIntervalSeconds) {
       const { packageId } = notification;
       this.lastAlerts.put({ packageId, alertedAtMs: platform.clock.getNowMs() });

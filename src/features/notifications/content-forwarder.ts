@@ -70,6 +70,20 @@ export class ContentForwarder {
     for (const { key, dueAtMs } of states) this.scheduleFlush(key, dueAtMs);
   }
 
+  /** Ends the duplicate window of a removed notification. Returns the number of items it held. */
+  dropHeldItems(key: string): number {
+    const itemCount = this.listPosts(key).flatMap((post) => post.notifications).length;
+    this.flushPosts(key);
+    return itemCount;
+  }
+
+  private listPosts(key: string): PendingPost[] {
+    return this.pendingPosts
+      .getAll()
+      .filter((post) => post.state.key === key)
+      .sort((left, right) => left.state.revision - right.state.revision);
+  }
+
   private scheduleFlush(key: string, dueAtMs: number): void {
     const { platform, scheduler } = this.options;
     const delayMs = dueAtMs - platform.clock.getNowMs();
@@ -80,10 +94,7 @@ export class ContentForwarder {
 
   private flushPosts(key: string): void {
     const { scheduler, alertQueue, alertDispatcher, duplicateFilter } = this.options;
-    const posts = this.pendingPosts
-      .getAll()
-      .filter((post) => post.state.key === key)
-      .sort((left, right) => left.state.revision - right.state.revision);
+    const posts = this.listPosts(key);
     const isRemoved = typeof duplicateFilter.getState(key)?.removedAtMs === 'number';
 
     for (const items of groupItemsByChat(posts)) {

@@ -92,3 +92,24 @@ test('every queued message of a recreated conversation is sent on reconnection',
 
   expect(listBandAlerts(context)).toEqual(['Maya: One\nTwo']);
 });
+
+test.each([
+  { burstState: 'merged into one waiting alert', delayMs: MINUTE_MS },
+  { burstState: 'held for the duplicate window', delayMs: 1_000 },
+])('a recreated chat loses no message that was $burstState', async ({ delayMs }) => {
+  context.band.setInRange(false);
+  const sender = { name: 'Maya', uri: null, key: null };
+  const messages = [];
+  for (const text of ['One', 'Two', 'Three']) {
+    messages.push({ text, timestamp: context.nowMs + messages.length, sender });
+    postSampleMessage(context, { key: KEY, messages: [...messages] });
+  }
+  await context.advanceClock(delayMs);
+
+  await removeNotification();
+  postSampleMessage(context, { key: KEY, messages });
+  context.band.setInRange(true);
+  await context.advanceClock(5 * MINUTE_MS);
+
+  expect(listBandAlerts(context)).toEqual(['Maya: One\nTwo\nThree']);
+});

@@ -6,12 +6,14 @@ import { runBackgroundTask } from '../../platform/run-background-task';
 import { findLiveSource } from '../../rules/find-live-source';
 import type { ForwardingSettings } from '../../rules/forwarding-settings';
 import type { RecordValue } from '../../storage/record-value';
+import type { ContentForwarder } from './content-forwarder';
 import type { DuplicateFilter } from './duplicate-filter';
 
 interface DismissalSyncOptions {
   platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'errorLog' | 'notificationListener'>;
   alertQueue: AlertQueue;
   bandConnection: BandConnection;
+  contentForwarder: ContentForwarder;
   deliveredAlerts: DeliveredAlerts;
   duplicateFilter: DuplicateFilter;
   forwardingSettings: RecordValue<ForwardingSettings>;
@@ -30,18 +32,19 @@ export class DismissalSync {
   }
 
   handleRemoval(key: string, packageId: string): void {
-    const { alertQueue, duplicateFilter } = this.options;
+    const { alertQueue, contentForwarder, duplicateFilter } = this.options;
     const state = duplicateFilter.getState(key);
     if (!state) return;
-    const { waitingCount } = alertQueue;
-    for (const sourceKey of state.sourceKeys) {
-      alertQueue.dropWaitingAlerts(sourceKey);
-      this.dismissOnBand(sourceKey);
-    }
+    const droppedAlerts = state.sourceKeys.flatMap((sourceKey) =>
+      alertQueue.dropWaitingAlerts(sourceKey),
+    );
+    for (const sourceKey of state.sourceKeys) this.dismissOnBand(sourceKey);
     duplicateFilter.markRemoved(key);
+    if (droppedAlerts.length === 0) return;
     // An app that recreates this notification would otherwise lose the messages as duplicates.
-    const droppedCount = waitingCount - alertQueue.waitingCount;
-    if (droppedCount > 0) duplicateFilter.markItemsUnseen(key, packageId, droppedCount);
+    const queuedItemCount = droppedAlerts.reduce((count, alert) => count + alert.itemCount, 0);
+    const heldItemCount = contentForwarder.dropHeldItems(key);
+    duplicateFilter.markItemsUnseen(key, packageId, queuedItemCount + heldItemCount);
   }
 
   private dismissOnBand(sourceKey: string): void {
