@@ -22,3 +22,10 @@ test.each([
 ])('resolveCapability of %s for %o is %o', (name, band, expected) => {
   expect(resolveCapability(buildBand(band), name)).toEqual(expected);
 });
+
+test.each([
+  ['quickReply', 'supported'],
+  ['callIcon', 'unsupported'],
+])('with no band paired, %s is %s', (name, expected) => {
+  expect(resolveCapability(null, name).level).toBe(expected);
+});

@@ -19,9 +19,12 @@ const ENCRYPTED_CAPABILITIES: readonly CapabilityName[] = [
   'watchfaceUpload',
 ];
 
-/** With no band paired everything counts as supported, so that rules can be set up first. */
+/** With no band paired whatever any model can do is supported, so rules can be set up first. */
 export function resolveCapability(band: BandSetup | null, name: CapabilityName): Capability {
-  if (!band) return { level: 'supported' };
+  if (!band) {
+    const isOnAnyModel = Object.values(BAND_MODELS).some((model) => model.capabilities[name]);
+    return isOnAnyModel ? { level: 'supported' } : { level: 'unsupported', reason: 'model' };
+  }
   const level = BAND_MODELS[band.modelId].capabilities[name];
   if (!level) return { level: 'unsupported', reason: 'model' };
   if (band.mode === 'relay' && !RELAY_CAPABILITIES.includes(name)) {

@@ -58,7 +58,7 @@ export function describeIconSupport(
   if (capability.level === 'unsupported') {
     return capability.reason === 'relay'
       ? t('alertStyle.relayIcon')
-      : t('alertStyle.fixedIcon', { model: model?.displayName });
+      : t('alertStyle.fixedIcon', { model: model?.displayName ?? t('bandDetails.title') });
   }
   return capability.level === 'experimental' ? t('alertStyle.experimentalIcons') : undefined;
 }
