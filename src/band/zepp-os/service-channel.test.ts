@@ -16,3 +16,16 @@ test.each([
 
   expect(transport.sendMessage.mock.calls).toMatchObject([[{ isEncrypted: true }]]);
 });
+
+test('a service that a damaged list omitted is found when it is first used', async () => {
+  const transport = { sendRequest: jest.fn(), sendMessage: jest.fn() };
+  transport.sendRequest
+    .mockResolvedValueOnce({ services: [] })
+    .mockResolvedValueOnce({ services: [{ endpoint: 56, isEncrypted: false }] });
+  const channel = new ServiceChannel(transport);
+  await channel.loadServiceList();
+
+  await channel.sendMessage({ endpoint: 56 }, Uint8Array.of(3));
+
+  expect(transport.sendMessage.mock.calls).toMatchObject([[{ endpoint: 56 }]]);
+});

@@ -9,7 +9,10 @@ import { SERVICE_LIST_CODEC, SERVICE_LIST_REQUEST } from './codecs/service-list-
 const STATUS_SUCCESS = 0x01;
 const STATUS_NOT_FOUND = 0x02;
 
-/** Addresses the band's services, with the encryption that its service list demands for each. */
+/**
+ * Addresses the band's services, with the encryption that its service list demands for each. The
+ * list is read again before a service is refused as unlisted, since a damaged list can omit it.
+ */
 export class ServiceChannel {
   private readonly encryptionByEndpoint = new Map([[SERVICE_LIST_CODEC.endpoint, false]]);
 
@@ -52,6 +55,7 @@ export class ServiceChannel {
   }
 
   async sendMessage(codec: ServiceCodec, payload: Uint8Array): Promise<void> {
+    if (!this.hasService(codec)) await this.loadServiceList();
     await this.transport.sendMessage(this.createMessage(codec, payload));
   }
 
@@ -65,6 +69,7 @@ export class ServiceChannel {
     payload: Uint8Array,
     responseType: Type,
   ): Promise<Extract<Message, { type: Type }>> {
+    if (!this.hasService(codec)) await this.loadServiceList();
     const isResponse = (message?: Message): message is Extract<Message, { type: Type }> =>
       message?.type === responseType;
     return this.transport.sendRequest(this.createMessage(codec, payload), (responsePayload) => {
@@ -79,6 +84,7 @@ export class ServiceChannel {
     payload: Uint8Array,
     acceptedStatuses = [STATUS_SUCCESS],
   ): Promise<void> {
+    if (!this.hasService(codec)) await this.loadServiceList();
     const opcode = new ByteReader(payload).readUint8();
     const matchAck = (responsePayload: Uint8Array) => {
       const ack = decodeAck(responsePayload);
