@@ -241,3 +241,15 @@ test('a reminder whose schedule entry was damaged alerts on time', async () => {
 
   expect(listShownAlerts(context)).toEqual(['2027-01-12T10:00Z Stand-up']);
 });
+
+test('a reminder with a damaged schedule entry is missed if a zone change skips it', async () => {
+  const context = await createReminderContext();
+  await context.platform.process.terminate();
+  const entries = context.platform.keyValueStorage.stores.get('reminder-schedule');
+  for (const key of entries.keys()) entries.set(key, '{');
+
+  context.platform.clock.setTimeZone('Asia/Kolkata');
+  await context.restartProcess();
+
+  expect(context.services.historyStore.listItems()).toMatchObject([{ status: 'missed' }]);
+});

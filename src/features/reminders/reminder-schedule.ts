@@ -37,6 +37,8 @@ const summarySchema = z.object({
   upcoming: z.array(upcomingOccurrenceSchema),
   timeZoneId: z.string(),
   updatedAtMs: z.number(),
+  /** The offset at `updatedAtMs`, in the time zone that the phone had then. */
+  utcOffsetMs: z.number(),
   /** True while a change is being written, so that a process killed meanwhile plans again. */
   isStale: z.boolean(),
 });
@@ -72,7 +74,7 @@ export class ReminderSchedule {
     this.summary = database.openValue({
       name: 'reminder-summary',
       schema: summarySchema,
-      defaultValue: { upcoming: [], timeZoneId: '', updatedAtMs: 0, isStale: true },
+      defaultValue: { upcoming: [], timeZoneId: '', updatedAtMs: 0, utcOffsetMs: 0, isStale: true },
     });
     this.customReminders.changes.subscribe(({ id }) => this.handleReminderChange(id));
     this.calendarReminders.changes.subscribe(({ id }) => this.handleReminderChange(id));
@@ -101,6 +103,7 @@ export class ReminderSchedule {
     if (isStale || wasClockWrong || timeZoneId !== this.clock.getTimeZoneId()) {
       transaction(() => {
         this.summary.update({ isStale: true, timeZoneId: this.clock.getTimeZoneId() });
+        if (!isStale) this.repairIndex();
         for (const id of this.listReminderIds()) this.planReminder(id);
         this.refreshSummary();
       });
@@ -128,9 +131,10 @@ export class ReminderSchedule {
       for (const { reminderId } of this.index.listEntries()) {
         if (!unplannedIds.delete(reminderId)) this.index.removeEntry(reminderId);
       }
-      // Every occurrence since the summary's last update is still unhandled.
-      const { updatedAtMs } = this.summary.get();
-      for (const id of unplannedIds) this.planReminder(id, updatedAtMs);
+      // Every occurrence after the wall-clock time of the summary's last update is still unhandled.
+      const { updatedAtMs, utcOffsetMs } = this.summary.get();
+      const fromMs = updatedAtMs + utcOffsetMs - this.clock.getUtcOffsetMs(updatedAtMs);
+      for (const id of unplannedIds) this.planReminder(id, fromMs);
     });
   }
 
@@ -194,6 +198,7 @@ export class ReminderSchedule {
     this.summary.update({
       upcoming: listUpcomingOccurrences(pendingOccurrences, this.clock),
       updatedAtMs: this.clock.getNowMs(),
+      utcOffsetMs: this.clock.getUtcOffsetMs(this.clock.getNowMs()),
       isStale: false,
     });
     this.applyDeadline();
