@@ -1,6 +1,7 @@
 import type { AlertIconId } from '../../src/band/alert-icons';
 import type { BandAlarm, BandReminder } from '../../src/band/band-adapter';
 import type { UploadKind } from '../../src/band/upload/upload-types';
+import type { VibrationPulse } from '../../src/band/vibration-pattern';
 import type { Clock } from '../../src/platform/clock';
 
 export interface ReceivedAlert {
@@ -45,6 +46,9 @@ export class BandState {
   /** By slot index. A protocol with band-assigned ids uses id - 1 as the index. */
   readonly alarms = new Map<number, BandAlarm>();
   readonly reminders = new Map<number, BandReminder>();
+  /** By pattern id, in a protocol that stores named patterns. Built-in ones are not listed. */
+  readonly callPatterns = new Map<number, { name: string; pulses: VibrationPulse[] }>();
+  callPatternId = 0;
   quickReplies: string[] = [];
   music: { track: string; artist: string; isPlaying: boolean } | null = null;
   volumePercent: number | null = null;
@@ -79,7 +83,7 @@ export class BandState {
     this.ringingCall = null;
   }
 
-  playPulses(pulses: readonly { onMs: number; offMs: number }[]): void {
+  playPulses(pulses: readonly VibrationPulse[]): void {
     let startedAtMs = this.clock.getNowMs();
     for (const { onMs, offMs } of pulses) {
       this.playedPulses.push({ startedAtMs, onMs });

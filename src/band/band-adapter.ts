@@ -53,6 +53,8 @@ export interface BandAdapter {
   authenticate(): Promise<void>;
   /** The rest of the start-up. Sets the time, and emits `deviceInfo` and `battery`. */
   initialize(): Promise<void>;
+  /** Undoes what the official app would not overwrite, before the app stops managing the band. */
+  restoreSettings?(): Promise<void>;
   /** Cancels timers and rejects pending operations with `disconnected`. The link is already closed. */
   dispose(): void;
 

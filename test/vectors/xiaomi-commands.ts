@@ -7,6 +7,7 @@ import { encodeSetMusicInfo } from '../../src/band/xiaomi/messages/music-message
 import * as notifications from '../../src/band/xiaomi/messages/notification-messages';
 import * as system from '../../src/band/xiaomi/messages/system-messages';
 import * as uploads from '../../src/band/xiaomi/messages/upload-messages';
+import * as vibrations from '../../src/band/xiaomi/messages/vibration-messages';
 import { toLocalDateTime } from '../../src/scheduler/local-time';
 
 /** Commands and events that the app neither sends nor reads. */
@@ -15,9 +16,6 @@ export const UNUSED_KINDS = [
   ...['setCalendarEvents', 'disableCalendar'],
   ...['getReminders', 'createReminder', 'editReminder', 'deleteReminders'],
   ...['reminders', 'reminderCreated'],
-  // Stored patterns belong to a category, and writing one would replace the owner's own.
-  ...['getVibrationPatterns', 'createVibrationPattern', 'deleteVibrationPatterns'],
-  ...['assignVibrationPattern', 'vibrationPatterns', 'vibrationResult'],
   ...['openOnPhone', 'signalPhoneAlarm', 'deleteWatchface'],
 ];
 
@@ -25,7 +23,10 @@ const ENCODERS = {
   setTime: system.encodeSetTime,
   findBand: ({ isActive }) => system.encodeFindBand(isActive),
   stopFindPhone: system.encodeStopFindPhone,
-  playVibration: ({ segments }) => system.encodePlayVibration(segments),
+  playVibration: ({ segments }) => vibrations.encodePlayVibration(segments),
+  createVibrationPattern: vibrations.encodeCreatePattern,
+  assignVibrationPattern: vibrations.encodeAssignPattern,
+  deleteVibrationPatterns: ({ ids }) => vibrations.encodeDeletePatterns(ids),
   postNotification: notifications.encodePostNotification,
   dismissNotification: notifications.encodeDismissNotification,
   startCall: notifications.encodeStartCall,

@@ -20,6 +20,7 @@ export interface CommandContext {
   volumePercent: number;
   /** `commandId` is `service/command`. */
   readonly sendMessage: (commandId: string, ...payload: WireField[]) => void;
+  readonly sendUnsupportedStatus: (commandId: string) => void;
 }
 
 /** By `service/command`. A handler throws on a payload that a band would not accept. */

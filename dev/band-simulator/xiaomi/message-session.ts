@@ -13,7 +13,8 @@ import { NOTIFICATION_HANDLERS } from './notification-commands';
 import { reportInput } from './report-input';
 import { createSystemHandlers } from './system-commands';
 import { UploadCommands } from './upload-commands';
-import { buildMessage, WireMessage } from './wire-message';
+import { createVibrationHandlers } from './vibration-commands';
+import { buildMessage, buildUnsupportedStatus, WireMessage } from './wire-message';
 
 const NONCE_BYTES = 16;
 const PLATFORM_ANDROID = 0;
@@ -44,12 +45,15 @@ export class MessageSession<Transport extends BandTransport>
       volumePercent: INITIAL_VOLUME_PERCENT,
       sendMessage: (commandId, ...payload) =>
         this.transport.sendMessage(buildMessage(commandId, ...payload), this.keys),
+      sendUnsupportedStatus: (commandId) =>
+        this.transport.sendMessage(buildUnsupportedStatus(commandId), this.keys),
     };
     this.uploads = new UploadCommands(this.context, this.transport);
     this.handlers = {
       ...ALARM_HANDLERS,
       ...NOTIFICATION_HANDLERS,
       ...createSystemHandlers(),
+      ...createVibrationHandlers(hardware.model.id),
       ...this.uploads.handlers,
     };
   }

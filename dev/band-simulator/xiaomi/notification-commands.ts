@@ -23,6 +23,7 @@ function postNotification(payload: WireMessage, context: CommandContext): void {
 
   if (notification.hasField(8) && notification.readNumber(8) === CALL_STATE_RINGING) {
     state.startCall(title);
+    state.playPulses(state.callPatterns.get(state.callPatternId)?.pulses ?? []);
     return;
   }
   const iconId = ALERT_ICON_IDS.find((id) => packageId === `sbn.${id}`) ?? 'app';

@@ -54,17 +54,6 @@ function createFindBandHandler(): CommandHandlers[string] {
   };
 }
 
-function playVibration(payload: WireMessage, { hardware }: CommandContext): void {
-  let startedAtMs = hardware.getNowMs();
-  for (const segment of payload.readMessage(41).readMessages(1)) {
-    const isOn = segment.readNumber(1, 1) === 1;
-    const durationMs = segment.readNumber(2);
-    if (!isOn && segment.hasField(3)) throw new Error('An off-segment must have no strength');
-    if (isOn) hardware.state.playedPulses.push({ startedAtMs, onMs: durationMs });
-    startedAtMs += durationMs;
-  }
-}
-
 function setMusicInfo(payload: WireMessage, context: CommandContext): void {
   const { state } = context.hardware;
   const info = payload.readMessage(1);
@@ -88,7 +77,6 @@ export function createSystemHandlers(): CommandHandlers {
     '2/3': setTime,
     '2/17': stopFindPhone,
     '2/18': createFindBandHandler(),
-    '2/59': playVibration,
     '2/78': sendDeviceState,
     '18/1': setMusicInfo,
   };

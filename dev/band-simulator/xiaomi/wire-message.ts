@@ -1,4 +1,5 @@
 import { BinaryReader, BinaryWriter, WireType } from '@bufbuild/protobuf/wire';
+import { concatBytes } from '@noble/ciphers/utils.js';
 
 const textDecoder = new TextDecoder('utf-8', { fatal: true });
 
@@ -7,6 +8,8 @@ export type WireField = readonly [
   fieldNumber: number,
   value: number | string | Uint8Array | WireField[],
 ];
+
+const UNSUPPORTED_STATUS_FIELD: WireField = [100, 1];
 
 function buildFields(fields: readonly WireField[]): Uint8Array {
   const writer = new BinaryWriter();
@@ -25,6 +28,10 @@ export function buildMessage(commandId: string, ...payload: WireField[]): Uint8A
   const [service = 0, command = 0] = commandId.split('/').map(Number);
   const payloadFields: WireField[] = payload.length > 0 ? [[service + 2, payload]] : [];
   return buildFields([[1, service], [2, command], ...payloadFields]);
+}
+
+export function buildUnsupportedStatus(commandId: string): Uint8Array {
+  return concatBytes(buildMessage(commandId), buildFields([UNSUPPORTED_STATUS_FIELD]));
 }
 
 /** One level of a message from the phone. Reading an absent field throws, as proto2 requires. */

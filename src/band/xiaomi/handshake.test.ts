@@ -65,13 +65,14 @@ test.each([
   { transportName: 'SPP v1', expectedCount: 7 },
   { transportName: 'SPP v2', expectedCount: 8 },
 ])(
-  '$transportName starts up with $expectedCount requests',
+  '$transportName accepts an alert after $expectedCount requests',
   async ({ transportName, expectedCount }) => {
     const session = new XiaomiTestSession(transportName);
     const operations = [];
     session.band.operations.subscribe((operation) => operations.push(operation));
 
-    await session.connect();
+    await session.authenticate();
+    await session.clock.advanceTime(60_000);
 
     expect(operations.filter(isRequest)).toHaveLength(expectedCount);
   },

@@ -1,14 +1,9 @@
 import { BandError } from '../band-error';
 import type { BandModel } from '../band-models';
 import type { VibrationPulse } from '../vibration-pattern';
-import {
-  encodeFindBand,
-  encodePlayVibration,
-  type VibrationSegment,
-} from './messages/system-messages';
+import { encodeFindBand } from './messages/system-messages';
+import { encodePlayVibration, toSegments } from './messages/vibration-messages';
 import type { XiaomiConnection } from './xiaomi-connection';
-
-const FULL_STRENGTH_PERCENT = 100;
 
 /** The two commands that drive the motor: the pattern preview and the find-band signal. */
 export class Vibrator {
@@ -36,13 +31,8 @@ export class Vibrator {
 
   /** Leaves the band's screen and its stored patterns unchanged. */
   async playPulses(pulses: readonly VibrationPulse[]): Promise<void> {
-    const segments = pulses
-      .flatMap(({ onMs, offMs }): VibrationSegment[] => [
-        { isOn: true, durationMs: onMs, strength: FULL_STRENGTH_PERCENT },
-        { isOn: false, durationMs: offMs },
-      ])
-      .slice(0, -1)
-      .filter((segment) => segment.durationMs > 0);
+    const segments = toSegments(pulses);
+    if (segments.at(-1)?.isOn === false) segments.pop();
     if (!segments.some((segment) => segment.isOn)) return;
     await this.connection.sendCommand(encodePlayVibration(segments));
   }

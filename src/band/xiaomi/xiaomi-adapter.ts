@@ -14,6 +14,7 @@ import type { AlertReference, OutboundAlert } from '../outbound-alert';
 import type { UploadControl, UploadPayload } from '../upload/upload-types';
 import { AlarmClient } from './alarm-client';
 import { AlertSender } from './alert-sender';
+import { CallPatternClient } from './call-pattern-client';
 import { EventMapper, toBandBattery } from './event-mapper';
 import { IconServer } from './icon-server';
 import type { Message } from './messages/decode-message';
@@ -43,6 +44,7 @@ export class XiaomiAdapter implements BandAdapter {
   private readonly connection: XiaomiConnection;
   private readonly alarmClient: AlarmClient;
   private readonly alertSender: AlertSender;
+  private readonly callPatternClient: CallPatternClient;
   private readonly uploader: Uploader;
   private readonly vibrator: Vibrator;
   /** Resolves null if a start-up request failed. */
@@ -55,10 +57,16 @@ export class XiaomiAdapter implements BandAdapter {
     const connection = new XiaomiConnection(driver, context, (event) => this.emitEvent(event));
     this.connection = connection;
     this.alarmClient = new AlarmClient(connection, context.state);
+    this.callPatternClient = new CallPatternClient(connection, context);
     this.uploader = new Uploader(connection, driver);
     this.vibrator = new Vibrator(connection, context.model);
     const iconServer = new IconServer(connection, this.uploader, context.iconRenderer);
-    this.alertSender = new AlertSender(connection, iconServer, this.vibrator);
+    this.alertSender = new AlertSender(
+      connection,
+      iconServer,
+      this.vibrator,
+      this.callPatternClient,
+    );
     connection.messages.subscribe((message) => this.handleMessage(message));
   }
 
@@ -72,6 +80,12 @@ export class XiaomiAdapter implements BandAdapter {
   async initialize(): Promise<void> {
     const events = (await this.startupEvents) ?? (await this.sendStartupRequests());
     for (const event of events) this.emitEvent(event);
+    // A band that stores no patterns may not answer, and the sync steps must not wait for that.
+    this.connection.runDetached('load-patterns', this.callPatternClient.loadList());
+  }
+
+  restoreSettings(): Promise<void> {
+    return this.callPatternClient.restoreOriginalPattern();
   }
 
   dispose(): void {

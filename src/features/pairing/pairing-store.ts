@@ -4,17 +4,20 @@ import type { BandConnection } from '../../band/band-connection';
 import { BandError, type BandErrorCode, toBandError } from '../../band/band-error';
 import { BAND_MODELS, type BandModel } from '../../band/band-models';
 import type { Band } from '../../band/band-record';
+import type { BandSync } from '../../band/band-sync';
 import { findInstalledOfficialApp } from '../../band/official-apps';
 import type { PairedBandStore } from '../../band/paired-band-store';
 import { runWithWakeLock } from '../../platform/background-runtime';
 import type { PlatformAdapters } from '../../platform/platform-adapters';
-import { MINUTE_MS } from '../../scheduler/durations';
+import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
+import { awaitWithTimeout } from '../../scheduler/timers';
 import type { NativeReminderSync } from '../reminders/native-reminder-sync';
 import { parseAuthKey } from './auth-key';
 import { type PairingMode, recommendPairingMode } from './pairing-modes';
 
 // Covers the bonding dialog and a handshake that waits for a tap on the band.
 const PAIRING_WAKE_LOCK_MS = 4 * MINUTE_MS;
+const RESTORE_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface PairingCandidate extends Pick<Band, 'macAddress' | 'name'> {
   model: BandModel;
@@ -27,8 +30,9 @@ type PairingAttempt = { mode: PairingMode } & (
 );
 
 interface PairingStoreOptions {
-  platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'diagnostics' | 'installedApps'>;
+  platform: Pick<PlatformAdapters, 'backgroundRuntime' | 'clock' | 'diagnostics' | 'installedApps'>;
   bandConnection: BandConnection;
+  bandSync: BandSync;
   pairedBandStore: PairedBandStore;
   nativeReminderSync: Pick<NativeReminderSync, 'releaseSlots'>;
 }
@@ -87,13 +91,13 @@ export class PairingStore {
   async pairCandidate(mode: PairingMode): Promise<void> {
     const { candidate } = this;
     if (!candidate) return;
-    const { platform, bandConnection, nativeReminderSync } = this.options;
+    const { platform, bandConnection } = this.options;
     this.cancelAttempt();
     const { attemptId } = this;
     this.setAttempt({ mode, status: 'connecting' });
     try {
       const authKey = await this.resolveAuthKey(mode);
-      if (mode === 'relay' || !this.candidateRecord) await nativeReminderSync.releaseSlots();
+      if (mode === 'relay' || !this.candidateRecord) await this.releaseBand();
       if (attemptId !== this.attemptId) return;
       await runWithWakeLock(platform.backgroundRuntime, 'pairing', PAIRING_WAKE_LOCK_MS, () =>
         bandConnection.pairBand({
@@ -126,10 +130,21 @@ export class PairingStore {
     this.setAttempt(null);
   }
 
-  /** Clears the band's native reminders first, because the owner could not delete them afterwards. */
   async forgetBand(): Promise<void> {
-    await this.options.nativeReminderSync.releaseSlots();
+    await this.releaseBand();
     await this.options.bandConnection.forgetBand();
+  }
+
+  /** Removes the app's reminders and settings from a band that it stops managing. Never rejects. */
+  private async releaseBand(): Promise<void> {
+    const { platform, bandSync, nativeReminderSync } = this.options;
+    const createError = () =>
+      new BandError('timeout', `Settings were not restored: timeoutMs=${RESTORE_TIMEOUT_MS}`);
+    await nativeReminderSync.releaseSlots();
+    await bandSync.runIfAvailable('restore-settings', async (adapter) => {
+      const task = adapter.restoreSettings?.();
+      if (task) await awaitWithTimeout(platform.clock, task, RESTORE_TIMEOUT_MS, createError);
+    });
   }
 
   private async resolveAuthKey(mode: PairingMode): Promise<Uint8Array | null> {

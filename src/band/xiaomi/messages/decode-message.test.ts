@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { decodeMessage } from './decode-message';
 import { encodeFields } from './protobuf';
 
-const PROPERTY_OPTIONS = { seed: 95, numRuns: 2_000 };
+const PROPERTY_OPTIONS = { seed: 95, numRuns: 6_000 };
 
 test('decodeMessage does not throw on arbitrary bytes', () => {
   const property = fc.property(fc.uint8Array({ maxLength: 64, size: 'max' }), (bytes) => {
@@ -17,7 +17,7 @@ test('decodeMessage does not throw on an arbitrary payload in a valid envelope',
   const services = fc.constantFrom(1, 2, 4, 7, 17, 18, 22);
   const property = fc.property(
     services,
-    fc.nat(27),
+    fc.nat(79),
     fc.uint8Array(),
     (service, command, payload) => {
       const bytes = encodeFields({ 1: service, 2: command, [service + 2]: payload });
@@ -38,6 +38,12 @@ test.each([
 
 test('decodeMessage returns null for a truncated message', () => {
   expect(decodeMessage(hex.decode('08021001220812060a04084c'))).toBeNull();
+});
+
+test('decodeMessage returns null for a pattern list without assignments', () => {
+  const bytes = encodeFields({ 1: 2, 2: 46, 4: { 38: { 3: { 1: 1, 2: 'Waltz', 4: 1 } } } });
+
+  expect(decodeMessage(bytes)).toBeNull();
 });
 
 test('decodeMessage reads repeat mode 4 as Monday to Friday', () => {

@@ -6,6 +6,7 @@ import { NOTIFICATION_DECODERS } from './notification-messages';
 import { FieldReader } from './protobuf';
 import { SYSTEM_DECODERS } from './system-messages';
 import { UPLOAD_DECODERS } from './upload-messages';
+import { VIBRATION_DECODERS } from './vibration-messages';
 
 const STATUS_FIELD_NUMBER = 100;
 
@@ -16,6 +17,7 @@ const DECODERS = {
   ...NOTIFICATION_DECODERS,
   ...SYSTEM_DECODERS,
   ...UPLOAD_DECODERS,
+  ...VIBRATION_DECODERS,
 };
 
 export type Message =

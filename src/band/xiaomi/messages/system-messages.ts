@@ -17,13 +17,6 @@ interface TimeSettings {
   is12Hour: boolean;
 }
 
-export interface VibrationSegment {
-  isOn: boolean;
-  durationMs: number;
-  /** A percentage, for on-segments only. */
-  strength?: number;
-}
-
 export function encodeSetTime(settings: TimeSettings): Uint8Array {
   const { year, month, day, hour, minute, second, millisecond } = settings.localTime;
   const toOffsetField = (minutes: number) =>
@@ -48,15 +41,6 @@ export function encodeFindBand(isActive: boolean): Uint8Array {
 
 export function encodeStopFindPhone(): Uint8Array {
   return encodeCommand('findPhone', { 5: FIND_STOP });
-}
-
-export function encodePlayVibration(segments: readonly VibrationSegment[]): Uint8Array {
-  const segmentFields = segments.map(({ isOn, durationMs, strength }) => ({
-    1: isOn,
-    2: durationMs,
-    3: strength,
-  }));
-  return encodeCommand('playVibration', { 41: { 1: segmentFields } });
 }
 
 export const SYSTEM_DECODERS = {
