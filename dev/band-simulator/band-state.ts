@@ -43,6 +43,8 @@ export class BandState {
   /** The band's notification list, oldest first. */
   listedAlerts: ReceivedAlert[] = [];
   ringingCall: ReceivedAlert | null = null;
+  /** The phone's alarm that the band's own alarm screen shows. */
+  ringingPhoneAlarm: { alarmId: number; label: string } | null = null;
   /** By slot index. A protocol with band-assigned ids uses id - 1 as the index. */
   readonly alarms = new Map<number, BandAlarm>();
   readonly reminders = new Map<number, BandReminder>();

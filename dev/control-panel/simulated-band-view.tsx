@@ -36,9 +36,16 @@ function getLastVibration(pulses: readonly PlayedPulse[]): number[] {
 }
 
 function findDisplayedAlert(band: BandSimulator): ReceivedAlert | undefined {
-  const alert = band.state.listedAlerts.at(-1);
+  const alert = band.state.ringingPhoneAlarm ? undefined : band.state.listedAlerts.at(-1);
   const isRecent = alert && band.getNowMs() - alert.receivedAtMs < ALERT_DISPLAY_MS;
   return band.state.ringingCall ?? (isRecent ? alert : undefined);
+}
+
+function describeScreen(band: BandSimulator): string {
+  const alert = findDisplayedAlert(band);
+  const { ringingPhoneAlarm } = band.state;
+  if (alert) return [alert.title, alert.body].filter(Boolean).join(' · ');
+  return ringingPhoneAlarm ? `Alarm screen · ${ringingPhoneAlarm.label}` : 'Showing the time';
 }
 
 /** What the wearer can do with the alert on the screen. */
@@ -62,6 +69,7 @@ function SimulatedFace({ band }: { band: BandSimulator }) {
   const alert = findDisplayedAlert(band);
   const litColor = HERO_THEME.colors.primary;
   if (alert) return <BandAlertFace {...alert} />;
+  if (band.state.ringingPhoneAlarm) return <BandIconFace icon="alarm" color={litColor} />;
   if (band.state.isFindBandActive) return <BandIconFace icon="vibrate" color={litColor} />;
   if (band.state.isMusicScreenOpen) return <BandIconFace icon="play-circle" color={litColor} />;
   return <BandClockFace />;
@@ -90,7 +98,7 @@ export function SimulatedBandView({ harness: { band } }: PanelProps) {
       <HeroCard isInactive={!band.isReachable} illustration={illustration} style={styles.hero} />
       <Card title={band.model.displayName} accessory={linkPill}>
         <Text tone="neutral" aria-live="polite">
-          {alert ? [alert.title, alert.body].filter(Boolean).join(' · ') : 'Showing the time'}
+          {describeScreen(band)}
         </Text>
         {alert && <Text variant="caption" tone="neutral">{`Icon: ${alert.iconId}`}</Text>}
         {pulseCount > 0 && (

@@ -23,6 +23,26 @@ function createSheetScenario(toolId: ToolId, state: string, change?: Scenario['s
   };
 }
 
+function createAlarmScreenScenario(state: string, modelId: Scenario['modelId']): Scenario {
+  return {
+    ...createScenario(`alarm-screen-${state}`),
+    modelId,
+    getSteps: (t) => [{ scrollTo: t('bandDetails.capability.alarmScreen') }],
+  };
+}
+
+function createAlarmTestScenario(state: string, modelId: Scenario['modelId']): Scenario {
+  return {
+    ...createAlarmScreenScenario(state, modelId),
+    getSteps: (t) => [
+      { press: t('bandDetails.capability.alarmScreen') },
+      { press: t('alertStyle.test.send') },
+      { advanceMs: SECOND_MS },
+      { scrollTo: t('alertStyle.test.send') },
+    ],
+  };
+}
+
 function moveBandAway({ band }: AppHarness): void {
   band.setInRange(false);
 }
@@ -43,6 +63,10 @@ export const scenarios: Scenario[] = [
     route: '/tools',
     setUp: (harness) => harness.pairBand({ mode: 'relay' }),
   },
+  createAlarmScreenScenario('off', 'smart-band-10'),
+  createAlarmScreenScenario('unsupported', 'mi-band-5'),
+  createAlarmTestScenario('tested', 'smart-band-10'),
+  createAlarmTestScenario('refused', 'smart-band-8-active'),
   createSheetScenario('find', 'sheet'),
   createSheetScenario('find', 'active', ({ services }) => {
     services.findBandStore.startFindBand();

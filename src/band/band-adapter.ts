@@ -37,6 +37,13 @@ export interface BandReminder {
   title: string;
 }
 
+/** An alarm that is ringing on the phone. */
+export interface PhoneAlarm {
+  alarmId: number;
+  startedAtMs: number;
+  label: string;
+}
+
 export interface MusicInfo {
   nowPlaying: NowPlaying | null;
   volumePercent: number;
@@ -68,6 +75,9 @@ export interface BandAdapter {
   readAlarms(): Promise<BandAlarmSlot[]>;
   setAlarm(alarm: BandAlarm): Promise<void>;
   deleteAlarm(slotIndex: number): Promise<void>;
+  /** The band rings until `closeAlarmScreen`, or until the owner stops it, which it does not report. */
+  openAlarmScreen(alarm: PhoneAlarm): Promise<void>;
+  closeAlarmScreen(alarm: PhoneAlarm): Promise<void>;
 
   /** Includes reminders that the official app created. */
   readReminders(): Promise<{ slotCount: number; reminders: BandReminder[] }>;

@@ -35,6 +35,8 @@ export const CAPABILITY_NAMES = [
   'alertRemoval',
   'alarms',
   'smartWake',
+  /** Ringing on the band's own alarm screen for an alarm of the phone. */
+  'alarmScreen',
   'nativeReminders',
   'button',
   'musicKeys',
@@ -125,6 +127,7 @@ const XIAOMI_CAPABILITIES: ModelCapabilities = {
   quickReply: 'experimental',
   alertRemoval: 'supported',
   smartWake: 'supported',
+  alarmScreen: 'experimental',
 };
 
 function createCapsuleScreen(widthPixels: number, heightPixels: number): BandScreen {

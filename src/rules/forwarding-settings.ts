@@ -16,6 +16,8 @@ const forwardingSettingsSchema = z.object({
   forwardNavigation: z.boolean(),
   forwardAssistant: z.boolean(),
   mirrorClockAlarms: z.boolean(),
+  /** A mirrored alarm rings on the band's own alarm screen, instead of as repeated vibrations. */
+  usesAlarmScreen: z.boolean().default(false),
 });
 
 export type ForwardingSettings = z.infer<typeof forwardingSettingsSchema>;
@@ -32,5 +34,6 @@ export const FORWARDING_SETTINGS: ValueDefinition<ForwardingSettings> = {
     forwardNavigation: true,
     forwardAssistant: true,
     mirrorClockAlarms: true,
+    usesAlarmScreen: false,
   },
 };

@@ -4,6 +4,7 @@ import { CallTracker } from '../features/calls/call-tracker';
 import { startTestCallTimeout } from '../features/calls/test-call';
 import { ContactsStore } from '../features/contacts/contacts-store';
 import { AlarmMirror } from '../features/notifications/alarm-mirror';
+import { AlarmScreenStore } from '../features/notifications/alarm-screen-store';
 import { AlertDispatcher } from '../features/notifications/alert-dispatcher';
 import { AppRulesStore } from '../features/notifications/app-rules-store';
 import { ContentForwarder } from '../features/notifications/content-forwarder';
@@ -32,6 +33,7 @@ export function createNotificationServices(services: CoreServices & ProfileServi
   const stores = {
     forwardingSettings,
     callSettings: database.openValue(CALL_SETTINGS),
+    alarmScreenStore: new AlarmScreenStore({ ...services, forwardingSettings }),
     appRulesStore: new AppRulesStore(database, forwardingSettings),
     contactsStore: new ContactsStore(database, platform.phoneInfo),
     pauseStore: new PauseStore(database, scheduler, platform.clock),
@@ -61,6 +63,7 @@ function startCallTracking(services: CoreServices & { alertDispatcher: AlertDisp
 }
 
 interface RoutingServices extends CoreServices {
+  alarmScreenStore: AlarmScreenStore;
   alertDispatcher: AlertDispatcher;
   appRulesStore: AppRulesStore;
   callTracker: CallTracker;

@@ -16,7 +16,7 @@ export const UNUSED_KINDS = [
   ...['setCalendarEvents', 'disableCalendar'],
   ...['getReminders', 'createReminder', 'editReminder', 'deleteReminders'],
   ...['reminders', 'reminderCreated'],
-  ...['openOnPhone', 'signalPhoneAlarm', 'deleteWatchface'],
+  ...['openOnPhone', 'deleteWatchface'],
 ];
 
 const ENCODERS = {
@@ -44,6 +44,8 @@ const ENCODERS = {
   createAlarm: alarms.encodeCreateAlarm,
   editAlarm: alarms.encodeEditAlarm,
   deleteAlarms: ({ ids }) => alarms.encodeDeleteAlarms(ids),
+  signalPhoneAlarm: ({ action, alertTime, ...alarm }) =>
+    alarms.encodeSignalPhoneAlarm(action, { ...alarm, startedAtMs: alertTime * 1000 }),
   prepareWatchface: uploads.encodePrepareWatchface,
   activateWatchface: ({ watchfaceId }) => uploads.encodeActivateWatchface(watchfaceId),
   prepareFirmware: ({ version, file }) =>

@@ -1,5 +1,6 @@
 import type { BandAlarm } from '../../../src/band/band-adapter';
 import type { CommandContext, CommandHandlers } from './command-context';
+import { renderBandText } from './emoji-font';
 import type { WireField, WireMessage } from './wire-message';
 
 const MAX_ALARM_COUNT = 10;
@@ -7,6 +8,7 @@ const ALL_WEEKDAYS = 0x7f;
 const REPEAT = { once: 0, daily: 1, weekly: 5 };
 const WAKE = { smart: 1, normal: 2 };
 const ERROR_LIST_FULL = 1;
+const PHONE_ALARM_ACTIONS = { ring: 0, dismiss: 1 };
 
 function parseWeekdayMask(alarm: WireMessage): number {
   const repeatMode = alarm.readNumber(3);
@@ -84,9 +86,26 @@ function deleteAlarms(payload: WireMessage, { hardware }: CommandContext): void 
   }
 }
 
+/** No source says which models support it. One refuses it here, to cover that path. */
+function signalPhoneAlarm(payload: WireMessage, context: CommandContext): void {
+  const { model, state } = context.hardware;
+  const signal = payload.readMessage(16);
+  const action = signal.readNumber(1, PHONE_ALARM_ACTIONS.dismiss);
+  const alarm = signal.readMessage(2);
+  const alarmId = alarm.readNumber(1);
+  if (model.id === 'smart-band-8-active') {
+    context.sendUnsupportedStatus('17/16');
+  } else if (action === PHONE_ALARM_ACTIONS.ring) {
+    state.ringingPhoneAlarm = { alarmId, label: renderBandText(alarm.readText(3)) };
+  } else if (state.ringingPhoneAlarm?.alarmId === alarmId) {
+    state.ringingPhoneAlarm = null;
+  }
+}
+
 export const ALARM_HANDLERS: CommandHandlers = {
   '17/0': (_payload, context) => sendAlarmList(context),
   '17/1': createAlarm,
   '17/2': editAlarm,
   '17/4': deleteAlarms,
+  '17/16': signalPhoneAlarm,
 };

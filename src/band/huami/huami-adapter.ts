@@ -46,6 +46,8 @@ export class HuamiAdapter implements BandAdapter {
   readonly events = new Emitter<BandEvent>();
   readonly removeAlert = createUnsupportedOperation('removeAlert');
   readonly setQuickReplies = createUnsupportedOperation('setQuickReplies');
+  readonly openAlarmScreen = createUnsupportedOperation('openAlarmScreen');
+  readonly closeAlarmScreen = createUnsupportedOperation('closeAlarmScreen');
   readonly readReminders = createUnsupportedOperation('readReminders');
   readonly setReminder = createUnsupportedOperation('setReminder');
   readonly deleteReminder = createUnsupportedOperation('deleteReminder');

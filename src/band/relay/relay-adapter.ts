@@ -29,6 +29,8 @@ export class RelayAdapter implements BandAdapter {
   readonly readAlarms = createUnsupportedOperation('readAlarms');
   readonly setAlarm = createUnsupportedOperation('setAlarm');
   readonly deleteAlarm = createUnsupportedOperation('deleteAlarm');
+  readonly openAlarmScreen = createUnsupportedOperation('openAlarmScreen');
+  readonly closeAlarmScreen = createUnsupportedOperation('closeAlarmScreen');
   readonly readReminders = createUnsupportedOperation('readReminders');
   readonly setReminder = createUnsupportedOperation('setReminder');
   readonly deleteReminder = createUnsupportedOperation('deleteReminder');

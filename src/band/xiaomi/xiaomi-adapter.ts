@@ -7,6 +7,7 @@ import type {
   BandAlarm,
   BandAlarmSlot,
   MusicInfo,
+  PhoneAlarm,
 } from '../band-adapter';
 import { createUnsupportedOperation } from '../band-error';
 import type { BandBattery, BandEvent } from '../band-event';
@@ -17,6 +18,7 @@ import { AlertSender } from './alert-sender';
 import { CallPatternClient } from './call-pattern-client';
 import { EventMapper, toBandBattery } from './event-mapper';
 import { IconServer } from './icon-server';
+import { encodeSignalPhoneAlarm, PHONE_ALARM_ACTIONS } from './messages/alarm-messages';
 import type { Message } from './messages/decode-message';
 import { encodeCommand } from './messages/envelope';
 import { encodeSetMusicInfo } from './messages/music-messages';
@@ -114,6 +116,16 @@ export class XiaomiAdapter implements BandAdapter {
 
   deleteAlarm(slotIndex: number): Promise<void> {
     return this.alarmClient.deleteAlarm(slotIndex);
+  }
+
+  openAlarmScreen(alarm: PhoneAlarm): Promise<void> {
+    const command = encodeSignalPhoneAlarm(PHONE_ALARM_ACTIONS.ring, alarm);
+    return this.connection.sendCheckedCommand(command);
+  }
+
+  closeAlarmScreen(alarm: PhoneAlarm): Promise<void> {
+    const command = encodeSignalPhoneAlarm(PHONE_ALARM_ACTIONS.dismiss, alarm);
+    return this.connection.sendConfirmedCommand(command);
   }
 
   async setMusicInfo(musicInfo: MusicInfo): Promise<void> {

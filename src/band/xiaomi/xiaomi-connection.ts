@@ -83,6 +83,24 @@ export class XiaomiConnection implements TransportHost {
     }
   }
 
+  /**
+   * Rejects if the band refuses `command`, which has no response when it succeeds. The band answers
+   * in order, so a refusal precedes the response to a later request.
+   */
+  async sendCheckedCommand(command: Uint8Array): Promise<void> {
+    const failures: MessageOf<'status'>[] = [];
+    const unsubscribe = this.messages.subscribe((message) => {
+      if (message.kind === 'status' && isFailureOf(command, message)) failures.push(message);
+    });
+    try {
+      await this.sendCommand(command);
+      await this.sendRequest(encodeCommand('getBattery'), 'battery');
+    } finally {
+      unsubscribe();
+    }
+    if (failures[0]) throw createStatusError(failures[0]);
+  }
+
   /** Rejects if the band answers with a failure status in place of a `responseKind` message. */
   sendRequest<Kind extends Message['kind']>(
     command: Uint8Array,
@@ -98,8 +116,7 @@ export class XiaomiConnection implements TransportHost {
     });
     return response.then((message) => {
       if (message.kind !== 'status') return message as MessageOf<Kind>;
-      const code = message.status === STATUS_UNSUPPORTED ? 'unsupported-operation' : 'rejected';
-      throw new BandError(code, `Request failed: kind=${responseKind}, status=${message.status}`);
+      throw createStatusError(message);
     });
   }
 
@@ -189,6 +206,11 @@ function describePhone(phoneInfo: PhoneInfo): PhoneDescription {
   const [languageTag = 'en'] = phoneInfo.getLocaleSettings().languageTags;
   const region = languageTag.slice(0, 2).toUpperCase();
   return { apiLevel: phoneInfo.apiLevel, phoneName: phoneInfo.modelName, region };
+}
+
+function createStatusError({ service, command, status }: MessageOf<'status'>): BandError {
+  const code = status === STATUS_UNSUPPORTED ? 'unsupported-operation' : 'rejected';
+  return new BandError(code, `Command failed: id=${service}/${command}, status=${status}`);
 }
 
 /** There is no request id: a status repeats the service and command numbers of its request. */

@@ -8,7 +8,7 @@ import type {
   BandReminder,
   MusicInfo,
 } from '../band-adapter';
-import { BandError } from '../band-error';
+import { BandError, createUnsupportedOperation } from '../band-error';
 import type { BandBattery, BandEvent } from '../band-event';
 import type { KeyPair } from '../huami-2021/ecdh';
 import { Huami2021Transport } from '../huami-2021/huami-2021-transport';
@@ -19,6 +19,9 @@ import { createZeppOsServices, type ZeppOsServices } from './create-zepp-os-serv
 
 export class ZeppOsAdapter implements BandAdapter {
   readonly events = new Emitter<BandEvent>();
+  readonly openAlarmScreen = createUnsupportedOperation('openAlarmScreen');
+  readonly closeAlarmScreen = createUnsupportedOperation('closeAlarmScreen');
+
   private readonly transport: Huami2021Transport;
   private readonly services: ZeppOsServices;
 

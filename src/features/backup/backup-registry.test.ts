@@ -9,6 +9,7 @@ const DEVICE_ONLY_STORES = {
   bandState: ['alarm-slot-states', 'native-reminder-slots', 'pending-resource', 'upload-job'],
   alertsInProgress: [
     'active-calls',
+    'alarm-screen',
     'alert-counter',
     'alert-queue',
     'band-call',

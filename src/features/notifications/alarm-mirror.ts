@@ -11,6 +11,7 @@ import { MINUTE_MS, SECOND_MS } from '../../scheduler/durations';
 import type { Scheduler } from '../../scheduler/scheduler';
 import type { Database } from '../../storage/database';
 import type { RecordCollection } from '../../storage/record-collection';
+import type { AlarmScreenStore } from './alarm-screen-store';
 import type { AlertDispatcher } from './alert-dispatcher';
 
 const PULSE_DEADLINE_KIND = 'alarm-mirror';
@@ -32,9 +33,13 @@ interface AlarmMirrorOptions {
   alertQueue: AlertQueue;
   deliveredAlerts: DeliveredAlerts;
   alertDispatcher: AlertDispatcher;
+  alarmScreenStore: AlarmScreenStore;
 }
 
-/** Shows a ringing phone alarm on the band, then repeats its vibration until the alarm stops. */
+/**
+ * Shows a ringing phone alarm on the band. Until the alarm stops, it then repeats the vibration,
+ * except while the band's own alarm screen is open.
+ */
 export class AlarmMirror {
   private readonly alarms: RecordCollection<z.infer<typeof ringingAlarmSchema>>;
 
@@ -45,6 +50,11 @@ export class AlarmMirror {
       getId: (alarm) => alarm.key,
     });
     options.scheduler.registerHandler(PULSE_DEADLINE_KIND, ({ key }) => this.sendPulse(key));
+    options.alertQueue.outcomes.subscribe(({ alert, outcome }) => {
+      if (alert.kind !== 'alarm' || outcome !== 'sent') return;
+      const isRinging = this.alarms.getAll().some(({ sourceKey }) => sourceKey === alert.sourceKey);
+      if (isRinging) options.alarmScreenStore.openScreen(alert);
+    });
   }
 
   startAlarm(notification: ClassifiedNotification): void {
@@ -60,12 +70,13 @@ export class AlarmMirror {
 
   /** Does nothing unless `key` is a ringing alarm's notification. */
   stopAlarm(key: string): void {
-    const { platform, scheduler, alertQueue, deliveredAlerts } = this.options;
+    const { platform, scheduler, alertQueue, deliveredAlerts, alarmScreenStore } = this.options;
     const alarm = this.alarms.get(key);
     if (!alarm) return;
     alertQueue.dropWaitingAlerts(alarm.sourceKey);
     this.alarms.remove(key);
     scheduler.cancelDeadline(PULSE_DEADLINE_KIND, key);
+    alarmScreenStore.closeScreen(alarm.sourceKey);
     runBackgroundTask(platform, 'remove-alarm', () =>
       deliveredAlerts.removeFromBand(alarm.sourceKey),
     );
@@ -82,12 +93,18 @@ export class AlarmMirror {
   }
 
   private sendPulse(key: string): void {
-    const { platform, alertQueue } = this.options;
+    const { platform, alertQueue, alarmScreenStore } = this.options;
     const alarm = this.alarms.get(key);
-    if (!alarm || platform.clock.getNowMs() - alarm.startedAtMs > MAX_RINGING_MS) return;
+    if (!alarm) return;
     const { sourceKey } = alarm;
-    const vibration = VIBRATION_PRESETS.ring;
-    alertQueue.enqueueAlert({ kind: 'wakePulse', iconId: 'alarm', vibration, sourceKey });
+    if (platform.clock.getNowMs() - alarm.startedAtMs > MAX_RINGING_MS) {
+      alarmScreenStore.closeScreen(sourceKey);
+      return;
+    }
+    if (!alarmScreenStore.isOpen) {
+      const vibration = VIBRATION_PRESETS.ring;
+      alertQueue.enqueueAlert({ kind: 'wakePulse', iconId: 'alarm', vibration, sourceKey });
+    }
     this.schedulePulse(key);
   }
 

@@ -2,13 +2,12 @@ import { observer } from 'mobx-react-lite';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ForwardingSettings } from '../../rules/forwarding-settings';
-import type { RecordValue } from '../../storage/record-value';
 import { RowGroup, ToggleRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section-header';
 import { RingingWakeUpBanner } from '../alarms/ringing-wake-up-banner';
 import { PermissionBanner } from '../permissions/permission-banner';
+import { AlarmScreenCard } from './alarm-screen-card';
 import { AntiLossSection } from './anti-loss-section';
 import { BatterySection } from './battery-section';
 import { PhoneRingBanner } from './phone-ring-banner';
@@ -24,7 +23,8 @@ const FORWARDING_SWITCHES = [
 type ToolsScreenProps = ComponentProps<typeof PhoneRingBanner> &
   ComponentProps<typeof RingingWakeUpBanner> &
   ComponentProps<typeof QuickTiles> &
-  ComponentProps<typeof BatterySection> & { forwardingSettings: RecordValue<ForwardingSettings> };
+  ComponentProps<typeof BatterySection> &
+  ComponentProps<typeof AlarmScreenCard>;
 
 export const ToolsScreen = observer(function ToolsScreen(props: ToolsScreenProps) {
   const { forwardingSettings, permissionsStore } = props;
@@ -54,6 +54,7 @@ export const ToolsScreen = observer(function ToolsScreen(props: ToolsScreenProps
           />
         ))}
       </RowGroup>
+      {forwardingSettings.get().mirrorClockAlarms && <AlarmScreenCard {...props} />}
     </Screen>
   );
 });

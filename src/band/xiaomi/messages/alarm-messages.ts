@@ -1,5 +1,7 @@
+import { SECOND_MS } from '../../../scheduler/durations';
 import { EVERY_DAY_MASK, WEEKEND_MASK, WORKDAYS_MASK } from '../../../scheduler/weekdays';
-import type { BandAlarm } from '../../band-adapter';
+import type { BandAlarm, PhoneAlarm } from '../../band-adapter';
+import { substituteEmoji } from './emoji';
 import { encodeCommand } from './envelope';
 import type { FieldReader, Fields } from './protobuf';
 
@@ -22,6 +24,8 @@ const IMPLIED_WEEKDAY_MASKS: Record<number, number> = {
 };
 
 const WAKE_MODES = { smart: 1, normal: 2 };
+
+export const PHONE_ALARM_ACTIONS = { ring: 0, dismiss: 1 };
 
 export type AlarmSettings = Omit<BandAlarm, 'slotIndex'>;
 
@@ -55,6 +59,16 @@ export function encodeEditAlarm(alarm: StoredAlarm): Uint8Array {
 
 export function encodeDeleteAlarms(alarmIds: readonly number[]): Uint8Array {
   return encodeCommand('deleteAlarms', { 5: { 1: alarmIds } });
+}
+
+export function encodeSignalPhoneAlarm(action: number, alarm: PhoneAlarm): Uint8Array {
+  const { alarmId, startedAtMs, label } = alarm;
+  return encodeCommand('signalPhoneAlarm', {
+    16: {
+      1: action,
+      2: { 1: alarmId, 2: Math.floor(startedAtMs / SECOND_MS), 3: substituteEmoji(label) },
+    },
+  });
 }
 
 function decodeAlarm(entry: FieldReader): StoredAlarm {

@@ -36,6 +36,7 @@ const COMMAND_NUMBERS = {
   createAlarm: [17, 1],
   editAlarm: [17, 2],
   deleteAlarms: [17, 4],
+  signalPhoneAlarm: [17, 16],
   requestMusicInfo: [18, 0],
   setMusicInfo: [18, 1],
   pressMediaKey: [18, 2],
