@@ -10,7 +10,12 @@ export interface BandBattery {
 /** Where the protocol numbers its frames, a frame that arrives twice gives one event. */
 export type BandEvent =
   | ({ type: 'battery' } & BandBattery)
-  | { type: 'deviceInfo'; firmwareVersion: string; hardwareVersion: string | null }
+  | {
+      type: 'deviceInfo';
+      firmwareVersion: string;
+      hardwareVersion: string | null;
+      sourceId?: number | null;
+    }
   | { type: 'buttonPressed' }
   | { type: 'musicKey'; key: MusicKey }
   /** A protocol with no closing event only ever reports `isOpen: true`. */

@@ -13,6 +13,8 @@ export const bandSchema = z.object({
   authKeyRef: z.string().nullable(),
   firmwareVersion: z.string().nullable(),
   hardwareVersion: z.string().nullable(),
+  /** The number by which Zepp OS files name the band's NFC or regional edition, if it is known. */
+  sourceId: z.int().nullable().default(null),
   /** The last time at which the link was known to be up, in epoch milliseconds. */
   lastConnectedAt: z.number(),
   batteryPercent: z.int().min(0).max(100).nullable(),

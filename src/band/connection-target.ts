@@ -42,6 +42,7 @@ export function createCandidateTarget(
     authKeyRef: authKey && `auth-key-${secureRandom.createUuid()}`,
     firmwareVersion: null,
     hardwareVersion: null,
+    sourceId: null,
     lastConnectedAt: clock.getNowMs(),
     batteryPercent: null,
     isCharging: false,
@@ -78,8 +79,8 @@ export function recordBandEvent(target: ConnectionTarget, event: BandEvent): boo
     if (!bandSchema.shape.batteryPercent.safeParse(batteryPercent).success) return false;
     target.updateBand({ batteryPercent, isCharging });
   } else if (event.type === 'deviceInfo') {
-    const { firmwareVersion, hardwareVersion } = event;
-    target.updateBand({ firmwareVersion, hardwareVersion });
+    const { firmwareVersion, hardwareVersion, sourceId = null } = event;
+    target.updateBand({ firmwareVersion, hardwareVersion, sourceId });
   }
   return true;
 }

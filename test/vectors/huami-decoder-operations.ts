@@ -27,13 +27,7 @@ const EVENTS_BY_NAME = {
   'music-screen-closed': { type: 'musicScreen', isOpen: false },
 };
 
-const IGNORED_EVENT_NAMES = [
-  'unknown',
-  'silent-mode-requested',
-  'button-long-pressed',
-  'fell-asleep',
-  'woke-up',
-];
+const IGNORED_EVENT_NAMES = ['unknown', 'silent-mode-requested'];
 
 function toExpectedEvent({ type, ...fields }) {
   return IGNORED_EVENT_NAMES.includes(type) ? undefined : { ...EVENTS_BY_NAME[type], ...fields };

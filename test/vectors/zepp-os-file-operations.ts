@@ -67,7 +67,7 @@ export const FILE_OPERATIONS: VectorOperations = {
 
   async inspectFile({ model, input, expected }) {
     const file = createMemoryFile('vector', hex.decode(input.file));
-    const context = { model: BAND_MODELS[model], temporaryFiles: new FakeFiles() };
+    const context = { model: BAND_MODELS[model], sourceId: null, temporaryFiles: new FakeFiles() };
 
     const inspection = await inspectZeppOsFile(file, context);
 

@@ -1,3 +1,5 @@
+import { hex } from '@scure/base';
+
 import { toLittleEndian } from '../build-payload';
 import { type ServiceContext, type SimulatedService, STATUS_SUCCESS } from './simulated-service';
 
@@ -27,13 +29,18 @@ export function createBatteryService({ hardware, sendMessage }: ServiceContext):
   };
 }
 
+/** Vendor, product ID and product version. */
+export function getPnpId({ model }: ServiceContext['hardware']): Uint8Array {
+  return hex.decode(model.id === 'amazfit-band-7' ? '01570175000301' : '01570167000201');
+}
+
 export function createDeviceInfoService({
   hardware,
   sendMessage,
 }: ServiceContext): SimulatedService {
   function sendReport() {
-    const fieldMask = Uint8Array.of(0b1110, 0, 0, 0, 0, 0, 0, 0);
-    const fields = [SERIAL_NUMBER, HARDWARE_VERSION, hardware.firmwareVersion];
+    const fieldMask = Uint8Array.of(0b11110, 0, 0, 0, 0, 0, 0, 0);
+    const fields = [SERIAL_NUMBER, HARDWARE_VERSION, hardware.firmwareVersion, getPnpId(hardware)];
     sendMessage(0x02, STATUS_SUCCESS, fieldMask, ...fields);
   }
 

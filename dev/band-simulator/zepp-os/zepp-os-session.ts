@@ -23,12 +23,13 @@ import type { FlashMemory } from './flash-memory';
 import { installFile } from './install-file';
 import { listServices } from './service-table';
 import type { SimulatedService } from './simulated-service';
-import { HARDWARE_VERSION } from './status-services';
+import { getPnpId, HARDWARE_VERSION } from './status-services';
 import { applyTimeValue } from './time-service';
 
 const HARDWARE_REVISION_UUID = toStandardUuid('2a27');
 const SOFTWARE_REVISION_UUID = toStandardUuid('2a28');
 const CURRENT_TIME_UUID = toStandardUuid('2a2b');
+const PNP_ID_UUID = toStandardUuid('2a50');
 
 export class ZeppOsSession implements GattSession {
   readonly maxMtu = 247;
@@ -37,6 +38,7 @@ export class ZeppOsSession implements GattSession {
     ...UPLOAD_CHARACTERISTICS,
     [HARDWARE_REVISION_UUID]: { isReadable: true },
     [SOFTWARE_REVISION_UUID]: { isReadable: true },
+    [PNP_ID_UUID]: { isReadable: true },
     [CURRENT_TIME_UUID]: { writeType: 'with-response' },
   };
 
@@ -71,6 +73,7 @@ export class ZeppOsSession implements GattSession {
   }
 
   handleRead(uuid: string): Uint8Array {
+    if (uuid === PNP_ID_UUID) return getPnpId(this.hardware);
     const isHardware = uuid === HARDWARE_REVISION_UUID;
     const version = isHardware ? HARDWARE_VERSION : this.hardware.firmwareVersion;
     return new TextEncoder().encode(`V${version}`);

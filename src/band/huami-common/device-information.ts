@@ -40,11 +40,16 @@ function selectVersionUuid(link: GattLink): string {
   return hasFirmwareRevision ? FIRMWARE_REVISION_UUID : SOFTWARE_REVISION_UUID;
 }
 
-/** Resolves with null if the band lacks the characteristic or refuses the read. */
 async function readVersion(link: GattLink, uuid: string): Promise<string | null> {
+  const bytes = await readOptionalValue(link, uuid);
+  return bytes && decodeVersion(bytes);
+}
+
+/** Resolves with null if the band lacks the characteristic or refuses the read. */
+export async function readOptionalValue(link: GattLink, uuid: string): Promise<Uint8Array | null> {
   if (!link.hasCharacteristic(uuid)) return null;
   try {
-    return decodeVersion(await link.read(uuid));
+    return await link.read(uuid);
   } catch (error) {
     const isRefused =
       error instanceof BluetoothError &&

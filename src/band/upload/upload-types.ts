@@ -65,6 +65,7 @@ export interface InspectionContext {
   model: BandModel;
   firmwareVersion: string | null;
   hardwareVersion: string | null;
+  sourceId: number | null;
   /** The caller deletes every file that the inspector creates. */
   temporaryFiles: TemporaryFiles;
 }

@@ -20,13 +20,22 @@ const FORMATS = [
   { format: 'bundle', bytes: buildZeppOsWatchfaceBundle(['smart-band-7']) },
 ];
 
-function inspectBytes(bytes) {
-  const context = { model: BAND_MODELS['smart-band-7'], temporaryFiles: new FakeFiles() };
+function inspectBytes(bytes, sourceId = null) {
+  const context = { model: BAND_MODELS['smart-band-7'], sourceId, temporaryFiles: new FakeFiles() };
   return inspectZeppOsFile(createMemoryFile('file.bin', bytes), context);
 }
 
 function buildPackage(deviceZip) {
   return zipSync({ 'device.zip': deviceZip });
+}
+
+function buildEditionBundle(deviceZipsBySourceId) {
+  const entries = Object.entries(deviceZipsBySourceId);
+  const zpks = entries.map(([name]) => ({ name, platforms: [{ deviceSource: Number(name) }] }));
+  return zipSync({
+    'manifest.json': strToU8(JSON.stringify({ zpks })),
+    ...Object.fromEntries(entries.map(([name, deviceZip]) => [name, buildPackage(deviceZip)])),
+  });
 }
 
 function buildImageZip(imageText) {
@@ -99,6 +108,29 @@ test('the payload of a bundle is the device.zip of the connected model', async (
 
   expect(await file.readBytes(0, file.sizeBytes)).toEqual(buildZeppOsWatchface('smart-band-7'));
 });
+
+test("the payload of a bundle is the package for the band's edition", async () => {
+  const bundle = buildEditionBundle({
+    260: buildZeppOsWatchface('smart-band-7', { ...SMALL, version: '1.0' }),
+    262: buildZeppOsWatchface('smart-band-7', { ...SMALL, version: '2.0' }),
+  });
+
+  expect((await inspectBytes(bundle, 262)).payload.version).toBe('2.0');
+});
+
+test.each([
+  { kind: 'firmware', buildFile: buildZeppOsFirmware, sourceId: 260, expected: 'match' },
+  { kind: 'firmware', buildFile: buildZeppOsFirmware, sourceId: 262, expected: 'mismatch' },
+  { kind: 'firmware', buildFile: buildZeppOsFirmware, sourceId: null, expected: 'match' },
+  { kind: 'watchface', buildFile: buildZeppOsWatchface, sourceId: 262, expected: 'match' },
+])(
+  'a $kind bundle for edition 260 is a $expected on edition $sourceId',
+  async ({ buildFile, sourceId, expected }) => {
+    const bundle = buildEditionBundle({ 260: buildFile('smart-band-7', SMALL) });
+
+    expect((await inspectBytes(bundle, sourceId)).modelCheck).toBe(expected);
+  },
+);
 
 test.each([
   { file: 'an empty file', bytes: new Uint8Array() },

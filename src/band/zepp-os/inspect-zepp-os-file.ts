@@ -50,16 +50,25 @@ async function inspectZip(file: ReadableFile, context: ZipContext): Promise<Reco
   return inspectNestedZip(archive, 'device.zip', context);
 }
 
-/** Inspects the package for the connected model, or else the first one, to name its target. */
+/** Inspects the package for the band's edition, or for its model, or else the first one. */
 async function inspectBundle(archive: ZipArchive, context: ZipContext): Promise<RecognizedFile> {
   const { zpks: packages } = await readJsonEntry(archive, 'manifest.json', bundleManifestSchema);
   const checkPackage = ({ platforms }: z.infer<typeof packageSchema>) =>
     checkPlatforms(platforms, context.model.id);
+  const editionPackage = packages.find(({ platforms }) =>
+    platforms.some(({ deviceSource }) => deviceSource === context.sourceId),
+  );
   const selectedPackage =
-    packages.find((candidate) => checkPackage(candidate).modelCheck === 'match') ?? packages[0];
+    editionPackage ??
+    packages.find((candidate) => checkPackage(candidate).modelCheck === 'match') ??
+    packages[0];
   const content = await inspectNestedZip(archive, selectedPackage.name, context);
   const { modelCheck, targetModelId } = checkPackage(selectedPackage);
   if (modelCheck !== 'match') return { ...content, modelCheck: 'mismatch', targetModelId };
+  const isForOtherEdition = context.sourceId !== null && !editionPackage;
+  if (isForOtherEdition && content.payload.kind === 'firmware') {
+    return { ...content, modelCheck: 'mismatch', targetModelId: null };
+  }
   // The manifest can identify the model of a watchface. Firmware must identify its own.
   const needsManifest = content.payload.kind === 'watchface' && content.modelCheck === 'uncertain';
   return needsManifest ? { ...content, modelCheck, targetModelId } : content;

@@ -11,6 +11,7 @@ async function findFileRefusal(bytes, modelId) {
     model: BAND_MODELS[modelId],
     firmwareVersion: '1.0.1.69',
     hardwareVersion: '0.1.3.2',
+    sourceId: null,
     temporaryFiles: new FakeFiles(),
   });
   return findRefusal(checkFile(inspection));

@@ -27,13 +27,19 @@ export class SelectedFile {
   }
 
   /** Keeps the files only if they pass their checks. Rejects if the phone's storage fails. */
-  async inspectContent({ modelId, firmwareVersion, hardwareVersion }: Band): Promise<void> {
+  async inspectContent({
+    modelId,
+    firmwareVersion,
+    hardwareVersion,
+    sourceId,
+  }: Band): Promise<void> {
     let isAccepted = false;
     try {
       const inspection = await inspectFile(this.file, {
         model: BAND_MODELS[modelId],
         firmwareVersion,
         hardwareVersion,
+        sourceId,
         temporaryFiles: { createTemporaryFile: (name) => this.createTemporaryFile(name) },
       });
       isAccepted = findRefusal(checkFile(inspection)) === null;

@@ -1,4 +1,5 @@
-import type { ByteReader } from '../../bytes';
+import { type ByteReader, parseBytes } from '../../bytes';
+import { findSourceId } from '../zepp-os-products';
 import type { ServiceCodec } from './service-codec';
 
 const OPCODE_REPORT = 0x02;
@@ -8,10 +9,18 @@ const FIELD_OPAQUE = 0x01;
 const FIELD_SERIAL_NUMBER = 0x02;
 const FIELD_HARDWARE_VERSION = 0x04;
 const FIELD_FIRMWARE_VERSION = 0x08;
+const FIELD_PNP_ID = 0x10;
+const PNP_VENDOR_BYTES = 3;
 
 export const DEVICE_INFO_REQUEST = Uint8Array.of(0x01);
 
-interface DeviceInfoMessage {
+interface PnpId {
+  productId: number;
+  productVersion: number;
+  sourceId: number | null;
+}
+
+interface DeviceInfoMessage extends Partial<PnpId> {
   type: 'device-info';
   serialNumber: string | null;
   hardwareVersion: string | null;
@@ -31,9 +40,20 @@ export const DEVICE_INFO_CODEC: ServiceCodec<DeviceInfoMessage> = {
       serialNumber: fieldMask & FIELD_SERIAL_NUMBER ? reader.readCString() : null,
       hardwareVersion: fieldMask & FIELD_HARDWARE_VERSION ? readVersion(reader) : null,
       firmwareVersion: fieldMask & FIELD_FIRMWARE_VERSION ? readVersion(reader) : null,
+      ...(fieldMask & FIELD_PNP_ID ? decodePnpId(reader.readRemainingBytes()) : undefined),
     };
   },
 };
+
+/** Returns undefined if `bytes` is truncated. */
+export function decodePnpId(bytes: Uint8Array): PnpId | undefined {
+  return parseBytes(bytes, (reader) => {
+    reader.skipBytes(PNP_VENDOR_BYTES);
+    const productId = reader.readUint16();
+    const productVersion = reader.readUint16();
+    return { productId, productVersion, sourceId: findSourceId(productId, productVersion) };
+  });
+}
 
 function readVersion(reader: ByteReader): string {
   return reader.readCString().replace(/^V/, '');

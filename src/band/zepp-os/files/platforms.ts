@@ -15,8 +15,8 @@ export function checkPlatforms(
 ): Pick<RecognizedFile, 'modelCheck' | 'targetModelId'> {
   const listedIds = platforms.flatMap(({ deviceSource }) => deviceSource ?? []);
   if (listedIds.length === 0) return { modelCheck: 'uncertain', targetModelId: null };
-  const targetModelIds = ZEPP_OS_PRODUCTS.filter(({ sourceIds }) =>
-    sourceIds.some((sourceId) => listedIds.includes(sourceId)),
+  const targetModelIds = ZEPP_OS_PRODUCTS.filter(({ editions }) =>
+    editions.some(({ sourceId }) => listedIds.includes(sourceId)),
   ).map((product) => product.modelId);
   return targetModelIds.includes(modelId)
     ? { modelCheck: 'match', targetModelId: modelId }

@@ -4,13 +4,18 @@ import type { Emitter } from '../../../platform/emitter';
 import type { BandBattery, BandEvent } from '../../band-event';
 import { createStandardUuid } from '../../gatt-profile';
 import { writeCharacteristic } from '../../gatt-requests';
-import { readFirmwareVersion, readHardwareVersion } from '../../huami-common/device-information';
+import {
+  readFirmwareVersion,
+  readHardwareVersion,
+  readOptionalValue,
+} from '../../huami-common/device-information';
 import { BATTERY_CODEC, BATTERY_REQUEST } from '../codecs/battery-codec';
-import { DEVICE_INFO_CODEC, DEVICE_INFO_REQUEST } from '../codecs/device-info-codec';
+import { decodePnpId, DEVICE_INFO_CODEC, DEVICE_INFO_REQUEST } from '../codecs/device-info-codec';
 import { encodeTimeCommands, encodeTimeValue, TIME_CODEC } from '../codecs/time-codec';
 import type { ServiceChannel } from '../service-channel';
 
 const CURRENT_TIME_UUID = createStandardUuid('2a2b');
+const PNP_ID_UUID = createStandardUuid('2a50');
 
 /** Battery, versions and time. The last two use standard GATT if the band lists no such service. */
 export class DeviceService {
@@ -30,8 +35,9 @@ export class DeviceService {
   }
 
   async reportDeviceInfo(): Promise<void> {
-    const { firmwareVersion, hardwareVersion } = await this.readVersions();
-    if (firmwareVersion) this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion });
+    const { firmwareVersion, hardwareVersion, sourceId } = await this.readDeviceInfo();
+    if (!firmwareVersion) return;
+    this.events.emit({ type: 'deviceInfo', firmwareVersion, hardwareVersion, sourceId });
   }
 
   async syncTime(): Promise<void> {
@@ -45,11 +51,13 @@ export class DeviceService {
     }
   }
 
-  private async readVersions() {
+  private async readDeviceInfo() {
     if (this.channel.hasService(DEVICE_INFO_CODEC)) {
       return this.channel.sendRequest(DEVICE_INFO_CODEC, DEVICE_INFO_REQUEST, 'device-info');
     }
+    const pnpId = await readOptionalValue(this.link, PNP_ID_UUID);
     return {
+      sourceId: pnpId && decodePnpId(pnpId)?.sourceId,
       firmwareVersion: await readFirmwareVersion(this.link),
       hardwareVersion: await readHardwareVersion(this.link),
     };
