@@ -3,6 +3,7 @@ import {
   postCallNotification,
   SAMPLE_DIALER,
 } from '../../dev/samples/sample-calls';
+import { VIBRATION_PRESETS } from '../../src/band/vibration-pattern';
 import { MINUTE_MS, SECOND_MS } from '../../src/scheduler/durations';
 import { RECOVERY_TIMEOUT_MS } from './classify-delivery';
 import { BURST_SIZE } from './notification-workload';
@@ -30,6 +31,7 @@ export class CallWorkload {
   scheduleCalls(notificationWorkload) {
     const { phone, oracle } = this;
     const { callCount, burstCount } = phone.plan;
+    this.setVoipVibration();
     phone.runAtRandomTimes(callCount, () => this.startRandomCall());
     phone.runAtRandomTimes(burstCount, () =>
       this.runWhenHealthy(() => {
@@ -61,6 +63,14 @@ export class CallWorkload {
     if (random.getBoolean(0.15)) faultInjector.injectRandomFault();
     if (random.getBoolean(0.15)) phone.runAfter(SECOND_MS, () => faultInjector.injectRandomFault());
     this.startCall({ condition: 'otherwise', isCellular: random.getBoolean(0.5) });
+  }
+
+  /** With two vibrations in use, about half of the calls change the band's stored pattern. */
+  setVoipVibration() {
+    const { callSettings } = this.phone.services;
+    const { voip } = callSettings.get();
+    const style = { ...voip.style, vibration: VIBRATION_PRESETS.heartbeat };
+    callSettings.update({ voip: { ...voip, style } });
   }
 
   startCall({ condition, isCellular = false }) {

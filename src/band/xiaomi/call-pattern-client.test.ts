@@ -89,6 +89,35 @@ test('a call does not wait for the result of its pattern change', async () => {
   expect(state.ringingCall).toMatchObject({ receivedAtMs: calledAtMs });
 });
 
+describe.each([0, 1, 2, 3, 4, 5, 6, 7])(
+  'after a link loss at write %i of a change',
+  (writeIndex) => {
+    beforeEach(async () => {
+      await completeCall([300]);
+      session.runAtOperation(writeIndex, () => session.band.dropLink());
+      await startCall([900]).catch(() => undefined);
+      await reconnectBand();
+    });
+
+    test('the next call rings with its own pattern alone', async () => {
+      state.playedPulses.length = 0;
+
+      await startCall([300]);
+
+      expect(listPulseDurations()).toEqual([300]);
+    });
+
+    test("restoreSettings leaves only the owner's pattern, assigned", async () => {
+      await session.awaitTask(session.adapter.restoreSettings());
+
+      expect(state).toMatchObject({
+        callPatternId: 1,
+        callPatterns: new Map([[1, OWNER_PATTERN]]),
+      });
+    });
+  },
+);
+
 describe('with a full pattern list', () => {
   beforeEach(async () => {
     for (let patternId = 1; patternId <= 50; patternId += 1) {

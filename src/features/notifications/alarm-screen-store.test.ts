@@ -135,6 +135,23 @@ test.each([
   expect(await countPulsesInNextMinute()).toBeGreaterThan(0);
 });
 
+test.each([0, 1, 2, 3, 4, 5, 6, 7])(
+  'the screen is closed after an alarm that lost its link at write %i',
+  async (writeIndex) => {
+    await connectBand();
+    let writeCount = 0;
+    context.band.operations.subscribe(() => {
+      if (writeCount++ === writeIndex) context.band.dropLink();
+    });
+    await startPhoneAlarm();
+
+    await stopPhoneAlarm();
+    await context.advanceClock(MINUTE_MS);
+
+    expect(state.ringingPhoneAlarm).toBeNull();
+  },
+);
+
 test('hasFailed is true after a refusal', async () => {
   await connectBand({ modelId: 'smart-band-8-active' });
 
