@@ -18,7 +18,13 @@ const TIME_ZONE_IDS = ['Europe/Berlin', 'Europe/London', 'Asia/Kolkata', 'Atlant
 const PERMISSION_NAMES = ['bluetooth', 'notificationAccess', 'phone', 'postNotifications'];
 
 /** These define what the workload expects, and only the owner could enter them again. */
-const SETTINGS_STORE_NAMES = ['alarms', 'app-rules', 'reminders', 'wake-up-settings'];
+const SETTINGS_STORE_NAMES = [
+  'alarms',
+  'app-rules',
+  'call-settings',
+  'reminders',
+  'wake-up-settings',
+];
 
 export class FaultInjector {
   clockErrorMs = 0;
