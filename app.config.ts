@@ -57,7 +57,7 @@ export default function createAppConfig(): ExpoConfig {
     userInterfaceStyle: 'automatic',
     android: {
       package: 'app.smartband.notification',
-      versionCode: 1,
+      versionCode: 2,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon-foreground.png',
