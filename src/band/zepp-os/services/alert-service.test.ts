@@ -1,3 +1,5 @@
+import { equalBytes } from '@noble/ciphers/utils.js';
+
 import { buildOutboundAlert } from '../../../../test/build-outbound-alert';
 import { connectZeppOsAdapter } from '../../../../test/connect-zepp-os-adapter';
 import { ALERT_ICON_IDS } from '../../alert-icons';
@@ -86,6 +88,20 @@ test('a retry after a failed icon transfer shows the alert once', async () => {
   session.dropBandMessages(FILE_TRANSFER_ENDPOINT);
   await sendAlert().catch(() => undefined);
   session.band.faults.transformFrame = null;
+
+  await sendAlert();
+
+  expect(state.receivedAlerts).toHaveLength(1);
+});
+
+test('a retry shows the alert although the reported block size was damaged', async () => {
+  const CAPABILITIES = Uint8Array.of(0x02, 0x02, 0x00, 0x08);
+  session.band.faults.transformFrame = (frame) =>
+    equalBytes(frame.subarray(-4), CAPABILITIES) ? [frame.with(-2, 0x08)] : [frame];
+  session = await connectZeppOsAdapter(session.platform);
+  session.band.faults.transformFrame = null;
+  await sendAlert().catch(() => undefined);
+  expect(state.protocolViolations.splice(0)).toEqual([expect.stringContaining('too long')]);
 
   await sendAlert();
 

@@ -72,6 +72,10 @@ export class IconService {
         await this.transferFile(createIconFile(request, await this.renderPixels(request)));
         await this.channel.sendMessage(NOTIFICATION_CODEC, encodeIconDelivered(appId));
       });
+    } catch (error) {
+      // The capabilities have no checksum, and a wrong block size would fail every transfer.
+      this.blockSize = null;
+      throw error;
     } finally {
       this.pendingTransferCount -= 1;
     }

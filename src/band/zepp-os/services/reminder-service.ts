@@ -16,27 +16,18 @@ const SUPPORTED_VERSION = 1;
 
 export class ReminderService {
   private readonly writeMutex = new Mutex();
-  private slotCount: number | null = null;
 
   constructor(private readonly channel: ServiceChannel) {}
 
   async readReminders(): Promise<{ slotCount: number; reminders: BandReminder[] }> {
-    const { channel } = this;
-    this.slotCount ??= await this.readSlotCount();
-    const list = await channel.sendRequest(REMINDER_CODEC, REMINDER_LIST_REQUEST, 'reminder-list');
-    const reminders = list.reminders.map(({ slotIndex, unixSeconds, text }) => ({
-      slotIndex,
-      scheduledAt: unixSeconds * SECOND_MS,
-      title: text,
-    }));
-    return { slotCount: this.slotCount, reminders };
+    return { slotCount: await this.readSlotCount(), reminders: await this.readList() };
   }
 
   setReminder({ slotIndex, scheduledAt, title }: BandReminder): Promise<void> {
     const record = { slotIndex, unixSeconds: scheduledAt / SECOND_MS, text: title, weekdayMask: 0 };
     return this.writeMutex.runExclusive(async () => {
       // A slot must never be created twice, and the band may have freed it since the last read.
-      const { reminders } = await this.readReminders();
+      const reminders = await this.readList();
       const isOccupied = reminders.some((reminder) => reminder.slotIndex === slotIndex);
       const command = encodeReminder(isOccupied ? 'update' : 'create', record);
       await this.channel.sendCommand(REMINDER_CODEC, command);
@@ -49,6 +40,17 @@ export class ReminderService {
     );
   }
 
+  private async readList(): Promise<BandReminder[]> {
+    const { channel } = this;
+    const list = await channel.sendRequest(REMINDER_CODEC, REMINDER_LIST_REQUEST, 'reminder-list');
+    return list.reminders.map(({ slotIndex, unixSeconds, text }) => ({
+      slotIndex,
+      scheduledAt: unixSeconds * SECOND_MS,
+      title: text,
+    }));
+  }
+
+  /** Not cached, because the response has no checksum. */
   private async readSlotCount(): Promise<number> {
     const { version, slotCount } = await this.channel.sendRequest(
       REMINDER_CODEC,
