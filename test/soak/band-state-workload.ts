@@ -14,6 +14,9 @@ const SYNC_TIMEOUT_MS = 30 * MINUTE_MS + RECOVERY_TIMEOUT_MS;
 export class BandStateWorkload {
   alarmTimes = [];
   editedAtMs = 0;
+  comparedAtMs = 0;
+  /** The times that edits have replaced since the last comparison. */
+  replacedTimes = [];
 
   constructor(phone) {
     this.phone = phone;
@@ -45,6 +48,7 @@ export class BandStateWorkload {
     });
     phone.services.alarmStore.updateAlarm(alarm.slotIndex, { time });
     this.alarmTimes[this.alarmTimes.indexOf(alarm.time)] = time;
+    this.replacedTimes.push(alarm.time);
     this.editedAtMs = phone.elapsedMs;
     phone.report.addCount('Band alarms: edits');
   }
@@ -82,6 +86,25 @@ export class BandStateWorkload {
     return true;
   }
 
+  /**
+   * Without its record of the slots, the app cannot tell the old time of an unsynchronised edit
+   * from an alarm that was set on the band, so it keeps both. Returns whether it kept any.
+   */
+  deleteReplacedAlarms() {
+    const { phone } = this;
+    const { alarmStore } = phone.services;
+    const wasDamaged =
+      phone.getFaultFreeMs(SLOT_RECORD_FAULTS) < phone.elapsedMs - this.comparedAtMs;
+    const keptAlarms = alarmStore.alarms.filter(
+      ({ time }) => this.replacedTimes.includes(time) && !this.alarmTimes.includes(time),
+    );
+    if (!wasDamaged || keptAlarms.length === 0) return false;
+    phone.report.addCount('Exceptions: old alarm time kept after a damaged record');
+    for (const { slotIndex } of keptAlarms) alarmStore.deleteAlarm(slotIndex);
+    this.editedAtMs = phone.elapsedMs;
+    return true;
+  }
+
   checkBandState() {
     const { phone } = this;
     const { band, clock, report } = phone;
@@ -94,7 +117,9 @@ export class BandStateWorkload {
     const isRetryPending = phone.getFaultFreeMs(['corrupt-frame']) <= SYNC_TIMEOUT_MS;
     if (isRetryPending || phone.elapsedMs - this.editedAtMs < MINUTE_MS) return;
 
-    if (this.deleteUnreadableAlarms()) return;
+    if (this.deleteUnreadableAlarms() || this.deleteReplacedAlarms()) return;
+    this.comparedAtMs = phone.elapsedMs;
+    this.replacedTimes = [];
     report.addCount('Band alarms: comparisons with the band');
     const { alarms, utcOffsetMinutes } = band.state;
     const enabledAlarms = [...alarms.values()].filter((alarm) => alarm.isEnabled);
