@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { bytesToHex, hexToBytes } from '@noble/ciphers/utils.js';
 import { z } from 'zod';
 
 import type { SecureStorage } from '../platform/secure-storage';
@@ -38,7 +38,7 @@ export class PairedBandStore {
   }
 
   async saveAuthKey(authKeyRef: string, authKey: Uint8Array): Promise<void> {
-    await this.secureStorage.setSecret(authKeyRef, hex.encode(authKey));
+    await this.secureStorage.setSecret(authKeyRef, bytesToHex(authKey));
   }
 
   /** Resolves null if the band was paired without a key. */
@@ -49,6 +49,6 @@ export class PairedBandStore {
     if (authKeyHex === null) {
       throw new BandError('key-required', 'Secure storage has no value for authKeyRef');
     }
-    return hex.decode(authKeyHex);
+    return hexToBytes(authKeyHex);
   }
 }

@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { hexToBytes } from '@noble/ciphers/utils.js';
 
 import type { ReadableFile } from '../../platform/files';
 import type { BandModelId } from '../band-models';
@@ -30,8 +30,8 @@ const COMPRESSED_RESOURCE = { kind: 'resource', typeCode: 0x82 } as const;
 const WATCHFACE = { kind: 'watchface', typeCode: 0x08 } as const;
 
 // Firmware has no header. These are bytes that all known images have at the same offset.
-const MONOCHROME_FIRMWARE_SIGNATURE = hex.decode('a368043b02dbc858d050fae70c34f3e7');
-const COLOR_FIRMWARE_SIGNATURE = hex.decode('310000000000000000009ce37d5c0004');
+const MONOCHROME_FIRMWARE_SIGNATURE = hexToBytes('a368043b02dbc858d050fae70c34f3e7');
+const COLOR_FIRMWARE_SIGNATURE = hexToBytes('310000000000000000009ce37d5c0004');
 
 const VERSION_MARKER = encodeUtf8('V%d.%d.%d.%d\0\0\0\0');
 const VERSION_BYTES = 8;

@@ -1,5 +1,4 @@
-import { equalBytes } from '@noble/ciphers/utils.js';
-import { hex } from '@scure/base';
+import { bytesToHex, equalBytes } from '@noble/ciphers/utils.js';
 import { reaction } from 'mobx';
 import { z } from 'zod';
 
@@ -57,7 +56,7 @@ export class AutomationStore {
 
   regenerateToken(): void {
     const bytes = this.platform.secureRandom.getRandomBytes(TOKEN_BYTE_COUNT);
-    this.credentials.update({ token: hex.encode(bytes) });
+    this.credentials.update({ token: bytesToHex(bytes) });
   }
 
   /** Compares in constant time, and ignores letter case. */

@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { hexToBytes } from '@noble/ciphers/utils.js';
 
 export const AUTH_KEY_HEX_LENGTH = 32;
 
@@ -17,5 +17,5 @@ export function parseAuthKey(text: string): AuthKeyResult {
   const character = /[^0-9a-f]/iu.exec(digits)?.[0];
   if (character !== undefined) return { error: { code: 'character', character } };
   if (digits.length !== AUTH_KEY_HEX_LENGTH) return { error: { code: 'length' } };
-  return { authKey: hex.decode(digits.toLowerCase()) };
+  return { authKey: hexToBytes(digits.toLowerCase()) };
 }

@@ -1,4 +1,4 @@
-import { hex } from '@scure/base';
+import { bytesToHex } from '@noble/ciphers/utils.js';
 
 import { encodeCommand } from './envelope';
 import type { FieldReader } from './protobuf';
@@ -36,7 +36,7 @@ export function encodeActivateWatchface(watchfaceId: string): Uint8Array {
 /** Field 1 is the force flag. It stays false, so that the band applies its own checks. */
 export function encodePrepareFirmware(version: string, md5: Uint8Array): Uint8Array {
   return encodeCommand('prepareFirmware', {
-    16: { 1: false, 2: PACKAGE_TYPE_COMPLETE, 3: version, 4: hex.encode(md5) },
+    16: { 1: false, 2: PACKAGE_TYPE_COMPLETE, 3: version, 4: bytesToHex(md5) },
   });
 }
 

@@ -1,4 +1,4 @@
-import { base64 } from '@scure/base';
+import * as base64 from 'base64-js';
 import type { BleManager, Characteristic, ConnectionPriority } from 'react-native-ble-plx';
 
 import { BluetoothError, type GattLink, type WriteType } from '../../bluetooth';
@@ -70,12 +70,12 @@ export class AndroidGattLink implements GattLink {
     const { value } = await this.runTransaction((transactionId) =>
       this.getCharacteristic(uuid).read(transactionId),
     );
-    return base64.decode(value ?? '');
+    return base64.toByteArray(value ?? '');
   }
 
   async write(uuid: string, bytes: Uint8Array, writeType: WriteType): Promise<void> {
     const characteristic = this.getCharacteristic(uuid);
-    const value = base64.encode(bytes);
+    const value = base64.fromByteArray(bytes);
     await this.runTransaction((transactionId) =>
       writeType === 'with-response'
         ? characteristic.writeWithResponse(value, transactionId)
@@ -90,7 +90,7 @@ export class AndroidGattLink implements GattLink {
       if (!isSubscribed || !this.lifetime.isOpen) return;
       this.dependencies.runtime.runCallback('ble-notification', () => {
         if (error) this.handleMonitorError(convertBleError(error, 'operation'));
-        else listener(base64.decode(characteristic?.value ?? ''));
+        else listener(base64.toByteArray(characteristic?.value ?? ''));
       });
     });
     return () => {

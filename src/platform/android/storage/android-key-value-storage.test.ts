@@ -38,6 +38,13 @@ test('a restart opens the same file with the same key', () => {
   expect(openStore(secureStore)).toEqual(openStore(secureStore));
 });
 
+test('a stored key opens the file that version 1.0.0 created for it', () => {
+  const secureStore = createSecureStore();
+  secureStore.setItem('storage-encryption-key', '+//+YWJjZGVmZ2hpamtsbW5vcHFyc3R1');
+
+  expect(openStore(secureStore).id).toBe('history.c5e4c27f0fdd');
+});
+
 test('after the key is lost, the existing file is not opened with the new key', () => {
   const secureStore = createSecureStore();
   const previousId = openStore(secureStore).id;

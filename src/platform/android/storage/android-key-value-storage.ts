@@ -1,5 +1,6 @@
+import { bytesToHex } from '@noble/ciphers/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
-import { base64, hex } from '@scure/base';
+import * as base64 from 'base64-js';
 import type * as SecureStore from 'expo-secure-store';
 import type * as Mmkv from 'react-native-mmkv';
 
@@ -24,8 +25,8 @@ export class AndroidKeyValueStorage implements KeyValueStorage {
   ) {
     // A Keystore failure throws here, so that a temporary fault never replaces the key.
     this.encryptionKey = secureStore.getItem(SECRET_NAME) ?? createKey(secureStore, secureRandom);
-    const keyHash = sha256(base64.decode(this.encryptionKey));
-    this.keyFingerprint = hex.encode(keyHash.subarray(0, FINGERPRINT_BYTE_COUNT));
+    const keyHash = sha256(base64.toByteArray(this.encryptionKey));
+    this.keyFingerprint = bytesToHex(keyHash.subarray(0, FINGERPRINT_BYTE_COUNT));
   }
 
   openStore(name: string): KeyValueStore {
@@ -49,7 +50,7 @@ function createKey(
   secureStore: SynchronousSecureStore,
   secureRandom: Pick<SecureRandom, 'getRandomBytes'>,
 ): string {
-  const encryptionKey = base64.encode(secureRandom.getRandomBytes(KEY_BYTE_COUNT));
+  const encryptionKey = base64.fromByteArray(secureRandom.getRandomBytes(KEY_BYTE_COUNT));
   secureStore.setItem(SECRET_NAME, encryptionKey);
   return encryptionKey;
 }
