@@ -37,5 +37,6 @@ export const scenarios: Scenario[] = [
   { name: 'call-editor-incoming', route: '/calls/incoming', setUp: pairBand },
   { name: 'call-editor-missed', route: '/calls/missed', modelId: 'smart-band-7', setUp: pairBand },
   { name: 'call-editor-off', route: '/calls/voip', setUp: switchCallsOff },
+  { name: 'call-editor-unpaired', route: '/calls/incoming' },
   { name: 'call-editor-not-found', route: '/calls/unknown' },
 ];
