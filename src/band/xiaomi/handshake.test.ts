@@ -1,7 +1,11 @@
 import { hex } from '@scure/base';
 
 import { createTestPlatform } from '../../../test/create-test-context';
-import { connectXiaomiSession, XiaomiTestSession } from '../../../test/xiaomi-test-session';
+import {
+  connectXiaomiSession,
+  TRANSPORT_NAMES,
+  XiaomiTestSession,
+} from '../../../test/xiaomi-test-session';
 import { Handshake } from './handshake';
 import { deriveSessionKeys } from './session-cipher';
 
@@ -75,6 +79,22 @@ test.each([
     await session.clock.advanceTime(60_000);
 
     expect(operations.filter(isRequest)).toHaveLength(expectedCount);
+  },
+);
+
+test.each(TRANSPORT_NAMES)(
+  'initialize adds only the pattern request on %s',
+  async (transportName) => {
+    const session = new XiaomiTestSession(transportName);
+    await session.authenticate();
+    await session.clock.advanceTime(60_000);
+    const operations = [];
+    session.band.operations.subscribe((operation) => operations.push(operation));
+
+    await session.awaitTask(session.adapter.initialize());
+    await session.clock.advanceTime(60_000);
+
+    expect(operations.filter(isRequest)).toHaveLength(1);
   },
 );
 
